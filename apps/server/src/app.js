@@ -1,0 +1,62 @@
+import path from 'node:path';
+import autoload from '@fastify/autoload';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import {Problem} from '@telehealth/rules/problems';
+import Fastify from 'fastify';
+import {jsonSchemaTransform} from 'fastify-type-provider-zod';
+import {answerError, validateWithZod} from './http/errors.js';
+import {guardRoutes} from './http/guard.js';
+import {servePages} from './http/pages.js';
+import {serveSockets} from './socket/serve.js';
+
+const MAX_BODY_BYTES = 128 * 1024;
+
+const describeApi = (app) =>
+  app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: {title: 'Telehealth Guidance', version: '0.1.0'},
+      components: {securitySchemes: {token: {type: 'http', scheme: 'bearer'}}},
+    },
+  });
+
+// Assembles the app without listening. Each `routes.js` or `…Routes.js` under
+// modules/ adds its routes, socket events and deadline steps.
+export const assembleApp = (context) => {
+  const app = Fastify({
+    loggerInstance: context.log,
+    disableRequestLogging: true,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validateWithZod);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) =>
+    answerError(new Problem('not_found'), request, reply),
+  );
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.header('x-server-time', context.clock.now().getTime());
+    done();
+  });
+
+  describeApi(app);
+  app.register(multipart);
+  app.register(servePages, context.settings);
+  app.register(async (api) => {
+    guardRoutes(api, context);
+    await api.register(autoload, {
+      dir: path.join(import.meta.dirname, 'modules'),
+      dirNameRoutePrefix: false,
+      matchFilter: /routes\.js$/i,
+      indexPattern: /^$/,
+      forceESM: true,
+      options: {context},
+    });
+  });
+
+  const sockets = serveSockets(app.server, context);
+  app.addHook('preClose', async () => sockets.close());
+  return app;
+};

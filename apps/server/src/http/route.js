@@ -1,0 +1,12 @@
+// A route's options: its access rule, a line for the OpenAPI document, and zod
+// schemas for `params`, `querystring` and `body`.
+export const allow = (access, summary, schemas) => ({
+  config: {access},
+  schema: {summary, ...schemas},
+});
+
+// For a handler that has nothing to say.
+export const noContent = (handler) => async (request, reply) => {
+  await handler(request);
+  return reply.code(204).send();
+};

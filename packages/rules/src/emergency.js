@@ -1,0 +1,1 @@
+export const EMERGENCY_NUMBERS = {samu: '192', cvv: '188'};

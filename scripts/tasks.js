@@ -1,0 +1,71 @@
+import {buildConsole, buildPreview} from './build.js';
+import {requireProgram} from './install.js';
+import {startPostgres} from './postgres.js';
+import {run} from './shell.js';
+
+const build = async () => {
+  await buildConsole();
+  await buildPreview();
+};
+
+// Uses the PostgreSQL in TEST_DATABASE_URL, or starts one for the job.
+const withPostgres = async (job) => {
+  if (process.env.TEST_DATABASE_URL) {
+    return job({});
+  }
+  const postgres = await startPostgres();
+  try {
+    await job({TEST_DATABASE_URL: postgres.url});
+  } finally {
+    await postgres.stop();
+  }
+};
+
+const nodeTest = (args, everything, env) =>
+  run(
+    'node',
+    ['--test', '--test-reporter=spec', ...(args.length ? args : everything)],
+    {env},
+  );
+
+export const tasks = {
+  build,
+  start: async (args) => {
+    await build();
+    await run('node', ['bin/telehealth.js', 'demo', ...args]);
+  },
+  lint: async () => {
+    await run('eslint', ['--max-warnings', '0', '.']);
+    await run('prettier', ['--check', '--log-level', 'warn', '.']);
+  },
+  'test:unit': (args) => nodeTest(args, ['packages/**/*.test.js']),
+  'test:server': async (args) => {
+    const everything = ['apps/server/**/*.test.js'];
+    console.log('Server tests on PostgreSQL');
+    await withPostgres((env) => nodeTest(args, everything, env));
+    console.log('Server tests on PGlite');
+    await nodeTest(args, everything, {TEST_DATABASE_URL: ''});
+  },
+  'test:mobile': (args) => run('jest', args, {cwd: 'apps/mobile'}),
+  'test:e2e': async (args) => {
+    const CHROMIUM = process.env.CHROMIUM ?? (await requireProgram('chromium'));
+    await build();
+    await withPostgres((env) =>
+      run('playwright', ['test', ...args], {env: {...env, CHROMIUM}}),
+    );
+  },
+  test: async () => {
+    for (const name of [
+      'lint',
+      'test:unit',
+      'test:server',
+      'test:mobile',
+      'test:e2e',
+      'bundle',
+    ]) {
+      await tasks[name]([]);
+    }
+  },
+  bundle: (args) => run('node', ['scripts/bundle.js', ...args]),
+  bench: (args) => run('node', ['bench/index.js', ...args]),
+};
