@@ -1,6 +1,7 @@
 import accounts from './problems/accounts.js';
 import alarms from './problems/alarms.js';
 import care from './problems/care.js';
+import device from './problems/device.js';
 import documents from './problems/documents.js';
 import general from './problems/general.js';
 import imports from './problems/imports.js';
@@ -16,6 +17,7 @@ export const PROBLEMS = {
   ...accounts,
   ...alarms,
   ...care,
+  ...device,
   ...documents,
   ...general,
   ...imports,
