@@ -1,0 +1,26 @@
+import '@fontsource-variable/nunito';
+import '@mantine/core/styles.css';
+import '@mantine/notifications/styles.css';
+import './styles.css';
+import './i18n.js';
+import {MantineProvider} from '@mantine/core';
+import {Notifications} from '@mantine/notifications';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {createRoot} from 'react-dom/client';
+import {CrashBoundary} from '../components/CrashBoundary.jsx';
+import {queryClient} from '../services/queryClient.js';
+import {cssVariables, theme} from './theme.js';
+
+// Starts a page (the console or the counter) inside what both need.
+export const mount = (page) =>
+  createRoot(document.getElementById('root')).render(
+    <MantineProvider
+      theme={theme}
+      cssVariablesResolver={cssVariables}
+      defaultColorScheme="auto">
+      <QueryClientProvider client={queryClient}>
+        <Notifications position="bottom-left" />
+        <CrashBoundary>{page}</CrashBoundary>
+      </QueryClientProvider>
+    </MantineProvider>,
+  );

@@ -1,0 +1,64 @@
+h1,
+h2,
+h3,
+h4 {
+  color: var(--heading);
+}
+
+body {
+  overflow-wrap: break-word;
+}
+
+.mantine-Input-wrapper[data-variant='default']:not([data-error]) {
+  --input-bd: var(--muted);
+  --input-bg: var(--ground);
+}
+
+.mantine-InputWrapper-label,
+.mantine-Modal-title {
+  font-weight: 700;
+}
+
+.mantine-Modal-title {
+  font-size: var(--mantine-font-size-xl);
+}
+
+.mantine-Badge-root {
+  flex-shrink: 0;
+}
+
+.top-bar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 20px;
+  min-height: 56px;
+  padding: 0 20px;
+  background: var(--brand);
+  color: white;
+}
+
+.top-bar :focus-visible {
+  outline: 2px solid white;
+  outline-offset: -4px;
+}
+
+.top-bar-item {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  height: 56px;
+  padding: 0 15px;
+  color: white;
+  font-weight: 700;
+  text-decoration: none;
+}
+
+.top-bar-item:hover,
+.top-bar-item[aria-current] {
+  background: rgb(0 0 0 / 18%);
+}
+
+.top-bar-item[aria-current] {
+  box-shadow: inset 0 -4px white;
+}

@@ -1,0 +1,16 @@
+import {maskTypedDate} from '@telehealth/rules/dates';
+import {useTranslation} from 'react-i18next';
+import {Field} from './Form.jsx';
+
+// Holds DD/MM/YYYY as typed; the `calendarDate` schema reads it.
+export const DateField = (props) => {
+  const {t} = useTranslation();
+  return (
+    <Field
+      mask={maskTypedDate}
+      inputMode="numeric"
+      placeholder={t('common.datePattern')}
+      {...props}
+    />
+  );
+};

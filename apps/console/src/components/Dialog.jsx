@@ -1,0 +1,101 @@
+import {Button, Group, Modal, Stack, Text} from '@mantine/core';
+import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useFormState} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Form} from './Form.jsx';
+import {ProblemAlert} from './ProblemAlert.jsx';
+import {useFocusReturn} from '../hooks/useFocusReturn.js';
+
+// Dialogs are open while mounted: {editing && <Dialog … />}.
+export const Dialog = (props) => {
+  const {t} = useTranslation();
+  useFocusReturn();
+  return (
+    <Modal
+      opened
+      centered
+      padding="lg"
+      returnFocus={false}
+      closeOnClickOutside={false}
+      closeButtonProps={{'aria-label': t('common.close')}}
+      {...props}
+    />
+  );
+};
+
+// Closes once `onConfirm` resolves, and shows its Problem if it rejects.
+export const ConfirmDialog = ({
+  title,
+  confirmLabel,
+  danger,
+  onConfirm,
+  onClose,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const action = useMutation({
+    mutationFn: async () => onConfirm(),
+    onSuccess: () => onClose(),
+  });
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Stack>
+        <Text component="div">{children}</Text>
+        <ProblemAlert problem={action.error} />
+        <Group justify="flex-end" gap="sm">
+          <Button variant="default" data-autofocus onClick={onClose}>
+            {t('common.back')}
+          </Button>
+          <Button
+            color={danger ? 'red' : undefined}
+            loading={action.isPending}
+            onClick={() => action.mutate()}>
+            {confirmLabel}
+          </Button>
+        </Group>
+      </Stack>
+    </Dialog>
+  );
+};
+
+// A <Form> in a dialog that asks before dropping what was typed.
+export const FormDialog = ({
+  form,
+  submitLabel,
+  onClose,
+  children,
+  ...props
+}) => {
+  const {t} = useTranslation();
+  const {isDirty} = useFormState({control: form.control});
+  const [asking, setAsking] = useState(false);
+  const leave = isDirty ? () => setAsking(true) : onClose;
+  return (
+    <>
+      <Dialog
+        size="lg"
+        onClose={leave}
+        closeOnEscape={!asking}
+        trapFocus={!asking}
+        {...props}>
+        <Form
+          form={form}
+          submitLabel={submitLabel ?? t('common.save')}
+          onCancel={leave}>
+          {children}
+        </Form>
+      </Dialog>
+      {asking && (
+        <ConfirmDialog
+          danger
+          title={t('common.discardTitle')}
+          confirmLabel={t('common.discard')}
+          onConfirm={onClose}
+          onClose={() => setAsking(false)}>
+          {t('common.discardText')}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,63 @@
+import {Group, Pagination, Table, Text} from '@mantine/core';
+import {useTranslation} from 'react-i18next';
+import {formatNumber} from '../utils/format.js';
+import {Empty, QueryState} from './QueryState.jsx';
+
+const Pager = ({total, page, pageSize, onPage}) => {
+  const {t} = useTranslation();
+  return (
+    <Group justify="space-between">
+      <Text c="dimmed" size="xs" role="status">
+        {t('common.results', {count: total, total: formatNumber(total)})}
+      </Text>
+      <Pagination
+        hideWithOnePage
+        total={Math.ceil(total / pageSize)}
+        value={page}
+        onChange={onPage}
+        getControlProps={(control) => ({'aria-label': t(`common.${control}`)})}
+        getItemProps={(number) => ({'aria-label': t('common.page', {number})})}
+      />
+    </Group>
+  );
+};
+
+// `query.data` is {items, total?} and `columns` are {title, cell(item), ...cell props}.
+// With `total`, it pages by `page` (from 1), `pageSize` and `onPage`.
+export const PagedTable = ({query, label, columns, empty, ...paging}) => (
+  <QueryState query={query}>
+    {({items, total}) =>
+      items.length === 0 ? (
+        <Empty>{empty}</Empty>
+      ) : (
+        <>
+          <Table.ScrollContainer minWidth={640} type="native">
+            <Table aria-label={label} highlightOnHover>
+              <Table.Thead bg="var(--surface)">
+                <Table.Tr>
+                  {columns.map(({title, cell, ...props}, index) => (
+                    <Table.Th key={index} {...props}>
+                      {title}
+                    </Table.Th>
+                  ))}
+                </Table.Tr>
+              </Table.Thead>
+              <Table.Tbody>
+                {items.map((item) => (
+                  <Table.Tr key={item.id}>
+                    {columns.map(({title, cell, ...props}, index) => (
+                      <Table.Td key={index} {...props}>
+                        {cell(item)}
+                      </Table.Td>
+                    ))}
+                  </Table.Tr>
+                ))}
+              </Table.Tbody>
+            </Table>
+          </Table.ScrollContainer>
+          {total !== undefined && <Pager total={total} {...paging} />}
+        </>
+      )
+    }
+  </QueryState>
+);

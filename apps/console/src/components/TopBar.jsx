@@ -1,0 +1,33 @@
+import {Group, Text, UnstyledButton} from '@mantine/core';
+import {IconLanguage} from '@tabler/icons-react';
+import {useTranslation} from 'react-i18next';
+import {chooseLanguage, LANGUAGES} from '../app/i18n.js';
+
+const LanguageSwitch = () => {
+  const {i18n} = useTranslation();
+  const other = Object.keys(LANGUAGES).find(
+    (language) => language !== i18n.language,
+  );
+  return (
+    <UnstyledButton
+      className="top-bar-item"
+      lang={other}
+      onClick={() => chooseLanguage(other)}>
+      <IconLanguage size={18} aria-hidden />
+      {LANGUAGES[other]}
+    </UnstyledButton>
+  );
+};
+
+export const TopBar = ({children, end}) => (
+  <header className="top-bar">
+    <Text fw={800} size="lg">
+      Telehealth Guidance
+    </Text>
+    {children}
+    <Group gap={0} ml="auto">
+      {end}
+      <LanguageSwitch />
+    </Group>
+  </header>
+);

@@ -1,0 +1,18 @@
+import {useMutation} from '@tanstack/react-query';
+import {queryClient} from '../services/queryClient.js';
+import {notifyDone, notifyProblem} from '../utils/notify.js';
+
+// A button's request: shows its failure, and refetches the `refresh` query key either way.
+export const useAction = (mutationFn, {refresh, done, onSuccess} = {}) =>
+  useMutation({
+    mutationFn,
+    onError: notifyProblem,
+    onSuccess: (...result) => {
+      if (done) {
+        notifyDone(done);
+      }
+      return onSuccess?.(...result);
+    },
+    onSettled: () =>
+      refresh && queryClient.invalidateQueries({queryKey: refresh}),
+  });

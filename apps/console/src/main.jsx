@@ -1,0 +1,4 @@
+import {App} from './app/App.jsx';
+import {mount} from './app/mount.jsx';
+
+mount(<App />);
