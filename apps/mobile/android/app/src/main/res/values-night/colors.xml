@@ -1,0 +1,4 @@
+<resources>
+  <color name="accent">#7CC0F0</color>
+  <color name="ground">#10161C</color>
+</resources>
