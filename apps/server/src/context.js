@@ -3,9 +3,10 @@ import {openDatabase} from './database/open.js';
 import {createActors} from './modules/accounts/actors.js';
 import {openBus} from './platform/bus.js';
 import {createDeadlines} from './platform/deadlines.js';
-import {createFileStore} from './platform/fileStore.js';
+import {createFileStore, filesFolder} from './platform/fileStore.js';
 import {createLog} from './platform/log.js';
 import {createMailer} from './platform/mailer.js';
+import {createReactions} from './platform/reactions.js';
 import {createSecrets} from './platform/secrets.js';
 import {createHub} from './socket/hub.js';
 
@@ -32,10 +33,10 @@ export const openContext = async (settings, parts = {}) => {
     bus,
     secrets,
     deadlines,
-    files: createFileStore(settings.dataDir, secrets),
+    files: createFileStore(filesFolder(settings), secrets),
     hub: createHub(bus),
     actors: createActors({db, bus, clock}),
-    startedAt: clock.now(),
+    reactions: createReactions(),
     close: async () => {
       await deadlines.stop();
       await bus.close();

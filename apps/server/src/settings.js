@@ -1,6 +1,13 @@
 import path from 'node:path';
 import {z} from 'zod';
 
+const urlList = (scheme) =>
+  z
+    .string()
+    .transform((text) => text.split(',').map((url) => url.trim()))
+    .pipe(z.array(z.string().regex(scheme)))
+    .default([]);
+
 const environment = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
@@ -20,7 +27,9 @@ const environment = z.object({
     .default('0.1.0'),
   SMTP_URL: z.url({protocol: /^smtps?$/}).optional(),
   MAIL_FROM: z.string().optional(),
-  STUN_URLS: z.string().optional(),
+  STUN_URLS: urlList(/^stuns?:/),
+  TURN_URLS: urlList(/^turns?:/),
+  TURN_SECRET: z.string().min(16).optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info'),
@@ -47,7 +56,9 @@ export const readSettings = (variables = process.env) => {
     minimumAppVersion: data.MINIMUM_APP_VERSION,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
-    stunUrls: data.STUN_URLS?.split(',').map((url) => url.trim()) ?? [],
+    stunUrls: data.STUN_URLS,
+    turnUrls: data.TURN_URLS,
+    turnSecret: data.TURN_SECRET,
     logLevel: data.LOG_LEVEL,
     demo: false,
   };

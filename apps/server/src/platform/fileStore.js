@@ -38,8 +38,12 @@ const flushFolder = async (folder) => {
   await handle.sync().finally(() => handle.close());
 };
 
-export const createFileStore = (dataDir, secrets) => {
-  const pathOf = (id) => path.join(dataDir, 'files', id.slice(0, 2), id);
+// Kept apart, so that resetting the demo can never erase real files.
+export const filesFolder = ({dataDir, demo}) =>
+  path.join(dataDir, demo ? 'demo-files' : 'files');
+
+export const createFileStore = (root, secrets) => {
+  const pathOf = (id) => path.join(root, id.slice(0, 2), id);
   const keyOf = (id) => secrets.keyFor(`file ${id}`);
   const remove = (id) => rm(pathOf(id), {force: true});
 

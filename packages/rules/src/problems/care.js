@@ -1,4 +1,14 @@
 export default {
+  call_not_answered: [
+    409,
+    'No one has answered this call yet',
+    'Ninguém atendeu esta chamada ainda',
+  ],
+  record_sealed: [
+    403,
+    'This record is sealed: the member had the account deleted',
+    'Este prontuário está lacrado: o associado pediu a exclusão da conta',
+  ],
   message_empty: [
     400,
     'Write a message or attach a photo',

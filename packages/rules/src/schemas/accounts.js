@@ -42,3 +42,4 @@ export const changePasswordInput = z.object({
 });
 export const recoveryEmailInput = z.object({email, password: typedPassword});
 export const emailCodeInput = z.object({code});
+export const unlockInput = z.object({password: typedPassword});

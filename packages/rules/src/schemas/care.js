@@ -38,12 +38,14 @@ export const summaryInput = z.object({
   summary: requiredText(4000, 'summary_required'),
   guidance: optionalText(4000).default(''),
 });
+export const signInput = summaryInput.extend({
+  safetyNote: optionalText(1000).default(''),
+});
 export const closeChatInput = summaryInput.extend({lastSeq: sequenceNumber});
 export const phoneContactInput = summaryInput.extend({
   id,
   memberId: id,
   startedAt: instant.optional(),
-  callRequestId: id.optional(),
 });
 export const addendumInput = z.object({text: requiredText(4000)});
 

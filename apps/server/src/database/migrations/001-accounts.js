@@ -14,7 +14,9 @@ create table members (
   plan_name text not null,
   card_number text not null constraint members_card_number_key unique,
   card_valid_until date not null,
-  status text not null check (status in ('active', 'suspended', 'ended'))
+  status text not null check (status in ('active', 'suspended', 'ended')),
+  erased_at timestamptz,
+  constraint members_erased_stay_ended check (erased_at is null or status = 'ended')
 );
 create index members_by_email on members (email);
 create index members_by_phone on members (phone_tail);
@@ -75,6 +77,7 @@ create table attempts (
 
 create table installation (
   only_row boolean primary key default true check (only_row),
-  demo boolean not null
+  demo boolean not null,
+  key_check text not null
 );
 `;

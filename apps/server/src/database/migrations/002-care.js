@@ -55,6 +55,8 @@ create table call_requests (
     check (state in ('waiting', 'ringing', 'in_call', 'ended', 'cancelled', 'missed')),
   version integer not null default 1,
   staff_id uuid references staff,
+  reserved_for uuid references staff,
+  session_id uuid,
   room_id uuid,
   created_at timestamptz not null,
   miss_at timestamptz not null,
@@ -80,10 +82,12 @@ create table contacts (
   staff_id uuid not null references staff,
   channel text not null check (channel in ('phone', 'chat', 'video', 'psychology')),
   call_request_id uuid unique references call_requests,
+  session_id uuid unique,
   started_at timestamptz not null,
   ended_at timestamptz,
   summary text,
   guidance text not null default '',
+  safety_note text not null default '',
   signed_at timestamptz
 );
 create index contacts_by_member on contacts (member_id, started_at);
