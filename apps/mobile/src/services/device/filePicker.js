@@ -12,7 +12,7 @@ const NOTHING_CHOSEN = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
 const pickOne = async (mimeTypes) => {
   const type =
     Platform.OS === 'ios'
-      ? mimeTypes.map((mime) => APPLE_TYPES[mime])
+      ? mimeTypes?.map((mime) => APPLE_TYPES[mime])
       : mimeTypes;
   try {
     const [file] = await pick({type});
@@ -25,6 +25,7 @@ const pickOne = async (mimeTypes) => {
   }
 };
 
+// With no `mimeTypes`, any file may be chosen.
 export const chooseFile = async (mimeTypes) => {
   const file = await pickOne(mimeTypes);
   if (!file) {

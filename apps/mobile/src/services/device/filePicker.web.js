@@ -2,7 +2,7 @@ export const chooseFile = (mimeTypes, {capture} = {}) =>
   new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';
-    input.accept = mimeTypes.join();
+    input.accept = mimeTypes?.join() ?? '';
     input.hidden = true;
     if (capture) {
       input.setAttribute('capture', capture);

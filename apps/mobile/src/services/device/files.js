@@ -75,6 +75,9 @@ export const inspectPicked = async (picked, byteCount = 16) => {
   };
 };
 
+export const readPickedText = (picked) =>
+  fs.readFile(toPath(picked.uri), 'utf8');
+
 export const readText = async (name) =>
   (await hasFile(name)) ? fs.readFile(pathOf(name), 'utf8') : null;
 

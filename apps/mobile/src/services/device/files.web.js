@@ -74,6 +74,9 @@ export const inspectPicked = async (picked, byteCount = 16) => {
   };
 };
 
+export const readPickedText = async (picked) =>
+  (await pickedBlob(picked)).text();
+
 export const readText = async (name) => (await find(name))?.text() ?? null;
 
 export const writeText = save;
