@@ -5,3 +5,58 @@ export const signInAtConsole = async (page, baseUrl, role) => {
   await page.getByRole('button', {name: 'Sign in'}).click();
   await page.getByRole('navigation', {name: 'Pages'}).waitFor();
 };
+
+export const goOnDuty = async (page) => {
+  await page.getByRole('button', {name: 'Go on duty'}).click();
+  await page.getByText('You are off duty').waitFor({state: 'hidden'});
+};
+
+// `section` is a heading of the Queue's list, such as 'Waiting for chat'.
+export const queueRow = (page, section, memberName) =>
+  page
+    .getByRole('region', {name: section})
+    .getByRole('link', {name: memberName});
+
+export const messageBox = (page) => page.getByLabel(/^Message to /);
+
+export const messageLog = (page) => page.getByRole('log', {name: 'Messages'});
+
+export const takeChat = async (page, memberName) => {
+  await queueRow(page, 'Waiting for chat', memberName).click();
+  await page.getByRole('button', {name: 'Take chat'}).click();
+  await page.getByLabel(`Message to ${memberName}`).waitFor();
+};
+
+export const reply = async (page, text) => {
+  await messageBox(page).fill(text);
+  await messageBox(page).press('Enter');
+};
+
+// `file` is whatever Playwright's setInputFiles takes.
+export const replyWithPhoto = async (page, file) => {
+  await page.locator('input[type=file]').setInputFiles(file);
+  await page.getByRole('button', {name: 'Send', exact: true}).click();
+};
+
+// Signs whichever summary form is open: a wrap-up's, a chat's or a phone call's.
+export const signSummary = async (page, summary, guidance = '') => {
+  const sign = page.getByRole('button', {name: /^Sign (summary|and)/});
+  await sign.waitFor();
+  await page.getByRole('textbox', {name: 'Summary'}).fill(summary);
+  await page.getByLabel('Guidance given').fill(guidance);
+  await sign.click();
+  await sign.waitFor({state: 'detached'});
+};
+
+export const closeChat = async (page, summary, guidance) => {
+  await page.getByRole('button', {name: 'Close chat'}).click();
+  await signSummary(page, summary, guidance);
+};
+
+export const acceptCall = async (page, memberName) => {
+  await queueRow(page, 'Waiting for video', memberName).click();
+  await page.getByRole('button', {name: 'Accept call'}).click();
+};
+
+export const hangUp = (page) =>
+  page.getByRole('button', {name: 'Hang up'}).click();

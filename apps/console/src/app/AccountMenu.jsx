@@ -1,26 +1,58 @@
 import {Menu, UnstyledButton} from '@mantine/core';
-import {IconChevronDown, IconLogout} from '@tabler/icons-react';
+import {IconChevronDown, IconLock, IconLogout} from '@tabler/icons-react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ConfirmDialog} from '../components/Dialog.jsx';
 import {useMe} from '../hooks/useMe.js';
-import {signOut} from '../services/api.js';
+import {api, signOut} from '../services/api.js';
+import {hasUnsentWork} from '../services/tabStorage.js';
 
-export const AccountMenu = () => {
+export const AccountMenu = ({onLock}) => {
   const {t} = useTranslation();
   const me = useMe();
+  const [asking, setAsking] = useState(false);
+  const leave = async () => {
+    if (me.onDuty) {
+      await Promise.allSettled([api.put('/api/me/duty', {onDuty: false})]);
+    }
+    await signOut();
+  };
   return (
-    <Menu position="bottom-end">
-      <Menu.Target>
-        <UnstyledButton className="top-bar-item">
-          {me.name}
-          <IconChevronDown size={16} aria-hidden />
-        </UnstyledButton>
-      </Menu.Target>
-      <Menu.Dropdown>
-        <Menu.Label>{t(`common.roles.${me.role}`)}</Menu.Label>
-        <Menu.Item leftSection={<IconLogout size={18} />} onClick={signOut}>
-          {t('shell.signOut')}
-        </Menu.Item>
-      </Menu.Dropdown>
-    </Menu>
+    <>
+      <Menu position="bottom-end">
+        <Menu.Target>
+          <UnstyledButton className="top-bar-item">
+            {me.name}
+            <IconChevronDown size={16} aria-hidden />
+          </UnstyledButton>
+        </Menu.Target>
+        <Menu.Dropdown>
+          <Menu.Label>{t(`common.roles.${me.role}`)}</Menu.Label>
+          {onLock && (
+            <Menu.Item leftSection={<IconLock size={18} />} onClick={onLock}>
+              {t('shell.lock')}
+            </Menu.Item>
+          )}
+          <Menu.Item
+            leftSection={<IconLogout size={18} />}
+            onClick={() =>
+              me.onDuty || hasUnsentWork() ? setAsking(true) : leave()
+            }>
+            {t('shell.signOut')}
+          </Menu.Item>
+        </Menu.Dropdown>
+      </Menu>
+      {asking && (
+        <ConfirmDialog
+          danger
+          title={t('shell.signOutTitle')}
+          confirmLabel={t('shell.signOut')}
+          onConfirm={leave}
+          onClose={() => setAsking(false)}>
+          {me.onDuty && t('shell.signOutOnDuty')}{' '}
+          {hasUnsentWork() && t('shell.signOutUnsent')}
+        </ConfirmDialog>
+      )}
+    </>
   );
 };

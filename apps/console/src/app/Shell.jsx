@@ -1,42 +1,24 @@
-import {Box, Flex} from '@mantine/core';
-import {Suspense} from 'react';
-import {Navigate, Route, Routes} from 'react-router';
-import {CrashBoundary} from '../components/CrashBoundary.jsx';
-import {Loading} from '../components/QueryState.jsx';
-import {TopBar} from '../components/TopBar.jsx';
+import {Flex} from '@mantine/core';
+import {isClinical} from '@telehealth/rules/access';
+import {DeskShell} from '../desk/DeskShell.jsx';
+import {useLiveData} from '../hooks/useLiveData.js';
 import {useMe} from '../hooks/useMe.js';
-import {AccountMenu} from './AccountMenu.jsx';
-import {Navigation} from './Navigation.jsx';
-import {pagesFor} from './pages.js';
+import {Header} from './Header.jsx';
+import {PageRoutes} from './PageRoutes.jsx';
 
 export const Shell = () => {
-  const pages = pagesFor(useMe().role);
+  const me = useMe();
+  useLiveData();
   return (
     <Flex direction="column" h="100dvh">
-      <TopBar end={<AccountMenu />}>
-        <Navigation pages={pages} />
-      </TopBar>
-      <Box component="main" flex={1} mih={0} style={{overflow: 'auto'}}>
-        <Suspense fallback={<Loading />}>
-          <Routes>
-            {pages.map(({name, Page}) => (
-              <Route
-                key={name}
-                path={`${name}/*`}
-                element={
-                  <CrashBoundary key={name}>
-                    <Page />
-                  </CrashBoundary>
-                }
-              />
-            ))}
-            <Route
-              path="*"
-              element={<Navigate to={`/${pages[0].name}`} replace />}
-            />
-          </Routes>
-        </Suspense>
-      </Box>
+      {isClinical(me) ? (
+        <DeskShell />
+      ) : (
+        <>
+          <Header />
+          <PageRoutes />
+        </>
+      )}
     </Flex>
   );
 };

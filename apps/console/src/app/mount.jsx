@@ -2,6 +2,7 @@ import '@fontsource-variable/nunito';
 import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
 import './styles.css';
+import '../desk/desk.css';
 import './i18n.js';
 import {MantineProvider} from '@mantine/core';
 import {Notifications} from '@mantine/notifications';

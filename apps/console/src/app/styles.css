@@ -62,3 +62,58 @@ body {
 .top-bar-item[aria-current] {
   box-shadow: inset 0 -4px white;
 }
+
+.typed {
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+
+.figures {
+  font-variant-numeric: tabular-nums;
+  white-space: nowrap;
+}
+
+.band {
+  display: flex;
+  justify-content: space-between;
+  margin: 0;
+  padding: 5px 15px;
+  background: var(--surface);
+  color: var(--muted);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.facts {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  gap: 5px;
+  margin: 0;
+}
+
+.facts dt {
+  padding: 0 10px;
+  background: var(--surface);
+  color: var(--muted);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.facts dd {
+  margin: 0;
+  padding: 2px 10px;
+  font-weight: 700;
+}
+
+.dated-card {
+  display: flex;
+  overflow: hidden;
+  border-radius: var(--mantine-radius-md);
+  background: var(--surface);
+}
+
+.dated-card-date {
+  flex: 0 0 3.25rem;
+  padding: 12px 0;
+  background: var(--brand);
+  color: white;
+  text-align: center;
+}

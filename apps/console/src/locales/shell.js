@@ -10,6 +10,16 @@ export default {
       catalogue: 'Catalogue and pharmacies',
     },
     tabs: {medicines: 'Medicines', pharmacies: 'Pharmacies'},
+    offline: 'Network unavailable. Reconnecting…',
+    signOutTitle: 'Sign out?',
+    signOutUnsent:
+      'Your drafts and unsent messages will be erased from this computer.',
+    signOutOnDuty:
+      'You will go off duty, and your chats will return to the Queue.',
+    lock: 'Lock the screen',
+    locked: 'Screen locked',
+    unlock: 'Unlock',
+    lockedHelp: 'Your duty, your call and the Queue’s sound carry on.',
     signInTitle: 'Staff console',
     signIn: 'Sign in',
     signOut: 'Sign out',
@@ -29,6 +39,16 @@ export default {
       catalogue: 'Catálogo e farmácias',
     },
     tabs: {medicines: 'Medicamentos', pharmacies: 'Farmácias'},
+    offline: 'Rede indisponível. Reconectando…',
+    signOutTitle: 'Sair?',
+    signOutUnsent:
+      'Seus rascunhos e as mensagens não enviadas serão apagados deste computador.',
+    signOutOnDuty:
+      'Você sairá do plantão, e suas conversas voltarão para a Fila.',
+    lock: 'Bloquear a tela',
+    locked: 'Tela bloqueada',
+    unlock: 'Desbloquear',
+    lockedHelp: 'Seu plantão, sua chamada e o som da Fila continuam.',
     signInTitle: 'Console da equipe',
     signIn: 'Entrar',
     signOut: 'Sair',

@@ -19,7 +19,7 @@ const signIn = async (credentials) => {
     await api.post('/api/auth/sign-out', {}, options);
     throw new Problem('forbidden');
   }
-  keepToken(token);
+  keepToken(token, me.id);
 };
 
 export const SignInPage = () => {

@@ -1,0 +1,52 @@
+import {Group} from '@mantine/core';
+import {useDocumentTitle} from '@mantine/hooks';
+import {IconWifiOff} from '@tabler/icons-react';
+import {useTranslation} from 'react-i18next';
+import {NavLink} from 'react-router';
+import {CountBadge} from '../components/CountBadge.jsx';
+import {Strip} from '../components/Strip.jsx';
+import {TopBar} from '../components/TopBar.jsx';
+import {useMe} from '../hooks/useMe.js';
+import {useStore} from '../hooks/useStore.js';
+import {socket} from '../services/socket.js';
+import {AccountMenu} from './AccountMenu.jsx';
+import {pagesFor} from './pages.js';
+
+export const Header = ({counts = {}, tools, onLock}) => {
+  const {t} = useTranslation();
+  const pages = pagesFor(useMe().role);
+  const {status} = useStore(socket);
+  useDocumentTitle(
+    `${counts.queue ? `(${counts.queue}) ` : ''}Telehealth Guidance`,
+  );
+  return (
+    <>
+      <TopBar
+        end={
+          <>
+            {tools}
+            <AccountMenu onLock={onLock} />
+          </>
+        }>
+        <Group component="nav" gap={0} aria-label={t('shell.navigation')}>
+          {pages.map(({name}) => (
+            <NavLink key={name} to={`/${name}`} className="top-bar-item">
+              {t(`shell.pages.${name}`)}
+              <CountBadge
+                count={counts[name]}
+                bg="var(--warning-wash)"
+                c="var(--warning)"
+              />
+            </NavLink>
+          ))}
+        </Group>
+      </TopBar>
+      {status === 'offline' && (
+        <Strip role="alert">
+          <IconWifiOff size={18} aria-hidden />
+          {t('shell.offline')}
+        </Strip>
+      )}
+    </>
+  );
+};

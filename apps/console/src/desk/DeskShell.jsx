@@ -1,0 +1,74 @@
+import {useSessionStorage} from '@mantine/hooks';
+import {useQuery} from '@tanstack/react-query';
+import {MINUTE} from '@telehealth/rules/dates';
+import {Activity, useMemo} from 'react';
+import {Header} from '../app/Header.jsx';
+import {PageRoutes} from '../app/PageRoutes.jsx';
+import {useMe} from '../hooks/useMe.js';
+import {api} from '../services/api.js';
+import {CallStrip} from './call/CallStrip.jsx';
+import {RemoteSound} from './call/Media.jsx';
+import {useLine} from './call/useLine.js';
+import {useOutbox} from './chat/useOutbox.js';
+import {DeskContext} from './context.js';
+import {DutyTools} from './DutyTools.jsx';
+import {LockScreen} from './LockScreen.jsx';
+import {QueueAlerts} from './QueueAlerts.jsx';
+import {needsAttention, ownCall, queueItems} from './queueItems.js';
+import {useIdleLock} from './useIdleLock.js';
+
+// The clinical roles' shell. The Queue, the outbox and the call live here, so
+// they outlast a change of page and the lock.
+export const DeskShell = () => {
+  const me = useMe();
+  const queueQuery = useQuery({
+    queryKey: ['queue'],
+    queryFn: () => api.get('/api/queue'),
+    // Announcements keep it fresh; this mends a refetch that failed.
+    refetchInterval: MINUTE,
+    refetchIntervalInBackground: true,
+    staleTime: MINUTE,
+  });
+  const queue = queueQuery.data;
+  const items = useMemo(() => queueItems(queue), [queue]);
+  const outbox = useOutbox();
+  const line = useLine(ownCall(queue));
+  const inCall = Boolean(line.connection);
+  const {locked, lock, unlock} = useIdleLock(inCall);
+  const [soundOn, setSoundOn] = useSessionStorage({
+    key: 'sound',
+    defaultValue: true,
+  });
+  const hasChats = items.some(({section}) => section === 'myChats');
+
+  return (
+    <DeskContext value={{queueQuery, items, outbox, line}}>
+      <Header
+        counts={{queue: items.filter(needsAttention).length}}
+        tools={
+          !locked && (
+            <DutyTools
+              hasChats={hasChats}
+              soundOn={soundOn}
+              onSound={setSoundOn}
+            />
+          )
+        }
+        onLock={!locked && lock}
+      />
+      {queue && (
+        <QueueAlerts
+          items={items}
+          audible={soundOn && me.onDuty}
+          inCall={inCall}
+        />
+      )}
+      <RemoteSound connection={line.connection} />
+      {locked && <LockScreen onUnlock={unlock} />}
+      <Activity mode={locked ? 'hidden' : 'visible'}>
+        <CallStrip />
+        <PageRoutes />
+      </Activity>
+    </DeskContext>
+  );
+};

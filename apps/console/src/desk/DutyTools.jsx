@@ -1,0 +1,59 @@
+import {Switch, UnstyledButton} from '@mantine/core';
+import {IconVolume, IconVolumeOff} from '@tabler/icons-react';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmDialog} from '../components/Dialog.jsx';
+import {useAction} from '../hooks/useAction.js';
+import {refetch} from '../hooks/useLiveData.js';
+import {useMe} from '../hooks/useMe.js';
+import {api} from '../services/api.js';
+import {chime} from './chime.js';
+
+export const setDuty = async (onDuty) => {
+  await api.put('/api/me/duty', {onDuty});
+  await Promise.all(['me', 'queue'].map(refetch));
+};
+
+export const DutyTools = ({hasChats, soundOn, onSound}) => {
+  const {t} = useTranslation();
+  const {onDuty} = useMe();
+  const [asking, setAsking] = useState(false);
+  const duty = useAction(setDuty);
+  const SoundIcon = soundOn ? IconVolume : IconVolumeOff;
+  const toggleSound = () => {
+    onSound(!soundOn);
+    if (!soundOn) {
+      chime.play('waitingChats');
+    }
+  };
+  return (
+    <>
+      <Switch
+        className="duty-switch"
+        size="md"
+        label={t('queue.onDuty')}
+        checked={duty.isPending ? duty.variables : onDuty}
+        onChange={() =>
+          onDuty && hasChats ? setAsking(true) : duty.mutate(!onDuty)
+        }
+      />
+      <UnstyledButton
+        className="top-bar-item"
+        aria-label={t('queue.sound')}
+        title={t('queue.sound')}
+        aria-pressed={soundOn}
+        onClick={toggleSound}>
+        <SoundIcon aria-hidden />
+      </UnstyledButton>
+      {asking && (
+        <ConfirmDialog
+          title={t('queue.offDutyTitle')}
+          confirmLabel={t('queue.goOffDuty')}
+          onConfirm={() => setDuty(false)}
+          onClose={() => setAsking(false)}>
+          {t('queue.offDutyText')}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,23 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {api, serverNow} from '../services/api.js';
+import {summaryDraftKey, SummaryForm} from './SummaryForm.jsx';
+
+// The call counts from when the form opened. Its id makes a retry log it once.
+export const PhoneCallForm = ({memberId, callRequestId, ...props}) => {
+  const {t} = useTranslation();
+  const [contact] = useState(() => ({
+    id: crypto.randomUUID(),
+    startedAt: new Date(serverNow()),
+    memberId,
+    callRequestId,
+  }));
+  return (
+    <SummaryForm
+      draftKey={summaryDraftKey(memberId, 'phone')}
+      submitLabel={t('queue.logCall')}
+      submit={(notes) => api.post('/api/contacts', {...contact, ...notes})}
+      {...props}
+    />
+  );
+};

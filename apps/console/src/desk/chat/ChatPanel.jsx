@@ -1,0 +1,72 @@
+import {Button, Group, Stack, Text} from '@mantine/core';
+import {useDocumentVisibility} from '@mantine/hooks';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {refetch} from '../../hooks/useLiveData.js';
+import {useMe} from '../../hooks/useMe.js';
+import {useStore} from '../../hooks/useStore.js';
+import {useTakeWork} from '../useTakeWork.js';
+import {Composer} from './Composer.jsx';
+import {Messages} from './Messages.jsx';
+
+const NotMine = ({chat, thread}) => {
+  const {t} = useTranslation();
+  const take = useTakeWork();
+  const isFree = thread.status === 'open' && !thread.owner;
+  return (
+    <Group justify="center" p="sm">
+      {isFree ? (
+        <Button
+          size="md"
+          loading={take.isPending}
+          onClick={() =>
+            take.mutate({type: 'chat', work: thread}, {onSettled: chat.sync})
+          }>
+          {t('chat.take')}
+        </Button>
+      ) : (
+        <Text c="dimmed">
+          {thread.status === 'open'
+            ? t('chat.withColleague', {name: thread.owner.name})
+            : t('chat.closed')}
+        </Text>
+      )}
+    </Group>
+  );
+};
+
+// Key it by thread.
+export const ChatPanel = ({chat, member}) => {
+  const {t} = useTranslation();
+  const me = useMe();
+  const state = useStore(chat);
+  const {thread, messages, typing} = state;
+  const isMine = thread?.status === 'open' && thread.owner?.id === me.id;
+  const isReading = useDocumentVisibility() === 'visible' && isMine;
+
+  useEffect(() => {
+    if (isReading) {
+      chat.markRead().then(() => refetch('queue'));
+    }
+  }, [chat, isReading, messages]);
+
+  return (
+    <Stack gap={0} flex={1} mih={160}>
+      <Messages chat={chat} state={state} />
+      <Text
+        size="xs"
+        c="dimmed"
+        bg="var(--surface)"
+        px="md"
+        h={24}
+        style={{flexShrink: 0}}>
+        {typing && t('chat.typing', {name: member.name})}
+      </Text>
+      {isMine ? (
+        <Composer chat={chat} memberName={member.name} />
+      ) : (
+        thread && <NotMine chat={chat} thread={thread} />
+      )}
+    </Stack>
+  );
+};

@@ -1,0 +1,35 @@
+import {useWindowEvent} from '@mantine/hooks';
+import {createOutbox} from '@telehealth/client/outbox';
+import {useEffect, useState} from 'react';
+import {api, serverNow} from '../../services/api.js';
+import {socket} from '../../services/socket.js';
+import {readDraft, saveDraft} from '../../services/tabStorage.js';
+
+// A chosen file can't be stored, so leaving the page with one unsent asks first.
+const storage = {
+  read: () => readDraft('outbox'),
+  write: (items) => {
+    const texts = items.filter(({photo}) => !photo);
+    saveDraft('outbox', texts.length > 0 && texts);
+  },
+};
+
+export const useOutbox = () => {
+  const [outbox] = useState(() =>
+    createOutbox({
+      api,
+      socket,
+      storage,
+      now: serverNow,
+      newId: () => crypto.randomUUID(),
+    }),
+  );
+  useEffect(() => outbox.start(), [outbox]);
+  useWindowEvent(
+    'beforeunload',
+    (event) =>
+      outbox.getState().items.some(({photo}) => photo) &&
+      event.preventDefault(),
+  );
+  return outbox;
+};

@@ -1,0 +1,41 @@
+import {Badge, Group, Stack} from '@mantine/core';
+import {formatCardNumber} from '@telehealth/rules/card';
+import {formatCpf} from '@telehealth/rules/cpf';
+import {ageOn, formatCalendarDate, serviceDate} from '@telehealth/rules/dates';
+import i18next from 'i18next';
+import {useTranslation} from 'react-i18next';
+import {Facts} from '../../components/Facts.jsx';
+import {StatusBadge} from '../../components/StatusBadge.jsx';
+import {serverNow} from '../../services/api.js';
+
+export const describeAge = ({birthDate}) =>
+  i18next.t('record.age', {count: ageOn(birthDate, serviceDate(serverNow()))});
+
+const loginState = ({hasLogin, identityConfirmed}) => {
+  if (!hasLogin) {
+    return ['noLogin', 'gray'];
+  }
+  return identityConfirmed ? ['confirmed', 'green'] : ['unconfirmed', 'yellow'];
+};
+
+export const Identity = ({member}) => {
+  const {t} = useTranslation();
+  const [login, color] = loginState(member);
+  return (
+    <Stack gap="sm">
+      <Group gap="xs">
+        <StatusBadge status={member.status} />
+        <Badge color={color}>{t(`record.login.${login}`)}</Badge>
+      </Group>
+      <Facts
+        facts={[
+          ['CPF', formatCpf(member.cpf)],
+          [t('record.birthDate'), formatCalendarDate(member.birthDate)],
+          [t('record.phone'), member.phone],
+          [t('record.card'), formatCardNumber(member.cardNumber)],
+          [t('record.plan'), member.planName],
+        ]}
+      />
+    </Stack>
+  );
+};

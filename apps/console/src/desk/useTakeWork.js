@@ -1,0 +1,25 @@
+import {useAction} from '../hooks/useAction.js';
+import {useMe} from '../hooks/useMe.js';
+import {api} from '../services/api.js';
+import {useDesk} from './context.js';
+import {setDuty} from './DutyTools.jsx';
+
+// Claims a waiting chat or accepts a waiting call. Whoever does so is on duty.
+export const useTakeWork = () => {
+  const {onDuty} = useMe();
+  const {line} = useDesk();
+  return useAction(
+    async ({type, work}) => {
+      if (!onDuty) {
+        await setDuty(true);
+      }
+      if (type === 'chat') {
+        await api.post(`/api/threads/${work.id}/claim`);
+      } else {
+        await api.post(`/api/calls/${work.id}/accept`);
+        line.answerHere(work.id);
+      }
+    },
+    {refresh: ['queue']},
+  );
+};

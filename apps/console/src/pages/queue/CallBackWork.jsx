@@ -1,0 +1,38 @@
+import {Alert, Anchor, Stack} from '@mantine/core';
+import {IconPhoneOutgoing} from '@tabler/icons-react';
+import {useTranslation} from 'react-i18next';
+import {useNavigate} from 'react-router';
+import {PhoneCallForm} from '../../desk/PhoneCallForm.jsx';
+import {formatDateTime} from '../../utils/format.js';
+import {Work} from './Work.jsx';
+
+export const CallBackWork = ({item}) => {
+  const {t} = useTranslation();
+  const navigate = useNavigate();
+  const {id, member, memberId, createdAt} = item.work;
+  return (
+    <Work item={item}>
+      <Stack p="lg">
+        <Alert role="note" icon={<IconPhoneOutgoing aria-hidden />}>
+          {t('queue.callBackHelp', {when: formatDateTime(createdAt)})}{' '}
+          {member.phone ? (
+            <Anchor
+              display="block"
+              href={`tel:${member.phone.replace(/[^\d+]/g, '')}`}
+              fw={800}
+              size="xl">
+              {member.phone}
+            </Anchor>
+          ) : (
+            t('queue.noPhone')
+          )}
+        </Alert>
+        <PhoneCallForm
+          memberId={memberId}
+          callRequestId={id}
+          onSigned={() => navigate('/queue')}
+        />
+      </Stack>
+    </Work>
+  );
+};

@@ -1,0 +1,82 @@
+import {Button, Paper, Text} from '@mantine/core';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useNavigate} from 'react-router';
+import {ChatPanel} from '../../desk/chat/ChatPanel.jsx';
+import {chatDraftKey} from '../../desk/chat/Composer.jsx';
+import {useChat} from '../../desk/chat/useChat.js';
+import {summaryDraftKey, SummaryForm} from '../../desk/SummaryForm.jsx';
+import {useStore} from '../../hooks/useStore.js';
+import {api} from '../../services/api.js';
+import {readDraft, saveDraft} from '../../services/tabStorage.js';
+import {HandOverMenu} from './HandOverMenu.jsx';
+import {Work} from './Work.jsx';
+
+export const ChatWork = ({item}) => {
+  const {t} = useTranslation();
+  const navigate = useNavigate();
+  const {work: thread, waiting} = item;
+  const chat = useChat(thread.id);
+  const hasUnsent = useStore(chat).unsent.length > 0;
+  const draftKey = summaryDraftKey(thread.memberId, 'chat');
+  // 'drafted' shows an earlier draft without taking the focus from the reply.
+  const [closing, setClosing] = useState(
+    () => readDraft(draftKey) && 'drafted',
+  );
+
+  // Only a chat's owner is sent its messages; anyone else learns from the Queue.
+  useEffect(() => {
+    if (chat.getState().loaded && thread.lastSeq > chat.lastSeenSeq()) {
+      chat.sync();
+    }
+  }, [chat, thread]);
+
+  const close = (notes) =>
+    api.post(`/api/threads/${thread.id}/close`, {
+      ...notes,
+      lastSeq: chat.lastSeenSeq(),
+    });
+  const leave = () => {
+    saveDraft(chatDraftKey(thread.id), null);
+    navigate('/queue');
+  };
+
+  return (
+    <Work
+      item={item}
+      actions={
+        !waiting && (
+          <>
+            <HandOverMenu thread={thread} disabled={hasUnsent} />
+            <Button
+              variant="outline"
+              aria-expanded={Boolean(closing)}
+              onClick={() => setClosing(!closing && 'asked')}>
+              {t('chat.close')}
+            </Button>
+          </>
+        )
+      }
+      aside={
+        !waiting &&
+        closing && (
+          <Paper bg="var(--wash)" p="sm">
+            <SummaryForm
+              draftKey={draftKey}
+              autoFocus={closing === 'asked'}
+              submit={hasUnsent ? undefined : close}
+              submitLabel={!hasUnsent && t('chat.signAndClose')}
+              onSigned={leave}>
+              {hasUnsent && (
+                <Text size="xs" fw={700}>
+                  {t('chat.unsentFirst')}
+                </Text>
+              )}
+            </SummaryForm>
+          </Paper>
+        )
+      }>
+      <ChatPanel chat={chat} member={thread.member} />
+    </Work>
+  );
+};
