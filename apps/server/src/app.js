@@ -3,7 +3,7 @@ import autoload from '@fastify/autoload';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import {Problem} from '@telehealth/rules/problems';
-import Fastify from 'fastify';
+import Fastify, {LogController} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {answerError, validateWithZod} from './http/errors.js';
 import {guardRoutes} from './http/guard.js';
@@ -27,7 +27,7 @@ const describeApi = (app) =>
 export const assembleApp = (context) => {
   const app = Fastify({
     loggerInstance: context.log,
-    disableRequestLogging: true,
+    logController: new LogController({disableRequestLogging: true}),
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: answerError,
   });

@@ -1,32 +1,105 @@
-import {isClinical} from '@telehealth/rules/access';
-import {dutyInput} from '@telehealth/rules/schemas/care';
+import {HOUR} from '@telehealth/rules/dates';
+import * as inputs from '@telehealth/rules/schemas/accounts';
+import {bearerToken} from '../../http/guard.js';
 import {allow, noContent} from '../../http/route.js';
-import {watchAbsences} from './absence.js';
-import {relayQueueChanges} from './announce.js';
-import {setDuty} from './duty.js';
-import {markSeen, readAvailability} from './presence.js';
-import {readQueue} from './queue.js';
+import {readCard, readProfile} from './profile.js';
+import {
+  confirmRecoveryEmail,
+  forgotPassword,
+  proposeRecoveryEmail,
+  resetPassword,
+} from './recovery.js';
+import {
+  changePassword,
+  confirmPassword,
+  firstAccess,
+  signIn,
+  signOut,
+} from './signIn.js';
 
 export default async (app, {context}) => {
-  app.get(
-    '/api/availability',
-    allow('signedIn', 'Whether anyone is on duty'),
-    () => readAvailability(context),
+  app.post(
+    '/api/auth/first-access',
+    allow('anyone', 'Create a member’s login', {body: inputs.firstAccessInput}),
+    ({body, ip}) => firstAccess(context, body, ip),
   );
-  app.get(
-    '/api/queue',
-    allow('clinical', 'The work waiting for my role'),
-    ({actor}) => readQueue(context, actor),
+  app.post(
+    '/api/auth/sign-in',
+    allow('anyone', 'Sign in by CPF or e-mail', {body: inputs.signInInput}),
+    ({body, ip}) => signIn(context, body, ip),
   );
-  app.put(
-    '/api/me/duty',
-    allow('clinical', 'Go on or off duty', {body: dutyInput}),
-    noContent(({actor, body}) => setDuty(context, actor, body.onDuty)),
+  app.post(
+    '/api/auth/sign-out',
+    allow('signedIn', 'Revoke this token'),
+    noContent((request) =>
+      signOut(context, request.actor, bearerToken(request)),
+    ),
+  );
+  app.post(
+    '/api/auth/forgot-password',
+    allow('anyone', 'Mail a reset code', {body: inputs.forgotPasswordInput}),
+    noContent(({body, ip}) => forgotPassword(context, body, ip)),
+  );
+  app.post(
+    '/api/auth/reset-password',
+    allow('anyone', 'Set a password with a mailed code', {
+      body: inputs.resetPasswordInput,
+    }),
+    ({body, ip}) => resetPassword(context, body, ip),
   );
 
-  context.hub.onConnect(
-    (actor) => isClinical(actor) && markSeen(context, [actor.id]),
+  app.get('/api/me', allow('signedIn', 'The signed-in person'), ({actor}) =>
+    readProfile(context, actor),
   );
-  relayQueueChanges(context);
-  watchAbsences(context);
+  app.get('/api/card', allow('member', 'The member’s card'), ({actor}) =>
+    readCard(context, actor),
+  );
+  app.post(
+    '/api/me/password',
+    allow('signedIn', 'Change the password', {
+      body: inputs.changePasswordInput,
+    }),
+    noContent((request) =>
+      changePassword(context, request, request.body, bearerToken(request)),
+    ),
+  );
+  app.post(
+    '/api/me/unlock',
+    allow('staff', 'Check the password after idleness', {
+      body: inputs.unlockInput,
+    }),
+    noContent((request) =>
+      confirmPassword(context, request, request.body.password),
+    ),
+  );
+  app.post(
+    '/api/me/recovery-email',
+    allow('member', 'Mail a code to a recovery address', {
+      body: inputs.recoveryEmailInput,
+    }),
+    noContent((request) =>
+      proposeRecoveryEmail(context, request, request.body),
+    ),
+  );
+  app.post(
+    '/api/me/recovery-email/confirm',
+    allow('member', 'Confirm the recovery address', {
+      body: inputs.emailCodeInput,
+    }),
+    noContent((request) =>
+      confirmRecoveryEmail(context, request, request.body),
+    ),
+  );
+
+  context.deadlines.add(
+    async (now) => {
+      for (const table of ['tokens', 'emailCodes', 'attempts']) {
+        await context.db
+          .deleteFrom(table)
+          .where('expiresAt', '<', now)
+          .execute();
+      }
+    },
+    {everyMs: HOUR},
+  );
 };

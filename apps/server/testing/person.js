@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {createApi} from '@telehealth/client/api';
 import {Problem} from '@telehealth/rules/problems';
@@ -67,6 +68,8 @@ export const openSocket = async (url, token) => {
     closed,
     ask,
     next,
+    say: (threadId, text, id = randomUUID()) =>
+      ask('message.send', {id, threadId, text}),
     close: () => {
       socket.close();
       return closed;

@@ -103,6 +103,15 @@ export const startStandIn = async ({now, env} = {}) => {
       return standIn.context.deadlines.sweep();
     },
     advance: (ms) => standIn.travelTo(+clock.now() + ms),
+    setStatus: async ({id}, status) => {
+      const {db, actors} = standIn.context;
+      await db
+        .updateTable('members')
+        .set({status})
+        .where('id', '=', id)
+        .execute();
+      actors.changed([id]);
+    },
     restart: async (whileDown) => {
       await standIn.halt();
       await whileDown?.();
