@@ -1,3 +1,3 @@
 <resources>
-  <string name="app_name">Telehealth</string>
+  <string name="app_name">Telehealth Guidance</string>
 </resources>
