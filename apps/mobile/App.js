@@ -1,0 +1,27 @@
+import {ThemeProvider} from '@rneui/themed';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useColorScheme} from 'react-native';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {THEMES} from './src/assets/styles/theme';
+import AppFrame from './src/components/AppFrame';
+import Shell from './src/Shell';
+import {queryClient} from './src/services/queries';
+import {store} from './src/store';
+
+const App = ({children = <Shell />}) => (
+  <Provider store={store}>
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider theme={THEMES[useColorScheme()] ?? THEMES.light}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <AppFrame>{children}</AppFrame>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </ThemeProvider>
+    </QueryClientProvider>
+  </Provider>
+);
+
+export default App;

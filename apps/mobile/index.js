@@ -1,0 +1,8 @@
+import 'react-native-get-random-values';
+import './src/background/crashReports';
+import './src/background/alarms';
+import './src/background/calls';
+import {registerRootComponent} from 'expo';
+import App from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,1 @@
+// Registers the handler of notification actions, which runs with no screen.

@@ -1,0 +1,1 @@
+// Registers what a call needs while the app is in the background.

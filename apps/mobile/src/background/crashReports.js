@@ -1,0 +1,1 @@
+// Starts crash reporting before anything else runs.

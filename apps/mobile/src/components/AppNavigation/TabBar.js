@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {makeStyles} from '../../assets/styles/theme';
+import {RADIUS, SPACE} from '../../assets/styles/variables';
+import {Badge, Icon, Text, Touchable} from '../Common';
+
+const useStyles = makeStyles(({colors}) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.ground,
+  },
+  tab: {flex: 1, alignItems: 'center', paddingVertical: SPACE.xs},
+  icon: {paddingHorizontal: 14, paddingVertical: 3, borderRadius: RADIUS.sheet},
+  current: {backgroundColor: colors.tint},
+  badge: {position: 'absolute', top: -3, right: -3},
+}));
+
+const TabBar = ({tabs, state, navigation, insets}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {tabs.map(({name, icon, badge}, index) => {
+        const current = index === state.index;
+        const label = t(`tabs.${name}`);
+        const color = current ? 'heading' : 'muted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={current}
+            aria-label={
+              badge > 0 ? t('common.unread', {label, count: badge}) : label
+            }
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}>
+            <View style={[styles.icon, current && styles.current]}>
+              <Icon name={current ? icon : `${icon}-outline`} color={color} />
+              <Badge count={badge} style={styles.badge} />
+            </View>
+            <Text
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+export default TabBar;

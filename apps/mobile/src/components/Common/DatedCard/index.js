@@ -1,0 +1,72 @@
+import {View} from 'react-native';
+import layout from '../../../assets/styles/partials/layout';
+import {makeStyles} from '../../../assets/styles/theme';
+import {SPACE} from '../../../assets/styles/variables';
+import {formatAs, formatDate} from '../../../utils/format';
+import Card from '../Card';
+import Pill from '../Pill';
+import Text from '../Text';
+
+const useStyles = makeStyles(({colors}) => ({
+  card: {flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden'},
+  block: {
+    minWidth: 60,
+    alignItems: 'center',
+    padding: SPACE.sm,
+    backgroundColor: colors.brand,
+  },
+  body: {padding: SPACE.sm, justifyContent: 'center'},
+}));
+
+const BlockText = (props) => (
+  <Text
+    variant="label"
+    color="onBrand"
+    maxFontSizeMultiplier={1.4}
+    {...props}
+  />
+);
+
+// The blue block shows `date` (with its year if `showYear`), or else the text
+// in `block`, such as a time. `pill` is {label, tone}.
+const DatedCard = ({
+  date,
+  showYear,
+  block,
+  title,
+  subtitle,
+  pill,
+  children,
+  ...props
+}) => {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card} {...props}>
+      {block ? (
+        <View style={[styles.block, layout.centered]}>
+          <BlockText variant="heading">{block}</BlockText>
+        </View>
+      ) : (
+        <View
+          accessible
+          role="img"
+          aria-label={formatDate(date)}
+          style={styles.block}>
+          <BlockText>{formatAs(date, 'MMM').toUpperCase()}</BlockText>
+          <BlockText variant="display">{formatAs(date, 'D')}</BlockText>
+          {showYear && <BlockText>{formatAs(date, 'YYYY')}</BlockText>}
+        </View>
+      )}
+      <View style={[layout.fill, layout.tight, styles.body]}>
+        <View>
+          <Text variant="heading">{title}</Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
+        {pill && <Pill {...pill} />}
+        {children}
+      </View>
+    </Card>
+  );
+};
+
+export default DatedCard;

@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {useConfig} from '../../hook/useAccount';
+import {dial} from '../../utils/dial';
+import {Button} from '../Common';
+
+// The 24h number, for screens that are seen before signing in.
+const ServiceLine = () => {
+  const {t} = useTranslation();
+  const number = useConfig()?.phoneNumber;
+  return number ? (
+    <Button
+      variant="text"
+      icon="phone"
+      title={t('care.callHint', {number})}
+      onPress={() => dial(number)}
+    />
+  ) : null;
+};
+
+export default ServiceLine;

@@ -1,0 +1,31 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {confirm} from '../utils/feedback';
+
+// Asks before a screen with unsaved input is left. Returns the function that
+// goes back without asking, for after a save.
+export const useLeaveGuard = (unsaved) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const saved = useRef(false);
+
+  usePreventRemove(unsaved, async ({data}) => {
+    if (
+      saved.current ||
+      (await confirm({
+        title: t('form.discardTitle'),
+        confirmLabel: t('form.discard'),
+        cancelLabel: t('form.keepEditing'),
+        danger: true,
+      }))
+    ) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return () => {
+    saved.current = true;
+    navigation.goBack();
+  };
+};

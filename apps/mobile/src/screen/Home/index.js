@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Slot} from '../../areas';
+import layout from '../../assets/styles/partials/layout';
+import {makeStyles} from '../../assets/styles/theme';
+import {RADIUS, SPACE} from '../../assets/styles/variables';
+import {Screen, Text} from '../../components/Common';
+import CardRow from '../../components/MemberCard/CardRow';
+import CallAction from '../../components/ServiceLine/CallAction';
+import {useMember} from '../../hook/useAccount';
+import {queryClient} from '../../services/queries';
+import GuidanceNotice from './_Partials/GuidanceNotice';
+
+const useStyles = makeStyles(({colors}) => ({
+  banner: {
+    gap: SPACE.sm + SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.md + RADIUS.sheet,
+    backgroundColor: colors.brand,
+  },
+  sheet: {
+    marginTop: -RADIUS.sheet,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.ground,
+  },
+}));
+
+const Home = () => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const name = useMember()?.name.split(' ')[0];
+  return (
+    <View style={layout.fill}>
+      <Screen
+        tab
+        padded={false}
+        title={name ? t('home.greeting', {name}) : t('tabs.Home')}
+        onRefresh={() => queryClient.invalidateQueries()}>
+        <View style={styles.banner}>
+          <Text variant="large" color="onBrand">
+            {t('home.banner')}
+          </Text>
+          <View style={layout.wrap}>
+            <CallAction tile />
+            <Slot name="careActions" tile />
+          </View>
+        </View>
+        <View style={[styles.sheet, layout.padded, layout.loose]}>
+          <CardRow />
+          <Slot name="homeSections" />
+        </View>
+      </Screen>
+      <GuidanceNotice />
+    </View>
+  );
+};
+
+export default Home;

@@ -1,0 +1,2 @@
+// The native projects link the fonts, so they are there before any code runs.
+export const loadFonts = () => {};

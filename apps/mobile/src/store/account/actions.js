@@ -1,0 +1,58 @@
+import {Problem} from '@telehealth/rules/problems';
+import {flushStore, store} from '..';
+import {
+  configQuery,
+  fetchTokenHolder,
+  memberQuery,
+  revokeToken,
+} from '../../services/account';
+import {saveOfflineQueries} from '../../services/offlineQueries';
+import {queryClient} from '../../services/queries';
+import {dropToken, keepToken, token} from '../../services/token';
+import {accountVault} from '../../services/vault';
+import {accountOpened, accountWiped} from '.';
+
+// With no network the server can't be told, and the token is forgotten anyway.
+const revokeQuietly = (value) => revokeToken(value).catch(() => {});
+
+// `wipeAreas` removes what the areas keep outside the store, such as files.
+const wipeAccount = async (wipeAreas) => {
+  store.dispatch(accountWiped());
+  // The config stays: Sign-in shows the 24h number with no network.
+  queryClient.removeQueries({
+    predicate: ({queryKey}) => queryKey[0] !== configQuery.queryKey[0],
+  });
+  // A full disk must not stop the wipe.
+  await flushStore().catch(() => {});
+  await accountVault.clear();
+  await saveOfflineQueries();
+  await wipeAreas();
+};
+
+export const startSignIn = async (newToken, wipeAreas) => {
+  const member = await fetchTokenHolder(newToken);
+  if (member.role !== 'member') {
+    revokeQuietly(newToken);
+    throw new Problem('forbidden');
+  }
+  const {loginId} = store.getState().account;
+  if (loginId && loginId !== member.loginId) {
+    await wipeAccount(wipeAreas);
+  }
+  queryClient
+    .getQueryCache()
+    .build(queryClient, queryClient.defaultQueryOptions(memberQuery))
+    .setData(member);
+  store.dispatch(accountOpened(member.loginId));
+  await flushStore();
+  await keepToken(newToken);
+};
+
+export const endSignIn = async (wipeAreas) => {
+  revokeQuietly(token.get());
+  try {
+    await dropToken();
+  } finally {
+    await wipeAccount(wipeAreas);
+  }
+};

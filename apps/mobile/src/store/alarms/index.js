@@ -1,0 +1,5 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const slice = createSlice({name: 'alarms', initialState: {}, reducers: {}});
+
+export default slice.reducer;
