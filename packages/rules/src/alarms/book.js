@@ -35,7 +35,10 @@ export const alarmById = (book, id) =>
   book.alarms.find((alarm) => alarm.id === id);
 export const listedAlarms = (book) =>
   book.alarms.filter((alarm) => !alarm.deleted);
-export const lastFiring = (dose) => dose.ring?.at ?? dose.dueAt;
+// Names an alarm on the lock screen without telling what it is for.
+export const alarmNumber = (book, id) =>
+  book.alarms.findIndex((alarm) => alarm.id === id) + 1;
+const lastFiring = (dose) => dose.ring?.at ?? dose.dueAt;
 
 // Tells the doses that have still to ring from those already dealt with.
 export const stillToRing = (book, now) => {

@@ -3,7 +3,7 @@ import {advance, stillToRing} from './book.js';
 import {REMIND_AGAIN_AFTER, groupBy} from './log.js';
 import {doseNotificationId, notificationId} from './notificationIds.js';
 import {leftOutBy, seriesOf, shareRepeats} from './repeats.js';
-import {dosesAfter, takeDoses} from './schedule.js';
+import {dosesAfter} from './schedule.js';
 import {needsRefill} from './stock.js';
 
 // Android wakes the app at every ring, which tops its one-shots up. iOS does
@@ -44,16 +44,35 @@ const urgentRings = (book, moment) =>
       })),
   ].filter(({at}) => at > moment.now);
 
+// The alarms' doses in order, as far as `moments` different times reach.
+const earliestDoses = (streams, moments) => {
+  const heads = streams.map((stream) => ({stream, dose: stream.next().value}));
+  const doses = [];
+  for (let taken = 0; taken < moments; taken += 1) {
+    const dueAt = Math.min(...heads.map(({dose}) => dose?.dueAt ?? Infinity));
+    for (const head of heads) {
+      while (head.dose?.dueAt === dueAt) {
+        doses.push(head.dose);
+        head.dose = head.stream.next().value;
+      }
+    }
+  }
+  return doses;
+};
+
+function* only(doses, ...tests) {
+  for (const dose of doses) {
+    if (tests.every((passes) => passes(dose))) {
+      yield dose;
+    }
+  }
+}
+
 const oneShots = (book, repeats, upcoming, now) =>
   [
-    ...book.alarms.flatMap((alarm) => {
-      const isLeftOut = leftOutBy(repeats, alarm);
-      return isLeftOut
-        ? upcoming(alarm, isLeftOut).map((dose) =>
-            ringFor('dose', dose, dose.dueAt),
-          )
-        : [];
-    }),
+    ...upcoming((alarm) => leftOutBy(repeats, alarm)).map((dose) =>
+      ringFor('dose', dose, dose.dueAt),
+    ),
     ...book.reminders
       .filter(({at}) => at > now)
       .map(({id, at, startsAt}) => ({
@@ -67,10 +86,9 @@ const oneShots = (book, repeats, upcoming, now) =>
 const secondReminders = (book, upcoming, now) =>
   [
     ...openRings(book).filter(({kind, at}) => kind === 'again' && at > now),
-    ...book.alarms
-      .filter(({remindAgain}) => remindAgain)
-      .flatMap((alarm) => upcoming(alarm))
-      .map((dose) => ringFor('again', dose, dose.dueAt + REMIND_AGAIN_AFTER)),
+    ...upcoming(({remindAgain}) => remindAgain && (() => true)).map((dose) =>
+      ringFor('again', dose, dose.dueAt + REMIND_AGAIN_AFTER),
+    ),
   ].sort(byTime);
 
 // Takes rings in order until the room is full. Past the first `ownButtons`,
@@ -125,12 +143,18 @@ export const planNotifications = (earlier, moment, limits, held = 0) => {
   const {now, zone} = moment;
   const book = advance(earlier, moment);
   const isWanted = stillToRing(book, now);
-  // One more than could ever fit shows whether something is left out.
-  const upcoming = (alarm, also = () => true) =>
-    takeDoses(dosesAfter(alarm, now, zone), {
-      count: limits.pending + 1,
-      where: (dose) => isWanted(dose) && also(dose),
-    });
+  // `choose` gives a test for an alarm's doses, or nothing to leave it out.
+  // One more than could ever fit shows whether something is left over.
+  const upcoming = (choose) =>
+    earliestDoses(
+      book.alarms.flatMap((alarm) => {
+        const isChosen = choose(alarm);
+        return isChosen
+          ? [only(dosesAfter(alarm, now, zone), isWanted, isChosen)]
+          : [];
+      }),
+      limits.pending + 1,
+    );
 
   const urgent = urgentRings(book, moment)
     .sort(byTime)

@@ -116,8 +116,9 @@ export const takeInTransfer = (earlier, {alarms, rows}, moment) => {
   return {
     ...book,
     alarms: [
-      ...book.alarms.filter(({id}) => !added.some((alarm) => alarm.id === id)),
-      ...added,
+      ...new Map(
+        [...book.alarms, ...added].map((alarm) => [alarm.id, alarm]),
+      ).values(),
     ],
     open: book.open.filter((dose) => !done.has(doseKey(dose))),
     log: mergeRows(book.log, rows),

@@ -33,14 +33,18 @@ const askOffset = (instant, timeZone) => {
 };
 
 const sampledOffset = (instant, zone) => {
-  const key = `${zone}${instant}`;
-  if (!offsets.has(key)) {
-    offsets.set(key, askOffset(instant, zone));
+  if (!offsets.has(zone)) {
+    offsets.set(zone, new Map());
   }
-  return offsets.get(key);
+  const known = offsets.get(zone);
+  const minute = instant / MINUTE;
+  if (!known.has(minute)) {
+    known.set(minute, askOffset(instant, zone));
+  }
+  return known.get(minute);
 };
 
-export const floorTo = (instant, step) => Math.floor(instant / step) * step;
+const floorTo = (instant, step) => Math.floor(instant / step) * step;
 
 // Intl is slow, so it is asked about single minutes only on a clock-change day.
 export const offsetAt = (instant, zone) => {
