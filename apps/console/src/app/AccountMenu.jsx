@@ -4,19 +4,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../components/Dialog.jsx';
 import {useMe} from '../hooks/useMe.js';
-import {api, signOut} from '../services/api.js';
+import {signOut} from '../services/api.js';
 import {hasUnsentWork} from '../services/tabStorage.js';
 
 export const AccountMenu = ({onLock}) => {
   const {t} = useTranslation();
   const me = useMe();
   const [asking, setAsking] = useState(false);
-  const leave = async () => {
-    if (me.onDuty) {
-      await Promise.allSettled([api.put('/api/me/duty', {onDuty: false})]);
-    }
-    await signOut();
-  };
   return (
     <>
       <Menu position="bottom-end">
@@ -36,7 +30,7 @@ export const AccountMenu = ({onLock}) => {
           <Menu.Item
             leftSection={<IconLogout size={18} />}
             onClick={() =>
-              me.onDuty || hasUnsentWork() ? setAsking(true) : leave()
+              me.onDuty || hasUnsentWork() ? setAsking(true) : signOut()
             }>
             {t('shell.signOut')}
           </Menu.Item>
@@ -47,7 +41,7 @@ export const AccountMenu = ({onLock}) => {
           danger
           title={t('shell.signOutTitle')}
           confirmLabel={t('shell.signOut')}
-          onConfirm={leave}
+          onConfirm={signOut}
           onClose={() => setAsking(false)}>
           {me.onDuty && t('shell.signOutOnDuty')}{' '}
           {hasUnsentWork() && t('shell.signOutUnsent')}

@@ -14,6 +14,10 @@ body {
   --input-bg: var(--ground);
 }
 
+.mantine-Input-input:focus {
+  box-shadow: 0 0 0 1px var(--input-bd);
+}
+
 .mantine-InputWrapper-label,
 .mantine-Modal-title {
   font-weight: 700;
@@ -84,10 +88,15 @@ body {
 }
 
 .facts {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 5px;
   margin: 0;
+}
+
+.facts > div {
+  flex: auto;
+  min-width: min(9rem, 45%);
 }
 
 .facts dt {

@@ -1,6 +1,6 @@
 import {Box} from '@mantine/core';
 import {IconLock} from '@tabler/icons-react';
-import {signInInput} from '@telehealth/rules/schemas/accounts';
+import {unlockInput} from '@telehealth/rules/schemas/accounts';
 import {useTranslation} from 'react-i18next';
 import {Field, Form} from '../components/Form.jsx';
 import {Empty} from '../components/QueryState.jsx';
@@ -10,9 +10,8 @@ import {api} from '../services/api.js';
 export const LockScreen = ({onUnlock}) => {
   const {t} = useTranslation();
   const form = useApiForm({
-    schema: signInInput.pick({password: true}),
+    schema: unlockInput,
     defaultValues: {password: ''},
-    fieldFor: {wrong_password: 'password'},
     submit: (values) => api.post('/api/me/unlock', values),
     onSuccess: onUnlock,
   });

@@ -4,13 +4,12 @@ import {api, serverNow} from '../services/api.js';
 import {summaryDraftKey, SummaryForm} from './SummaryForm.jsx';
 
 // The call counts from when the form opened. Its id makes a retry log it once.
-export const PhoneCallForm = ({memberId, callRequestId, ...props}) => {
+export const PhoneCallForm = ({memberId, ...props}) => {
   const {t} = useTranslation();
   const [contact] = useState(() => ({
     id: crypto.randomUUID(),
     startedAt: new Date(serverNow()),
     memberId,
-    callRequestId,
   }));
   return (
     <SummaryForm

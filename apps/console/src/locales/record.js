@@ -11,6 +11,19 @@ export default {
       confirmed: 'Photo ID confirmed',
       unconfirmed: 'Photo ID not confirmed',
     },
+    search: 'Name, CPF, card or phone',
+    find: 'Find a member',
+    findHelp:
+      'Open a member to log a phone call or write in the record. Members can see who has read their record.',
+    found_zero: 'No member matches',
+    found_one: '1 member',
+    found_other: '{{count}} members',
+    tooMany: 'Many match. Type more to narrow it down.',
+    revoke: 'Revoke login',
+    revokeTitle: 'Revoke the login of {{name}}?',
+    revoked: 'Login revoked. The member can use first access again.',
+    revokeText:
+      'For a forgotten password with no recovery e-mail, or a login that someone else claimed. It signs out every phone. First access then makes a new login, which sees the earlier record only once its photo ID is confirmed on video.',
     recent: 'Recent contacts',
     open: 'Open record',
     channels: {
@@ -39,6 +52,20 @@ export default {
       confirmed: 'Identidade confirmada',
       unconfirmed: 'Identidade não confirmada',
     },
+    search: 'Nome, CPF, carteirinha ou telefone',
+    find: 'Encontre um associado',
+    findHelp:
+      'Abra um associado para registrar uma ligação ou escrever no prontuário. O associado vê quem leu o prontuário dele.',
+    found_zero: 'Nenhum associado encontrado',
+    found_one: '1 associado',
+    found_other: '{{count}} associados',
+    tooMany: 'Há muitos resultados. Digite mais para refinar.',
+    revoke: 'Revogar login',
+    revokeTitle: 'Revogar o login de {{name}}?',
+    revoked:
+      'Login revogado. O associado pode fazer o primeiro acesso de novo.',
+    revokeText:
+      'Para senha esquecida sem e-mail de recuperação, ou login criado por outra pessoa. Todos os celulares são desconectados. O primeiro acesso cria então um novo login, que só vê o prontuário anterior depois de confirmar o documento com foto em vídeo.',
     recent: 'Contatos recentes',
     open: 'Abrir prontuário',
     channels: {

@@ -2,7 +2,6 @@ import {Button, Group, Stack, Text} from '@mantine/core';
 import {useDocumentVisibility} from '@mantine/hooks';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {refetch} from '../../hooks/useLiveData.js';
 import {useMe} from '../../hooks/useMe.js';
 import {useStore} from '../../hooks/useStore.js';
 import {useTakeWork} from '../useTakeWork.js';
@@ -46,7 +45,7 @@ export const ChatPanel = ({chat, member}) => {
 
   useEffect(() => {
     if (isReading) {
-      chat.markRead().then(() => refetch('queue'));
+      chat.markRead();
     }
   }, [chat, isReading, messages]);
 

@@ -9,7 +9,7 @@ import {Work} from './Work.jsx';
 export const CallBackWork = ({item}) => {
   const {t} = useTranslation();
   const navigate = useNavigate();
-  const {id, member, memberId, createdAt} = item.work;
+  const {member, memberId, createdAt} = item.work;
   return (
     <Work item={item}>
       <Stack p="lg">
@@ -29,7 +29,7 @@ export const CallBackWork = ({item}) => {
         </Alert>
         <PhoneCallForm
           memberId={memberId}
-          callRequestId={id}
+
           onSigned={() => navigate('/queue')}
         />
       </Stack>

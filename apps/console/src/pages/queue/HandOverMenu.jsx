@@ -4,16 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
 import {useDesk} from '../../desk/context.js';
 import {useAction} from '../../hooks/useAction.js';
-import {useMe} from '../../hooks/useMe.js';
 import {api} from '../../services/api.js';
 
 export const HandOverMenu = ({thread, disabled}) => {
   const {t} = useTranslation();
-  const me = useMe();
   const navigate = useNavigate();
-  const colleagues = useDesk().queueQuery.data.colleagues.filter(
-    ({id}) => id !== me.id,
-  );
+  const {colleagues} = useDesk().queueQuery.data;
   const handOver = useAction(
     (staffId) => api.post(`/api/threads/${thread.id}/hand-over`, {staffId}),
     {

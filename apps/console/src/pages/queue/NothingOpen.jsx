@@ -19,9 +19,7 @@ export const NothingOpen = () => {
   const {t} = useTranslation();
   const me = useMe();
   const hasLeft = Boolean(useParams()['*']);
-  const others = useDesk().queueQuery.data.colleagues.filter(
-    ({id}) => id !== me.id,
-  );
+  const {colleagues} = useDesk().queueQuery.data;
   const duty = useAction(setDuty);
   return (
     <Stack
@@ -34,9 +32,9 @@ export const NothingOpen = () => {
         <Empty
           icon={IconHeadset}
           title={t(hasLeft ? 'queue.gone' : 'queue.choose')}>
-          {others.length > 0
+          {colleagues.length > 0
             ? t('queue.alsoOnDuty', {
-                names: others.map(({name}) => name).join(', '),
+                names: colleagues.map(({name}) => name).join(', '),
               })
             : t('queue.alone')}
         </Empty>

@@ -28,7 +28,6 @@ export const SignInPage = () => {
   const form = useApiForm({
     schema: signInInput.extend({login: email}),
     defaultValues: {login: '', password: ''},
-    fieldFor: {wrong_code: 'totp'},
     submit: (credentials) =>
       signIn(credentials).catch((error) => {
         if (error.code !== 'totp_required') {
