@@ -8,6 +8,16 @@ export const discountedPriceCents = ({maxPriceCents, discountPct}) =>
 export const savingCents = (medicine) =>
   medicine.maxPriceCents - discountedPriceCents(medicine);
 
+// One box of each. A medicine that has left the catalogue has no price to add.
+export const savedTotals = (medicines) => {
+  const sum = (centsOf) =>
+    medicines.reduce(
+      (total, one) => total + (one.active ? centsOf(one) : 0),
+      0,
+    );
+  return {totalCents: sum(discountedPriceCents), savingCents: sum(savingCents)};
+};
+
 // 123456 is "1.234,56". Intl is avoided: its output differs between engines.
 export const formatAmount = (cents) =>
   (cents / 100)

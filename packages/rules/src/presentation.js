@@ -73,7 +73,9 @@ const readPack = (text, counted) => {
     PACK.exec(text) ?? [];
   const packaging = packagingText && readPackaging(packagingText);
   const size = packaging && readNumber(sizeText);
-  const fitsForm = counted ? !unit && Number.isInteger(size) : Boolean(unit);
+  const fitsForm = counted
+    ? !unit && !extras && Number.isInteger(size)
+    : Boolean(unit);
   return size && fitsForm && areAccessories(extras)
     ? {...packaging, size, unit}
     : null;

@@ -134,4 +134,4 @@ export const MATERIALS = wordSet(`
 // What comes in the box to measure or apply the medicine.
 export const ACCESSORIES = wordSet(`
   cp cop copo med ser dos dosad dosador dosadora dosif col colher cgt got aplic apl aplicador
-  adapt plas inal inalador`);
+  adapt plas`);

@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import {sql} from 'kysely';
 
 const PAGE_SIZE = 50;
 
@@ -11,8 +12,9 @@ export const changedFields = (before, after) =>
   );
 
 // Pass the change's own transaction as `db`. `subject` is the kind of thing,
-// such as 'medicine'; a change to many at once has no `subjectId`. The command
-// line has no `actor`.
+// such as 'medicine'; a change to many at once has no `subjectId`, and may
+// list each one's former value by id in `details.former`. The command line has
+// no `actor`.
 export const recordChange = (
   {db, clock},
   actor,
@@ -32,14 +34,26 @@ export const recordChange = (
     .execute();
 
 export const listChanges = async ({db}, {subject, subjectId, before}) => {
+  const former = sql`details -> 'former' -> ${subjectId ?? null}::text`;
   const rows = await db
     .selectFrom('changes')
     .leftJoin('staff', 'staff.id', 'changes.staffId')
-    .selectAll('changes')
-    .select('staff.name as staffName')
+    .select([
+      'changes.id',
+      'subject',
+      'subjectId',
+      'label',
+      'action',
+      'changedAt',
+    ])
+    .select(['staff.name as staffName', sql`details - 'former'`.as('details')])
     .where('subject', '=', subject)
     .$if(Boolean(subjectId), (query) =>
-      query.where('subjectId', '=', subjectId),
+      query
+        .select(former.as('former'))
+        .where(
+          sql`(subject_id = ${subjectId} or (subject_id is null and ${former} is not null))`,
+        ),
     )
     .$if(Boolean(before), (query) => query.where('changes.id', '<', before))
     .orderBy('changes.id', 'desc')

@@ -1,0 +1,108 @@
+import {SALT, buildIndex} from './build.js';
+import {createRanker, least} from './rank.js';
+import {createTermMatcher} from './terms.js';
+import {codeKey, isCode, isNumber, termsOf} from './words.js';
+
+const SHOWN = {
+  all: () => true,
+  active: (active) => active,
+  inactive: (active) => !active,
+};
+const INDEXED_FIELDS = [
+  'name',
+  'activeIngredient',
+  'presentation',
+  'laboratory',
+  'ggrem',
+  'barcodes',
+];
+
+const mayNameAMedicine = (term) =>
+  term.length >= 4 && !isNumber(term) && !SALT.test(term);
+
+// Ways to read the query, strictest first: the first that finds anything is
+// used, so that a look-alike is never listed among real matches.
+function* attempts(terms, match) {
+  yield {terms: terms.map(match.exact), near: false};
+  const [first, second, ...rest] = terms;
+  if (second && !isNumber(first) && !isNumber(second)) {
+    yield {terms: [first + second, ...rest].map(match.exact), near: true};
+  }
+  yield {terms: terms.map(match.near), near: true};
+  // A strength that isn't made, or a prescription's "tomar 1 ao dia".
+  const shorter = [...terms];
+  while (shorter.pop() && shorter.some(mayNameAMedicine)) {
+    yield {terms: shorter.map(match.exact), near: true};
+    yield {terms: shorter.map(match.near), near: true};
+  }
+}
+
+export const createSearchIndex = async (medicines) => {
+  const index = await buildIndex(medicines);
+  const match = createTermMatcher(index);
+  const rank = createRanker(index);
+  const medicineAt = (result) => index.medicines[result % medicines.length];
+
+  const find = (query, options) => {
+    const shownOf = (rows) => ({
+      results: rows.filter((row) => options.isShown(index.active[row])),
+      near: false,
+    });
+    if (!query) {
+      return shownOf([...index.medicines.keys()]);
+    }
+    if (isCode(query)) {
+      return shownOf(index.rowsByCode.get(codeKey(query)) ?? []);
+    }
+    const typed = termsOf(query);
+    for (const {terms, near} of typed.length ? attempts(typed, match) : []) {
+      const results = rank(terms, options);
+      if (results.length > 0) {
+        return {results, near};
+      }
+    }
+    return shownOf([]);
+  };
+
+  return {
+    // `anyField` lets a laboratory or form match by itself.
+    search: ({
+      q,
+      offset = 0,
+      limit = 20,
+      status = 'active',
+      anyField = false,
+    }) => {
+      const {results, near} = find(q, {isShown: SHOWN[status], anyField});
+      const end = offset + limit;
+      return {
+        items: least(results, end)
+          .slice(offset)
+          .map((result) => ({...medicineAt(result), nearMatch: near})),
+        total: results.length,
+        nextOffset: end < results.length ? end : null,
+      };
+    },
+
+    equivalents: (key) =>
+      (index.rowsByEquivalence.get(key) ?? [])
+        .map(medicineAt)
+        .filter(({active}) => active),
+
+    // Takes in a new price or status. False if the index must be rebuilt.
+    replace: (medicine) => {
+      const row = index.rowsById.get(medicine.id);
+      const old = index.medicines[row];
+      const fits =
+        old !== undefined &&
+        INDEXED_FIELDS.every(
+          (field) => String(old[field]) === String(medicine[field]),
+        );
+      if (fits) {
+        index.medicines[row] = medicine;
+        index.active[row] = medicine.active;
+      }
+      return fits;
+    },
+  };
+};

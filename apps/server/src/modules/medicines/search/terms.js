@@ -1,0 +1,79 @@
+import {LRUCache} from 'lru-cache';
+import {editDistance, nearTo, soundOf, startingWith} from './spelling.js';
+import {isNumber} from './words.js';
+
+// A match's cost: the lower, the higher it is shown.
+const HALF_TYPED = 12;
+const HALF_TYPED_NUMBER = 20;
+const SOUND_EDIT = 14;
+const LETTER_EDIT = 10;
+const MAX_NEAR_LENGTH = 40;
+
+// Among words that fit equally, the one on more products is the likelier.
+const rarity = ({inNames}) =>
+  Math.max(0, 6 - Math.floor(Math.log2(inNames + 1)));
+
+// Short words have too many neighbours to guess at.
+const editLimits = ({length}) => ({
+  whole: [4, 7, 11].filter((least) => length >= least).length,
+  start: [6, 10].filter((least) => length >= least).length,
+});
+
+const exactMatches = (index, term) =>
+  startingWith(index.sortedWords, term).map((text) => {
+    const word = index.words.get(text);
+    const halfTyped = isNumber(term)
+      ? HALF_TYPED_NUMBER
+      : HALF_TYPED + rarity(word);
+    return {word, cost: text === term ? 0 : halfTyped};
+  });
+
+const nearMatches = (index, term) => {
+  if (isNumber(term) || term.length < 3 || term.length > MAX_NEAR_LENGTH) {
+    return [];
+  }
+  const sound = soundOf(term);
+  // "zzzzzz" sounds like "s", which begins a tenth of the list.
+  if (sound.length * 2 <= term.length) {
+    return [];
+  }
+  return nearTo(index.sortedSounds, sound, editLimits(term)).flatMap(
+    ({text, edits, whole}) =>
+      index.wordsBySound
+        .get(text)
+        .filter((word) => !word.text.startsWith(term))
+        .map((word) => {
+          const compared = whole ? word.text : word.text.slice(0, term.length);
+          const cost =
+            edits * SOUND_EDIT +
+            editDistance(term, compared) * LETTER_EDIT +
+            (whole ? 0 : HALF_TYPED) +
+            rarity(word);
+          return {word, cost};
+        }),
+  );
+};
+
+const withRowCount = (matches) => ({
+  matches,
+  rowCount: matches.reduce((sum, {word}) => sum + word.rows.length, 0),
+});
+
+// Finds the index's words that a typed word may stand for. Only this step is
+// remembered; rows, order and prices are worked out for every search.
+export const createTermMatcher = (index) => {
+  const remembered = (match) => {
+    const cache = new LRUCache({
+      max: 5000,
+      memoMethod: (term) => withRowCount(match(term)),
+    });
+    return (term) => cache.memo(term);
+  };
+  return {
+    exact: remembered((term) => exactMatches(index, term)),
+    near: remembered((term) => [
+      ...exactMatches(index, term),
+      ...nearMatches(index, term),
+    ]),
+  };
+};
