@@ -1,16 +1,20 @@
 import {Slot, fromAreas} from './areas';
 import AppNavigation from './components/AppNavigation';
+import CrashBoundary from './components/CrashBoundary';
 import StartUp from './components/StartUp';
 import {useSignedIn} from './hook/useAccount';
 import {useAccountRefresh} from './hook/useAccountRefresh';
 import {useDeviceState} from './hook/useDeviceState';
 
+// The inner boundary lets a call go on when a screen fails.
 const Running = () => {
   useDeviceState();
   useAccountRefresh();
   return (
     <>
-      <AppNavigation routes={fromAreas('routes')} />
+      <CrashBoundary>
+        <AppNavigation routes={fromAreas('routes')} />
+      </CrashBoundary>
       <Slot name="deviceLayers" />
       {useSignedIn() && <Slot name="layers" />}
     </>
@@ -19,7 +23,9 @@ const Running = () => {
 
 const Shell = () => (
   <StartUp>
-    <Running />
+    <CrashBoundary>
+      <Running />
+    </CrashBoundary>
   </StartUp>
 );
 

@@ -7,7 +7,6 @@ export default {
       submit: 'Sign in',
       firstAccess: 'First access',
       forgot: 'Forgot password',
-      membersOnly: 'This app is for members. Staff sign in at the console.',
       ended: 'Please sign in again. Nothing on this phone was lost.',
     },
     firstAccess: {
@@ -67,8 +66,6 @@ export default {
       submit: 'Entrar',
       firstAccess: 'Primeiro acesso',
       forgot: 'Esqueci a senha',
-      membersOnly:
-        'Este aplicativo é para associados. A equipe entra pelo console.',
       ended: 'Entre de novo, por favor. Nada se perdeu neste celular.',
     },
     firstAccess: {

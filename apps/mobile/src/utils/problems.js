@@ -1,5 +1,6 @@
 import {fieldProblemCode, problemText} from '@telehealth/rules/problems';
 import i18n from '../locales';
+import {toast} from './feedback';
 
 // The words for a Problem, or for any other error, in the member's language.
 export const problemMessage = (error) =>
@@ -12,3 +13,5 @@ export const fieldMessage = (error) =>
     code: fieldProblemCode(error.message),
     details: error.details,
   });
+
+export const toastProblem = (error) => toast(problemMessage(error));

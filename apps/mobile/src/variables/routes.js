@@ -4,6 +4,7 @@ export const ROUTES = {
   FIRST_ACCESS: 'FirstAccess',
   FORGOT_PASSWORD: 'ForgotPassword',
   RESET_PASSWORD: 'ResetPassword',
+  UPDATE: 'Update',
   TABS: 'Tabs',
   HOME: 'Home',
   CARE: 'Care',

@@ -44,6 +44,11 @@ export default {
     'The sign-in or password is wrong',
     'Login ou senha incorretos',
   ],
+  members_only: [
+    403,
+    'This app is for members. Staff sign in at the console.',
+    'Este aplicativo é para associados. A equipe entra pelo console.',
+  ],
   wrong_password: [403, 'The password is wrong', 'Senha incorreta'],
   email_shared: [
     409,

@@ -3,16 +3,31 @@ import {createStackNavigator} from '@react-navigation/stack';
 import layout from '../../assets/styles/partials/layout';
 import {useColors} from '../../assets/styles/theme';
 import {useSignedIn} from '../../hook/useAccount';
+import {useOutdated} from '../../hook/useOutdated';
 import {navigationRef, openWaitingScreen} from '../../utils/navigation';
 
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: layout.fill};
 
+const useVisitor = () => {
+  const signedIn = useSignedIn();
+  if (useOutdated()) {
+    return 'outdated';
+  }
+  return signedIn ? 'member' : 'guest';
+};
+
+const opensTo =
+  (visitor) =>
+  ({access = 'member'}) =>
+    access === 'anyone' || [access].flat().includes(visitor);
+
 // A route is {name, load, access, options}. `load` is first called when the
-// screen opens. `access` is 'member' (the default), 'guest' or 'anyone'.
+// screen opens. `access` is 'anyone', or one or more of 'member' (the default),
+// 'guest' and 'outdated'.
 const AppNavigation = ({routes}) => {
   const {ground} = useColors();
-  const visitor = useSignedIn() ? 'member' : 'guest';
+  const visitor = useVisitor();
   const theme = {
     ...DefaultTheme,
     colors: {...DefaultTheme.colors, background: ground},
@@ -24,17 +39,15 @@ const AppNavigation = ({routes}) => {
       documentTitle={{enabled: false}}
       onReady={openWaitingScreen}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {routes
-          .filter(({access = 'member'}) => [visitor, 'anyone'].includes(access))
-          .map(({name, load, options}) => (
-            <Stack.Screen
-              key={name}
-              navigationKey={visitor}
-              name={name}
-              getComponent={load}
-              options={options}
-            />
-          ))}
+        {routes.filter(opensTo(visitor)).map(({name, load, options}) => (
+          <Stack.Screen
+            key={name}
+            navigationKey={visitor}
+            name={name}
+            getComponent={load}
+            options={options}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,15 +3,13 @@ import {useConfig} from '../../hook/useAccount';
 import {configQuery} from '../../services/account';
 import {queryClient} from '../../services/queries';
 import {dial} from '../../utils/dial';
-import {toast} from '../../utils/feedback';
-import {problemMessage} from '../../utils/problems';
+import {toastProblem} from '../../utils/problems';
 import {CareAction, useWhenActive} from '../Common';
 
 const callService = () =>
-  queryClient.ensureQueryData({...configQuery, networkMode: 'always'}).then(
-    ({phoneNumber}) => dial(phoneNumber),
-    (error) => toast(problemMessage(error)),
-  );
+  queryClient
+    .ensureQueryData({...configQuery, networkMode: 'always'})
+    .then(({phoneNumber}) => dial(phoneNumber), toastProblem);
 
 const CallAction = ({tile}) => {
   const {t} = useTranslation();

@@ -10,6 +10,7 @@ import CallAction from '../../components/ServiceLine/CallAction';
 import {useMember} from '../../hook/useAccount';
 import {queryClient} from '../../services/queries';
 import GuidanceNotice from './_Partials/GuidanceNotice';
+import RecoveryInvite from './_Partials/RecoveryInvite';
 
 const useStyles = makeStyles(({colors}) => ({
   banner: {
@@ -49,6 +50,7 @@ const Home = () => {
         </View>
         <View style={[styles.sheet, layout.padded, layout.loose]}>
           <CardRow />
+          <RecoveryInvite />
           <Slot name="homeSections" />
         </View>
       </Screen>

@@ -1,3 +1,4 @@
+import {Problem} from '@telehealth/rules/problems';
 import {signInInput} from '@telehealth/rules/schemas/accounts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,9 +9,9 @@ import {
   Button,
   EmergencyNumbers,
   Field,
-  FormError,
   Notice,
   Screen,
+  SubmitButton,
 } from '../../components/Common';
 import ServiceLine from '../../components/ServiceLine';
 import {useSchemaForm} from '../../hook/useSchemaForm';
@@ -19,13 +20,18 @@ import {ROUTES} from '../../variables/routes';
 import {enterWith} from './_Partials/enter';
 import LogoBand from './_Partials/LogoBand';
 
+// Only staff are asked for an authenticator's code.
+const refuseStaff = (error) => {
+  throw error.code === 'totp_required' ? new Problem('members_only') : error;
+};
+
 const SignIn = ({navigation}) => {
   const {t} = useTranslation();
   const expired = useSelector((state) => state.account.loginId !== null);
   const form = useSchemaForm({
     schema: signInInput,
     defaultValues: {login: '', password: ''},
-    onSubmit: enterWith(signIn),
+    onSubmit: enterWith((values) => signIn(values).catch(refuseStaff)),
     fieldOf: {email_shared: 'login'},
   });
   const open = (route) => () =>
@@ -50,12 +56,7 @@ const SignIn = ({navigation}) => {
         />
       </View>
       <View style={layout.stack}>
-        <FormError form={form} />
-        <Button
-          title={t('signIn.submit')}
-          loading={form.saving}
-          onPress={form.submit}
-        />
+        <SubmitButton form={form} title={t('signIn.submit')} />
         <Button
           variant="outline"
           title={t('signIn.firstAccess')}
@@ -71,6 +72,12 @@ const SignIn = ({navigation}) => {
         <EmergencyNumbers />
         <ServiceLine />
         <Slot name="signInRows" />
+        <Button
+          variant="text"
+          icon="translate"
+          title={t('language.title')}
+          onPress={() => navigation.navigate(ROUTES.LANGUAGE)}
+        />
       </View>
     </Screen>
   );

@@ -33,7 +33,7 @@ export const startSignIn = async (newToken, wipeAreas) => {
   const member = await fetchTokenHolder(newToken);
   if (member.role !== 'member') {
     revokeQuietly(newToken);
-    throw new Problem('forbidden');
+    throw new Problem('members_only');
   }
   const {loginId} = store.getState().account;
   if (loginId && loginId !== member.loginId) {

@@ -1,0 +1,13 @@
+import {api} from './api';
+
+// The key that the server's `stale` announcement names.
+export const RECORD_KEY = ['record'];
+
+export const recordQuery = (memberId) => ({
+  queryKey: [...RECORD_KEY, memberId],
+  queryFn: () => api.get(`/api/members/${memberId}/record`),
+});
+export const readersQuery = (memberId) => ({
+  queryKey: [...RECORD_KEY, memberId, 'reads'],
+  queryFn: () => api.get(`/api/members/${memberId}/record-reads`),
+});
