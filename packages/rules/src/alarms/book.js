@@ -30,6 +30,7 @@ export const RING_SOON = 5 * SECOND;
 const KEPT_IN_BOOK = 3 * DAY;
 // A longer gap is a clock that was set wrong, not doses that were missed.
 const LONGEST_ABSENCE = 400 * DAY;
+const CATCH_UP_STEP = 14 * DAY;
 
 export const alarmById = (book, id) =>
   book.alarms.find((alarm) => alarm.id === id);
@@ -111,7 +112,7 @@ export const advance = (book, moment) => {
   const {now, zone} = moment;
   const oldZone = book.zone ?? zone;
   const seenAt = book.seenAt ?? now;
-  const after = Math.max(seenAt, now - LONGEST_ABSENCE);
+  const after = now - seenAt > LONGEST_ABSENCE ? now - CATCH_UP_STEP : seenAt;
   const due = book.alarms
     .flatMap((alarm) => dosesComeDue(alarm, after, oldZone, moment))
     .filter(stillToRing(book, now));
@@ -131,11 +132,20 @@ export const advance = (book, moment) => {
   );
 };
 
+// Instants on the way from `seenAt` to `now`, when the two are far apart.
+export const catchUpStops = (seenAt, now) => {
+  const from = Math.max(seenAt ?? now, now - LONGEST_ABSENCE);
+  const length = Math.ceil((now - from) / CATCH_UP_STEP) - 1;
+  return Array.from({length}, (_, index) => from + (index + 1) * CATCH_UP_STEP);
+};
+
+export const isOldRow = (row, now) => row.dueAt < now - KEPT_IN_BOOK;
+
 // Old rows leave the book a day's worth at a time, to keep archive writes rare.
 export const rowsToArchive = (book, now) => {
   const open = new Set(book.open.map(doseKey));
   const old = book.log.filter(
-    (row) => row.dueAt < now - KEPT_IN_BOOK && !open.has(doseKey(row)),
+    (row) => isOldRow(row, now) && !open.has(doseKey(row)),
   );
-  return old.some((row) => row.dueAt < now - KEPT_IN_BOOK - DAY) ? old : [];
+  return old.some((row) => isOldRow(row, now - DAY)) ? old : [];
 };

@@ -41,13 +41,13 @@ export const outcomesOf = (rows) => {
   return outcomes;
 };
 
+export const rowKey = (row) => `${doseKey(row)}|${row.result}|${row.at}`;
+
 // Joins logs that may overlap, so that writing the same rows twice is harmless.
-export const mergeRows = (...logs) => {
-  const rows = logs
-    .flat()
-    .map((row) => [`${doseKey(row)}|${row.result}|${row.at}`, row]);
-  return [...new Map(rows).values()].sort((one, other) => one.at - other.at);
-};
+export const mergeRows = (...logs) =>
+  [...new Map(logs.flat().map((row) => [rowKey(row), row])).values()].sort(
+    (one, other) => one.at - other.at,
+  );
 
 export const monthOf = ({wall}) => wall.slice(0, 7);
 

@@ -8,15 +8,6 @@ import {addDays, dateOf, timeOf, wallAt, weekdayOf} from './zone.js';
 //   repeat|ALARM|HH:mm|WEEKDAY or *|UTC OFFSET in minutes, for a course that keeps its interval
 
 const DOSE_KINDS = ['dose', 'again', 'snooze', 'late'];
-const OTHER_KINDS = [
-  'repeat',
-  'group',
-  'recheck',
-  'reminder',
-  'renew',
-  'stock',
-  'test',
-];
 
 export const notificationId = (...parts) => parts.join('|');
 export const doseNotificationId = (kind, {alarmId, slot}) =>
@@ -24,8 +15,6 @@ export const doseNotificationId = (kind, {alarmId, slot}) =>
 export const idsForDose = (dose) =>
   DOSE_KINDS.map((kind) => doseNotificationId(kind, dose));
 export const kindOf = (id) => id.split('|')[0];
-export const isPlannedId = (id) =>
-  [...DOSE_KINDS, ...OTHER_KINDS].includes(kindOf(id));
 
 const lastRepeat = ([alarmId, time, weekday, offset], at, zone) => {
   const wall = wallAt(at, zone);

@@ -7,8 +7,8 @@ import {
   pressureReading,
 } from '../schemas/alarms.js';
 import {fold} from '../text.js';
-import {advance, alarmById, listedAlarms} from './book.js';
-import {RESULTS, mergeRows} from './log.js';
+import {advance, alarmById, isOldRow, listedAlarms} from './book.js';
+import {RESULTS, mergeRows, outcomesOf} from './log.js';
 import {doseKey, haveSameSchedule, keepsInterval} from './schedule.js';
 
 const FORMAT = 'telehealth-guidance/alarms';
@@ -56,14 +56,17 @@ const contents = z
     );
   });
 
-export const writeTransfer = ({alarms, log}, archivedRows, now) =>
-  JSON.stringify({
+export const writeTransfer = (alarms, rows, now) => {
+  const ids = new Set(alarms.map(({id}) => id));
+  const log = mergeRows(rows).filter(({alarmId}) => ids.has(alarmId));
+  return JSON.stringify({
     format: FORMAT,
     version: VERSION,
     exportedAt: now,
     alarms,
-    log: mergeRows(archivedRows, log),
+    log,
   });
+};
 
 // Checks the whole file before anything is changed.
 export const readTransfer = (text) => {
@@ -88,7 +91,7 @@ export const readTransfer = (text) => {
 
 // The file's alarms that this phone lacks. One that the member has already typed
 // in again comes switched off, so that no dose rings twice.
-export const alarmsToAdd = (book, alarms) =>
+const alarmsToAdd = (book, alarms) =>
   alarms
     .filter(
       ({id, deleted}) =>
@@ -106,13 +109,17 @@ export const alarmsToAdd = (book, alarms) =>
       };
     });
 
-// `rows` are the file's recent ones; older months go straight to the archive.
-export const takeInTransfer = (earlier, {alarms, rows}, moment) => {
+// Old rows go straight to the archive, and the rest to takeInTransfer.
+export const splitTransfer = (book, {alarms, log}, now) => ({
+  added: alarmsToAdd(book, alarms),
+  recentRows: log.filter((entry) => !isOldRow(entry, now)),
+  oldRows: log.filter((entry) => isOldRow(entry, now)),
+});
+
+export const takeInTransfer = (earlier, {added, recentRows}, moment) => {
   const book = advance(earlier, moment);
-  const added = alarmsToAdd(book, alarms);
-  const done = new Set(
-    rows.filter(({result}) => result === 'done').map(doseKey),
-  );
+  const log = mergeRows(book.log, recentRows);
+  const outcomes = outcomesOf(log);
   return {
     ...book,
     alarms: [
@@ -120,7 +127,7 @@ export const takeInTransfer = (earlier, {alarms, rows}, moment) => {
         [...book.alarms, ...added].map((alarm) => [alarm.id, alarm]),
       ).values(),
     ],
-    open: book.open.filter((dose) => !done.has(doseKey(dose))),
-    log: mergeRows(book.log, rows),
+    open: book.open.filter((dose) => !outcomes.get(doseKey(dose))?.doneAt),
+    log,
   };
 };
