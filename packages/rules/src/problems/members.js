@@ -1,1 +1,42 @@
-export default {};
+export default {
+  cpf_taken: [
+    409,
+    'Another member has this CPF',
+    'Outro beneficiário tem este CPF',
+  ],
+  card_number_taken: [
+    409,
+    'Another member has this card number',
+    'Outro beneficiário tem este número de cartão',
+  ],
+  card_number_invalid: [
+    400,
+    'A card number has up to 30 letters and digits',
+    'O número do cartão tem até 30 letras e dígitos',
+  ],
+  phone_invalid: [
+    400,
+    'Enter a phone number with its area code',
+    'Digite o telefone com DDD',
+  ],
+  birth_date_invalid: [
+    400,
+    'A birth date lies between 1900 and today',
+    'A data de nascimento fica entre 1900 e hoje',
+  ],
+  status_invalid: [
+    400,
+    'The status is active, suspended or ended',
+    'A situação é ativo, suspenso ou encerrado',
+  ],
+  identity_locked: [
+    409,
+    'The CPF and birth date cannot change once the member has used the service',
+    'O CPF e a data de nascimento não mudam depois que o beneficiário usa o serviço',
+  ],
+  member_erased: [
+    409,
+    'This account was deleted at the member’s request',
+    'Esta conta foi excluída a pedido do beneficiário',
+  ],
+};

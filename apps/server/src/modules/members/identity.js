@@ -1,0 +1,47 @@
+import {setImmediate as breathe} from 'node:timers/promises';
+
+const IDS_PER_EVENT = 2000;
+// Whatever else is kept of a member comes through one of these.
+const TRACES = ['logins', 'contacts'];
+
+// A professional opens a record to whoever shows an ID with its CPF and birth
+// date. An administrator who could change them could have it opened to themself.
+export const hasUsedService = (eb) =>
+  eb.or(
+    TRACES.map((table) =>
+      eb.exists(
+        eb
+          .selectFrom(table)
+          .select('id')
+          .whereRef(`${table}.memberId`, '=', 'members.id'),
+      ),
+    ),
+  );
+
+export const lockedFieldIn = (changes, member) =>
+  member.identityLocked &&
+  ['cpf', 'birthDate'].find(
+    (field) => changes[field] && changes[field] !== member[field],
+  );
+
+// Call after the commit. Only members with a login have an app to tell.
+export const membersChanged = async ({db, actors}, ids) => {
+  for (let at = 0; at < ids.length; at += IDS_PER_EVENT) {
+    const logins = await db
+      .selectFrom('logins')
+      .select('memberId')
+      .where((eb) =>
+        eb(
+          'memberId',
+          '=',
+          eb.fn.any(eb.val(ids.slice(at, at + IDS_PER_EVENT))),
+        ),
+      )
+      .where('revokedAt', 'is', null)
+      .execute();
+    if (logins.length > 0) {
+      actors.changed(logins.map(({memberId}) => memberId));
+    }
+    await breathe();
+  }
+};
