@@ -7,12 +7,17 @@ import {allow} from '../../http/route.js';
 import {openCatalogue} from './catalogue.js';
 import {cheaperEquivalents} from './equivalents.js';
 import {findMedicine} from './queries.js';
-import {listSaved, removeSaved, saveMedicine} from './saved.js';
+import {eraseSaved, listSaved, removeSaved, saveMedicine} from './saved.js';
 
 export default async (app, {context}) => {
   const catalogue = openCatalogue(context);
   app.addHook('onClose', catalogue.close);
   const byId = {params: idParams};
+
+  context.reactions.on('member.exporting', async (reading, actor) => ({
+    savedMedicines: (await listSaved(reading, actor)).items,
+  }));
+  context.reactions.on('member.erased', eraseSaved);
 
   app.get(
     '/api/medicines',

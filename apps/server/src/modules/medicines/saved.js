@@ -53,3 +53,6 @@ export const removeSaved = async (context, actor, medicineId) => {
   }
   return listSaved(context, actor);
 };
+
+export const eraseSaved = ({db}, memberId) =>
+  db.deleteFrom('savedMedicines').where('memberId', '=', memberId).execute();

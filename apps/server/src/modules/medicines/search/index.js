@@ -1,7 +1,7 @@
-import {SALT, buildIndex} from './build.js';
+import {buildIndex} from './build.js';
 import {createRanker, least} from './rank.js';
 import {createTermMatcher} from './terms.js';
-import {codeKey, isCode, isNumber, termsOf} from './words.js';
+import {codeKey, isCode, isNumber, isTelling, termsOf} from './words.js';
 
 const SHOWN = {
   all: () => true,
@@ -17,12 +17,16 @@ const INDEXED_FIELDS = [
   'barcodes',
 ];
 
-const mayNameAMedicine = (term) =>
-  term.length >= 4 && !isNumber(term) && !SALT.test(term);
+// Worth searching for by itself: a known name, or too long to match by chance.
+const mayNameAMedicine = (index) => (term) =>
+  !isNumber(term) &&
+  isTelling(term) &&
+  (term.length >= 7 ||
+    (term.length >= 3 && index.words.get(term)?.inNames > 0));
 
 // Ways to read the query, strictest first: the first that finds anything is
 // used, so that a look-alike is never listed among real matches.
-function* attempts(terms, match) {
+function* attempts(index, terms, match) {
   yield {terms: terms.map(match.exact), near: false};
   const [first, second, ...rest] = terms;
   if (second && !isNumber(first) && !isNumber(second)) {
@@ -31,7 +35,7 @@ function* attempts(terms, match) {
   yield {terms: terms.map(match.near), near: true};
   // A strength that isn't made, or a prescription's "tomar 1 ao dia".
   const shorter = [...terms];
-  while (shorter.pop() && shorter.some(mayNameAMedicine)) {
+  while (shorter.pop() && shorter.some(mayNameAMedicine(index))) {
     yield {terms: shorter.map(match.exact), near: true};
     yield {terms: shorter.map(match.near), near: true};
   }
@@ -55,7 +59,9 @@ export const createSearchIndex = async (medicines) => {
       return shownOf(index.rowsByCode.get(codeKey(query)) ?? []);
     }
     const typed = termsOf(query);
-    for (const {terms, near} of typed.length ? attempts(typed, match) : []) {
+    for (const {terms, near} of typed.length
+      ? attempts(index, typed, match)
+      : []) {
       const results = rank(terms, options);
       if (results.length > 0) {
         return {results, near};

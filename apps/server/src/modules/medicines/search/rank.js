@@ -1,4 +1,4 @@
-import {FIELDS, FIELD_SLOTS} from './build.js';
+import {FIELDS, FIELD_SLOTS} from './fields.js';
 
 // By FIELDS: name's start, name, ingredient, strength, detail.
 const FIELD_COSTS = [0, 3, 6, 0, 16];

@@ -1,22 +1,26 @@
 import {LRUCache} from 'lru-cache';
 import {editDistance, nearTo, soundOf, startingWith} from './spelling.js';
-import {isNumber} from './words.js';
+import {isNumber, isTelling} from './words.js';
 
 // A match's cost: the lower, the higher it is shown.
 const HALF_TYPED = 12;
 const HALF_TYPED_NUMBER = 20;
 const SOUND_EDIT = 14;
 const LETTER_EDIT = 10;
+const RAREST = 6;
 const MAX_NEAR_LENGTH = 40;
 
 // Among words that fit equally, the one on more products is the likelier.
-const rarity = ({inNames}) =>
-  Math.max(0, 6 - Math.floor(Math.log2(inNames + 1)));
+const rarity = ({text, inNames}) =>
+  isTelling(text)
+    ? Math.max(0, RAREST - Math.floor(Math.log2(inNames + 1)))
+    : RAREST;
 
 // Short words have too many neighbours to guess at.
 const editLimits = ({length}) => ({
   whole: [4, 7, 11].filter((least) => length >= least).length,
   start: [6, 10].filter((least) => length >= least).length,
+  letters: Math.floor(length / 3) + 1,
 });
 
 const exactMatches = (index, term) =>
@@ -25,32 +29,41 @@ const exactMatches = (index, term) =>
     const halfTyped = isNumber(term)
       ? HALF_TYPED_NUMBER
       : HALF_TYPED + rarity(word);
-    return {word, cost: text === term ? 0 : halfTyped};
+    // Two or three letters are more often a beginning than a word.
+    const whole = isNumber(term) || term.length > 3 ? 0 : HALF_TYPED;
+    return {word, cost: text === term ? whole : halfTyped};
   });
 
+// A real name is never taken for a misspelling: prednisona is not prednisolona.
+const mayBeMisspelt = (index, term) =>
+  !isNumber(term) &&
+  term.length >= 3 &&
+  term.length <= MAX_NEAR_LENGTH &&
+  !(index.words.get(term)?.inNames > 1);
+
 const nearMatches = (index, term) => {
-  if (isNumber(term) || term.length < 3 || term.length > MAX_NEAR_LENGTH) {
-    return [];
-  }
+  const limits = editLimits(term);
   const sound = soundOf(term);
-  // "zzzzzz" sounds like "s", which begins a tenth of the list.
+  // "zzzzzz" sounds like "s", which is one edit from the start of every word.
   if (sound.length * 2 <= term.length) {
     return [];
   }
-  return nearTo(index.sortedSounds, sound, editLimits(term)).flatMap(
+  return nearTo(index.sortedSounds, sound, limits).flatMap(
     ({text, edits, whole}) =>
-      index.wordsBySound
-        .get(text)
-        .filter((word) => !word.text.startsWith(term))
-        .map((word) => {
-          const compared = whole ? word.text : word.text.slice(0, term.length);
-          const cost =
-            edits * SOUND_EDIT +
-            editDistance(term, compared) * LETTER_EDIT +
-            (whole ? 0 : HALF_TYPED) +
-            rarity(word);
-          return {word, cost};
-        }),
+      index.wordsBySound.get(text).flatMap((word) => {
+        const letterEdits = editDistance(
+          term,
+          whole ? word.text : word.text.slice(0, term.length),
+        );
+        const cost =
+          edits * SOUND_EDIT +
+          letterEdits * LETTER_EDIT +
+          (whole ? 0 : HALF_TYPED) +
+          rarity(word);
+        return letterEdits > limits.letters || word.text.startsWith(term)
+          ? []
+          : {word, cost};
+      }),
   );
 };
 
@@ -73,7 +86,7 @@ export const createTermMatcher = (index) => {
     exact: remembered((term) => exactMatches(index, term)),
     near: remembered((term) => [
       ...exactMatches(index, term),
-      ...nearMatches(index, term),
+      ...(mayBeMisspelt(index, term) ? nearMatches(index, term) : []),
     ]),
   };
 };
