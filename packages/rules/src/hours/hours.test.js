@@ -59,14 +59,14 @@ test('hours that are not certain are not understood', () => {
   }
 });
 
-test('what the editor writes is read back unchanged', () => {
+test('what the editor writes is read back unchanged', async () => {
   const time = fc.nat(287).map((step) => step * 5);
   const day = fc
     .array(fc.tuple(time, time), {maxLength: 2})
     .map((pairs) =>
       pairs.map((pair) => periodBetween(...pair)).sort(([a], [b]) => a - b),
     );
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(day, {minLength: 7, maxLength: 7}),
       fc.option(day),

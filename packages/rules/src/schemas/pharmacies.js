@@ -70,3 +70,39 @@ export const pharmacyInput = z
     const timeZone = pharmacy.timeZone || timeZoneOf({...pharmacy, state});
     return {...pharmacy, state, timeZone};
   });
+
+const coordinate = (limit) =>
+  readWith(
+    (text) => (Math.abs(Number(text)) <= limit ? Number(text) : null),
+    'field_invalid',
+  ).optional();
+
+export const offset = z.coerce.number().int().min(0).max(10_000_000).default(0);
+export const placeText = requiredText(100).refine(
+  (text) => text.length >= 2,
+  'place_too_short',
+);
+
+export const locatorQuery = z
+  .object({
+    q: placeText.optional(),
+    lat: coordinate(90),
+    lng: coordinate(180),
+    offset,
+  })
+  .refine(({lat, lng}) => (lat === undefined) === (lng === undefined), {
+    path: ['lng'],
+    message: 'coordinates_incomplete',
+  })
+  .refine(({q, lat}) => q !== undefined || lat !== undefined, {
+    path: ['q'],
+    message: 'field_required',
+  });
+
+export const pharmacyListQuery = z.object({
+  q: optionalText(100).default(''),
+  only: z.enum(['accredited', 'notAccredited', 'noCoordinates']).optional(),
+  offset,
+});
+export const accreditationInput = z.object({accredited: z.boolean()});
+export const counterKeyInput = z.object({label: requiredText(60)});

@@ -53,7 +53,7 @@ create index purchases_by_pharmacy on purchases (pharmacy_id, sold_at);
 create table purchase_items (
   purchase_id uuid not null references purchases on delete cascade,
   line integer not null,
-  medicine_id uuid not null,
+  medicine_id uuid not null references medicines,
   name text not null,
   presentation text not null,
   quantity integer not null check (quantity > 0),
