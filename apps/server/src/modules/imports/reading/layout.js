@@ -1,6 +1,6 @@
 import {Problem} from '@telehealth/rules/problems';
 import {fold} from '@telehealth/rules/text';
-import {excerpt, isBlank, shown} from './cells.js';
+import {excerpt, isBlank} from './cells.js';
 
 const ROWS_SEARCHED = 200;
 
@@ -31,7 +31,8 @@ const nameColumns = (cells) => {
 };
 
 const filledCount = (cells) => cells.filter((cell) => !isBlank(cell)).length;
-const keysOf = (cells) => Array.from(cells, (cell) => headingKey(shown(cell)));
+const keysOf = (cells) =>
+  Array.from(cells, (cell) => headingKey(excerpt(cell)));
 
 // The headings are in the row that names most fields, or else in the fullest.
 const findHeadings = async (table, kind) => {
@@ -105,7 +106,7 @@ const matchColumns = ({header}, kind, chosen) => {
       if (refusal) {
         refuse(refusal, {name: candidates[0]});
       }
-    } else if (required && !chosen[field]) {
+    } else if (required) {
       missing.push(`${field} (${headings[0]})`);
     }
     const rankOf = rankerOf(entry);
@@ -115,7 +116,11 @@ const matchColumns = ({header}, kind, chosen) => {
       likely: names.filter((_, index) => rankOf(keys[index]) >= 0),
     };
   });
-  if (missing.length > 0) {
+  // A mistyped heading that explains the only gap is the more useful message.
+  if (
+    missing.length >
+    problems.filter(({code}) => code === 'import_column_unknown').length
+  ) {
     problems.unshift(
       new Problem('import_columns_missing', {
         details: {columns: missing.join(', ')},
