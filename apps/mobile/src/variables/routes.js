@@ -25,6 +25,7 @@ export const ROUTES = {
   MEDICINE_SEARCH: 'MedicineSearch',
   MEDICINE: 'Medicine',
   PHARMACIES: 'Pharmacies',
+  PURCHASES: 'Purchases',
   ALARMS: 'Alarms',
   ALARM_EDITOR: 'AlarmEditor',
   DOCUMENTS: 'Documents',

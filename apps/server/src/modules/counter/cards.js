@@ -1,6 +1,7 @@
 import {cardStanding} from '@telehealth/rules/card';
 import {MINUTE} from '@telehealth/rules/dates';
 import {Problem} from '@telehealth/rules/problems';
+import {readCardNumber} from '@telehealth/rules/schemas/members';
 import {limitRate} from '../accounts/throttle.js';
 
 // Enough for a busy till, and too few to harvest names by counting upwards.
@@ -22,17 +23,10 @@ export const lookUpCard = async (context, counter, cardNumber) => {
     throw new Problem('pharmacy_not_accredited');
   }
   await limitRate(context, {key: `counter ${counter.id}`, ...LOOK_UPS_ALLOWED});
-  const bare = cardNumber.replace(/[\s.-]/g, '');
   const member = await context.db
     .selectFrom('members')
     .select(['id', 'name', 'status', 'cardNumber', 'cardValidUntil'])
-    .where('cardNumber', 'in', [
-      cardNumber,
-      cardNumber.toUpperCase(),
-      bare,
-      bare.toUpperCase(),
-    ])
-    .orderBy((eb) => eb('cardNumber', '=', cardNumber), 'desc')
+    .where('cardNumber', '=', readCardNumber(cardNumber) ?? '')
     .executeTakeFirstOrThrow(() => new Problem('card_unknown'));
   return {...member, standing: cardStanding(member, context.clock.now())};
 };

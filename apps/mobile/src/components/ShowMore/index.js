@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import {problemMessage} from '../../utils/problems';
+import {Button, Notice} from '../Common';
+
+// The end of a list from useInfiniteQuery.
+const ShowMore = ({query}) => {
+  const {t} = useTranslation();
+  return (
+    query.hasNextPage && (
+      <>
+        {query.isFetchNextPageError && (
+          <Notice tone="danger">{problemMessage(query.error)}</Notice>
+        )}
+        <Button
+          variant="outline"
+          title={t('paging.showMore')}
+          loading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      </>
+    )
+  );
+};
+
+export default ShowMore;

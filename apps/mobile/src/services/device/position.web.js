@@ -1,0 +1,3 @@
+import {positionFrom} from './positionFrom';
+
+export const currentPosition = () => positionFrom(navigator.geolocation);
