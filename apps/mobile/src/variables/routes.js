@@ -24,6 +24,7 @@ export const ROUTES = {
   PSYCHOLOGY: 'Psychology',
   MEDICINE_SEARCH: 'MedicineSearch',
   MEDICINE: 'Medicine',
+  SAVED_MEDICINES: 'SavedMedicines',
   PHARMACIES: 'Pharmacies',
   PURCHASES: 'Purchases',
   ALARMS: 'Alarms',

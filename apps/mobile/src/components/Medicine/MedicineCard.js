@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import layout from '../../assets/styles/partials/layout';
+import {presentationOf} from '../../utils/medicines';
+import {ROUTES} from '../../variables/routes';
+import {Card, Icon, Pill, Text} from '../Common';
+import MedicinePrice from './MedicinePrice';
+
+const MedicineCard = ({medicine, onOpen}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const open = () => {
+    onOpen?.();
+    navigation.push(ROUTES.MEDICINE, {id: medicine.id, known: medicine});
+  };
+  return (
+    <Card onPress={open}>
+      {medicine.nearMatch && (
+        <Pill tone="warning" label={t('medicines.nearMatch')} />
+      )}
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text variant="heading" color="text">
+            {medicine.name}
+          </Text>
+          <Text>{presentationOf(medicine)}</Text>
+          <Text variant="caption" numberOfLines={3}>
+            {[medicine.activeIngredient, medicine.laboratory]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </View>
+        <Icon name="chevron-right" color="muted" />
+      </View>
+      <MedicinePrice medicine={medicine} />
+    </Card>
+  );
+};
+
+export default memo(MedicineCard);

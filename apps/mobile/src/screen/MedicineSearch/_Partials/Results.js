@@ -1,0 +1,98 @@
+import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, View} from 'react-native';
+import layout from '../../../assets/styles/partials/layout';
+import {Button, Notice, QueryList, Text} from '../../../components/Common';
+import MedicineCard from '../../../components/Medicine/MedicineCard';
+import {medicineSearchQuery} from '../../../services/medicines';
+import {problemMessage} from '../../../utils/problems';
+
+const Summary = ({text, page: {items, total}, outdated}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={layout.stack} aria-live="polite">
+      {items[0].nearMatch && !outdated && (
+        <Notice tone="warning" title={t('medicines.search.noExact', {text})}>
+          {t('medicines.search.nearHint')}
+        </Notice>
+      )}
+      <View style={layout.row}>
+        <Text variant="label">
+          {outdated
+            ? t('medicines.search.searching')
+            : t('medicines.search.results', {count: total})}
+        </Text>
+        {outdated && <ActivityIndicator aria-hidden size={16} />}
+      </View>
+    </View>
+  );
+};
+
+const More = ({query}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={layout.stack}>
+      {query.isFetchNextPageError && (
+        <Notice tone="danger">{problemMessage(query.error)}</Notice>
+      )}
+      <Button
+        variant="outline"
+        title={t('medicines.search.more')}
+        loading={query.isFetchingNextPage}
+        onPress={() => query.fetchNextPage()}
+      />
+    </View>
+  );
+};
+
+const Results = ({text, onOpen}) => {
+  const {t} = useTranslation();
+  const list = useRef(null);
+  const query = useInfiniteQuery({
+    ...medicineSearchQuery(text),
+    placeholderData: keepPreviousData,
+  });
+  const outdated = query.isPlaceholderData;
+  // The last search's results stay while the next loads, but never stand in
+  // for one that can't load, and neither does its "no match".
+  const stalled =
+    outdated && (query.isPaused || query.data.pages[0].total === 0);
+  const data = stalled ? undefined : query.data;
+  const items = data?.pages.flatMap((page) => page.items);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [text]);
+
+  return (
+    <QueryList
+      ref={list}
+      query={{...query, data}}
+      items={items}
+      keyboardDismissMode="on-drag"
+      renderItem={({item}) => <MedicineCard medicine={item} onOpen={onOpen} />}
+      onEndReached={() =>
+        query.hasNextPage &&
+        !query.isFetching &&
+        !query.isError &&
+        query.fetchNextPage()
+      }
+      ListHeaderComponent={
+        items?.length > 0 ? (
+          <Summary text={text} page={data.pages[0]} outdated={outdated} />
+        ) : null
+      }
+      ListFooterComponent={
+        query.hasNextPage && !outdated ? <More query={query} /> : null
+      }
+      empty={{
+        icon: 'magnify-close',
+        title: t('medicines.search.none'),
+        message: t('medicines.search.noneHint'),
+      }}
+    />
+  );
+};
+
+export default Results;
