@@ -2,12 +2,12 @@ export default {
   cpf_taken: [
     409,
     'Another member has this CPF',
-    'Outro beneficiário tem este CPF',
+    'Outro associado tem este CPF',
   ],
   card_number_taken: [
     409,
     'Another member has this card number',
-    'Outro beneficiário tem este número de cartão',
+    'Outro associado tem este número de cartão',
   ],
   card_number_invalid: [
     400,
@@ -32,11 +32,11 @@ export default {
   identity_locked: [
     409,
     'The CPF and birth date cannot change once the member has used the service',
-    'O CPF e a data de nascimento não mudam depois que o beneficiário usa o serviço',
+    'O CPF e a data de nascimento não mudam depois que o associado usa o serviço',
   ],
   member_erased: [
     409,
     'This account was deleted at the member’s request',
-    'Esta conta foi excluída a pedido do beneficiário',
+    'Esta conta foi excluída a pedido do associado',
   ],
 };

@@ -11,6 +11,8 @@ import {
 
 export const MEMBER_STATUSES = ['active', 'suspended', 'ended'];
 
+export const MEMBERS_PER_PAGE = 25;
+
 export const isBirthDate = (date, today) =>
   date >= '1900-01-01' && date <= today;
 

@@ -1,6 +1,5 @@
-import {digitsOf, fold} from '@telehealth/rules/text';
-import {sql} from 'kysely';
 import {notFound} from '../../database/errors.js';
+import {findMemberIds} from './search.js';
 
 const RESULT_LIMIT = 20;
 
@@ -32,25 +31,16 @@ export const readMember = ({db}, id) =>
     .where('members.id', '=', id)
     .executeTakeFirstOrThrow(notFound);
 
-const matching = (text) => (eb) => {
-  const digits = digitsOf(text);
-  if (digits) {
-    return eb.or([
-      eb('cpf', '=', digits),
-      eb('cardNumber', 'in', [digits, text]),
-      eb('phoneTail', '=', digits.slice(-8)),
-    ]);
-  }
-  const prefixes = (fold(text).match(/[a-z]+/g) ?? []).map(
-    (word) => `${word}:*`,
-  );
-  return sql`to_tsvector('simple', search_name) @@ to_tsquery('simple', ${prefixes.join(' & ')})`;
+// By the start of any of their names, or by CPF, card number, phone or e-mail.
+export const searchMembers = async (
+  {db},
+  text,
+  {status, limit = RESULT_LIMIT} = {},
+) => {
+  const ids = await findMemberIds(db, text, {status, limit});
+  const members =
+    ids.length > 0
+      ? await selectMembers(db).where('members.id', 'in', ids).execute()
+      : [];
+  return members.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 };
-
-// By the start of any of their names, or by CPF, card number or phone.
-export const searchMembers = ({db}, text) =>
-  selectMembers(db)
-    .where(matching(text))
-    .orderBy('searchName')
-    .limit(RESULT_LIMIT)
-    .execute();
