@@ -92,7 +92,7 @@ export const medicines = {
     },
     ggrem: {
       headings: ['Código GGREM', 'Cód. GGREM', 'GGREM code'],
-      read: readCode,
+      read: (cell) => readCode(cell).replace(/[\s.,]/g, ''),
     },
     laboratory: {headings: ['Laboratório', 'Fabricante']},
     barcodes: {

@@ -26,7 +26,9 @@ export const checkWith = (schema, values) => {
 const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
 const BLANK = /^[\s\-–—]*$|^\s*(null|n\/a)\s*$/i;
 const SPREADSHEET_ERROR = /^#(N\/[AD]|[A-ZÚ/0]+[!?]|#+)$/;
-const INVISIBLE = /[\u200b-\u200f\u00ad\ufeff]/g;
+const INVISIBLE = /[\u200b\u200e\u200f\u00ad\ufeff]/g;
+// Control codes, lost bytes, and signs inside a word where an accent once was.
+const GARBLED = /(?![\t\r\n])\p{Cc}|\ufffd|\p{L}[‚ƒ†‡ˆ‰‹›¡¢£ÆŽ]\p{L}/u;
 // An export puts an apostrophe before what a spreadsheet would run as a formula.
 export const FORMULA = /^(?!-\d+([.,]\d+)?$)'*[=+\-@\t\r]/;
 
@@ -65,7 +67,7 @@ export const readText = (cell) => {
   if (SPREADSHEET_ERROR.test(text)) {
     throw new RowFault('cell_error');
   }
-  if (text.includes('\ufffd')) {
+  if (GARBLED.test(text)) {
     throw new RowFault('cell_garbled');
   }
   return text[0] === "'" && FORMULA.test(text) ? text.slice(1) : text;
@@ -73,7 +75,7 @@ export const readText = (cell) => {
 
 // A number that names something. Spreadsheets keep only 15 digits of one.
 export const readCode = (cell) => {
-  const text = readText(cell);
+  const text = readText(cell).normalize('NFKC');
   if (
     (typeof cell === 'number' && cell >= 1e15) ||
     /^\d[.,]\d+E\+?\d+$|^\dE\+\d+$/i.test(text)
@@ -86,7 +88,7 @@ export const readCode = (cell) => {
 const readNumeral = (cell) =>
   typeof cell === 'number'
     ? String(Number(cell.toPrecision(15)))
-    : readText(cell).replace(/^'/, '');
+    : readText(cell).normalize('NFKC').replace(/^'/, '');
 
 // The price list marks some prices with an asterisk.
 export const readReais = (cell) => {
