@@ -1,4 +1,5 @@
 import {mount} from '../app/mount.jsx';
-import {TopBar} from '../components/TopBar.jsx';
+import './counter.css';
+import {Counter} from './Counter.jsx';
 
-mount(<TopBar />);
+mount(<Counter />);

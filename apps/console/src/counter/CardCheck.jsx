@@ -1,0 +1,81 @@
+import {Button, Group, Kbd, Paper, Stack, Text, TextInput} from '@mantine/core';
+import {IconCircleCheck, IconCircleX} from '@tabler/icons-react';
+import {formatCardNumber} from '@telehealth/rules/card';
+import {formatCalendarDate} from '@telehealth/rules/dates';
+import {useTranslation} from 'react-i18next';
+import {describeProblem} from '../utils/format.js';
+
+const Verdict = ({standing, name, cardNumber, cardValidUntil}) => {
+  const {t} = useTranslation();
+  const [color, Icon] =
+    standing === 'valid' ? ['green', IconCircleCheck] : ['red', IconCircleX];
+  return (
+    <Paper p="md" bg={`var(--mantine-color-${color}-light)`}>
+      <Group wrap="nowrap" c={`var(--mantine-color-${color}-light-color)`}>
+        <Icon size={48} aria-hidden />
+        <div>
+          <Text fw={800} size="xl">
+            {t(`counter.standings.${standing}`)}
+          </Text>
+          <Text fw={700} size="lg" c="var(--mantine-color-text)">
+            {name}
+          </Text>
+          <Text size="sm" c="var(--mantine-color-text)">
+            {formatCardNumber(cardNumber)}
+            {standing !== 'inactive' &&
+              ` · ${t(`counter.validity.${standing}`, {date: formatCalendarDate(cardValidUntil)})}`}
+          </Text>
+        </div>
+      </Group>
+    </Paper>
+  );
+};
+
+// A scanner types the number and presses Enter.
+export const CardCheck = ({field, check, disabled, onValid}) => {
+  const {t} = useTranslation();
+  const submit = (event) => {
+    event.preventDefault();
+    // Selected, so that the next scan replaces it.
+    field.current.select();
+    check.mutate(field.current.value, {
+      onSuccess: ({standing}) => standing === 'valid' && onValid(),
+    });
+  };
+  const problem = check.error?.fields
+    ? {code: check.error.fields.cardNumber}
+    : check.error;
+  return (
+    <Stack component="form" gap="sm" onSubmit={submit}>
+      <TextInput
+        ref={field}
+        autoFocus
+        size="lg"
+        autoComplete="off"
+        maxLength={64}
+        disabled={disabled}
+        label={t('counter.cardNumber')}
+        placeholder={t('counter.scanOrType')}
+        aria-keyshortcuts="F2"
+        rightSection={<Kbd aria-hidden>F2</Kbd>}
+        error={problem && describeProblem(problem)}
+        errorProps={{role: 'alert'}}
+        onChange={() => check.reset()}
+        inputContainer={(input) => (
+          <Group gap="sm" wrap="nowrap" align="flex-start">
+            <div style={{flex: 1}}>{input}</div>
+            <Button
+              type="submit"
+              size="lg"
+              variant="outline"
+              disabled={disabled}
+              loading={check.isPending}>
+              {t('counter.check')}
+            </Button>
+          </Group>
+        )}
+      />
+      <div role="status">{check.data && <Verdict {...check.data} />}</div>
+    </Stack>
+  );
+};

@@ -1,0 +1,140 @@
+import {
+  Combobox,
+  Group,
+  Kbd,
+  Stack,
+  Text,
+  TextInput,
+  useCombobox,
+} from '@mantine/core';
+import {useDebouncedValue} from '@mantine/hooks';
+import {useQuery} from '@tanstack/react-query';
+import {MIN_QUERY_LENGTH} from '@telehealth/rules/schemas/medicines';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ProblemAlert} from '../components/ProblemAlert.jsx';
+import {QueryState} from '../components/QueryState.jsx';
+import {searchMedicines} from './api.js';
+import {MedicineLabel, MemberPrice} from './MedicineLabel.jsx';
+
+const BARCODE = /^\d{8,14}$/;
+
+const Matches = ({items}) => {
+  const {t} = useTranslation();
+  return items.length ? (
+    <Combobox.Options aria-label={t('counter.matches')}>
+      {items.map((medicine) => (
+        <Combobox.Option
+          key={medicine.id}
+          value={medicine.id}
+          className="counter-match">
+          <Group justify="space-between" wrap="nowrap">
+            <MedicineLabel {...medicine} />
+            <MemberPrice {...medicine} />
+          </Group>
+        </Combobox.Option>
+      ))}
+    </Combobox.Options>
+  ) : (
+    <Text role="status" c="dimmed">
+      {t('counter.noMatch')}
+    </Text>
+  );
+};
+
+// A barcode with one owner goes straight into the sale. Anything else is for
+// the clerk to choose, because look-alike names are different drugs.
+export const MedicinePicker = ({field, disabled, onPick}) => {
+  const {t} = useTranslation();
+  const combobox = useCombobox({opened: true});
+  const [text, setText] = useState('');
+  // The last scan that added nothing. It stays until the clerk deals with it.
+  const [doubt, setDoubt] = useState(null);
+  const [q] = useDebouncedValue(text.trim(), 200);
+  const searching = [q, text].every(({length}) => length >= MIN_QUERY_LENGTH);
+  const query = useQuery({
+    queryKey: ['medicines', q],
+    queryFn: () => searchMedicines(q),
+    enabled: searching,
+    gcTime: 0,
+  });
+
+  const scan = async (barcode) => {
+    setText('');
+    try {
+      const {items} = await searchMedicines(barcode);
+      if (items.length === 1 && !items[0].nearMatch) {
+        onPick(items[0]);
+      } else {
+        setDoubt({barcode, items});
+      }
+    } catch (problem) {
+      setDoubt({barcode, problem});
+    }
+  };
+
+  const choose = (id) => {
+    onPick(
+      (searching ? query.data : doubt).items.find((item) => item.id === id),
+    );
+    setText('');
+    setDoubt(null);
+    combobox.resetSelectedOption();
+    field.current.focus();
+  };
+
+  return (
+    <Combobox store={combobox} disabled={disabled} onOptionSubmit={choose}>
+      <Stack gap="sm">
+        <Combobox.EventsTarget>
+          <TextInput
+            ref={field}
+            size="lg"
+            maxLength={100}
+            disabled={disabled}
+            label={t('counter.medicine')}
+            description={t('counter.medicineHint')}
+            aria-keyshortcuts="F4"
+            rightSection={<Kbd aria-hidden>F4</Kbd>}
+            value={text}
+            onChange={({target}) => {
+              setText(target.value);
+              combobox.resetSelectedOption();
+            }}
+            onKeyDown={({key}) => {
+              if (
+                key === 'Enter' &&
+                BARCODE.test(text.trim()) &&
+                combobox.getSelectedOptionIndex() < 0
+              ) {
+                scan(text.trim());
+              }
+            }}
+          />
+        </Combobox.EventsTarget>
+        {!disabled && searching && (
+          <QueryState query={query}>
+            {({items}) => <Matches items={items} />}
+          </QueryState>
+        )}
+        {!disabled && !searching && doubt && (
+          <>
+            <Text role="alert" fw={700} c="red">
+              {t(
+                doubt.items?.length
+                  ? 'counter.whichProduct'
+                  : 'counter.notAdded',
+                doubt,
+              )}
+            </Text>
+            {doubt.items ? (
+              <Matches items={doubt.items} />
+            ) : (
+              <ProblemAlert problem={doubt.problem} />
+            )}
+          </>
+        )}
+      </Stack>
+    </Combobox>
+  );
+};

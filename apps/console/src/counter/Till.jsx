@@ -1,0 +1,96 @@
+import {Alert, SimpleGrid, Stack} from '@mantine/core';
+import {useHotkeys} from '@mantine/hooks';
+import {IconCircleCheck} from '@tabler/icons-react';
+import {useMutation} from '@tanstack/react-query';
+import {formatMoney} from '@telehealth/rules/money';
+import {saleCode} from '@telehealth/rules/sales';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {api} from './api.js';
+import {Basket} from './Basket.jsx';
+import {CardCheck} from './CardCheck.jsx';
+import {MedicinePicker} from './MedicinePicker.jsx';
+import {useSale} from './useSale.js';
+
+const Receipt = ({sale}) => {
+  const {t} = useTranslation();
+  return (
+    <Alert
+      role="status"
+      color="green"
+      icon={<IconCircleCheck aria-hidden />}
+      title={t('counter.recorded', {code: saleCode(sale.id)})}>
+      {t('counter.recordedText', {
+        total: formatMoney(sale.totalCents),
+        saved: formatMoney(sale.savedCents),
+      })}
+    </Alert>
+  );
+};
+
+const Customer = ({lastSale, onDone}) => {
+  const cardField = useRef();
+  const medicineField = useRef();
+  const sale = useSale(onDone);
+  const check = useMutation({
+    mutationFn: (cardNumber) =>
+      api.post('/api/counter/card-checks', {cardNumber}),
+  });
+  const cardIsValid = check.data?.standing === 'valid';
+  const ready = cardIsValid && sale.lines.length > 0;
+  const record = () =>
+    ready &&
+    !sale.recording.isPending &&
+    sale.recording.mutate(check.data.cardNumber);
+
+  useHotkeys(
+    [
+      ['F2', () => cardField.current.select()],
+      ['F4', () => medicineField.current.select()],
+      ['F9', record],
+    ],
+    [],
+  );
+
+  return (
+    <SimpleGrid cols={{base: 1, md: 2}} spacing="lg">
+      <Stack>
+        <CardCheck
+          field={cardField}
+          check={check}
+          disabled={sale.locked}
+          onValid={() => medicineField.current.focus()}
+        />
+        <MedicinePicker
+          field={medicineField}
+          disabled={sale.locked}
+          onPick={sale.add}
+        />
+      </Stack>
+      <Stack>
+        {lastSale && check.isIdle && sale.lines.length === 0 && (
+          <Receipt sale={lastSale} />
+        )}
+        <Basket
+          sale={sale}
+          cardIsValid={cardIsValid}
+          ready={ready}
+          onRecord={record}
+          onClear={() => onDone(null)}
+        />
+      </Stack>
+    </SimpleGrid>
+  );
+};
+
+// Each customer starts from nothing, with the cursor in the card field.
+export const Till = () => {
+  const [turn, setTurn] = useState({number: 0, lastSale: null});
+  return (
+    <Customer
+      key={turn.number}
+      lastSale={turn.lastSale}
+      onDone={(lastSale) => setTurn({number: turn.number + 1, lastSale})}
+    />
+  );
+};
