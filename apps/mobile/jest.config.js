@@ -22,6 +22,7 @@ const ES_MODULES = [
   'react-redux',
   'immer',
   '@noble',
+  '@sentry',
   '@notifee',
 ];
 

@@ -6,7 +6,7 @@ import {useSignal} from './useSignal';
 export const useSignedIn = () => useSignal(token) !== null;
 
 // These two read what useAccountRefresh keeps fresh, so they cost no request.
-// The member is undefined when signed out.
+// The member is there whenever the app is signed in, and only then.
 export const useMember = () => {
   const {data} = useQuery({...memberQuery, enabled: false});
   return useSignedIn() ? data : undefined;

@@ -7,7 +7,8 @@ import {KEEP_OFFLINE, queryClient} from './queries';
 import {accountVault} from './vault';
 
 const ITEM = 'queries';
-// Raise it when a kept answer changes shape: the old ones are then dropped.
+// Raise it when a kept answer changes shape: the old ones are then dropped,
+// and the member signs in again.
 const VERSION = '1';
 
 let lastSaved = null;
@@ -51,12 +52,14 @@ const persistence = {
 
 export const readOfflineQueries = () => accountVault.getItem(ITEM);
 
-export const startOfflineQueries = (saved) => {
+export const restoreOfflineQueries = (saved) => {
   if (saved?.buster === VERSION) {
     hydrate(queryClient, saved, {defaultOptions: {queries: KEEP_OFFLINE}});
   }
-  persistQueryClientSubscribe(persistence);
 };
+
+export const keepOfflineQueries = () =>
+  persistQueryClientSubscribe(persistence);
 
 export const saveOfflineQueries = () => {
   lastSaved = null;

@@ -7,10 +7,13 @@ import {
   persistStore,
 } from 'redux-persist';
 import i18n, {applyLanguage} from '../locales';
+import {memberQuery} from '../services/account';
 import {
   readOfflineQueries,
-  startOfflineQueries,
+  keepOfflineQueries,
+  restoreOfflineQueries,
 } from '../services/offlineQueries';
+import {queryClient} from '../services/queries';
 import {dropToken, loadToken} from '../services/token';
 import {toast} from '../utils/feedback';
 import {accountWiped} from './account';
@@ -91,13 +94,16 @@ const open = async () => {
       saved[name] = await readSlice(name);
     }),
   ]);
+  restoreOfflineQueries(queries);
   // A token with no account beside it was left in the iOS keychain by an
-  // earlier install.
-  await (saved.account?.loginId ? loadToken() : dropToken());
+  // earlier install. So a signed-in app always knows its member.
+  const known =
+    saved.account?.loginId && queryClient.getQueryData(memberQuery.queryKey);
+  await (known ? loadToken() : dropToken());
   await new Promise((resolve) => {
     persistor = persistStore(store, null, resolve);
   });
-  startOfflineQueries(queries);
+  keepOfflineQueries();
   applyLanguage(store.getState().preferences.language);
 };
 

@@ -32,8 +32,10 @@ const AppNavigation = ({routes}) => {
     ...DefaultTheme,
     colors: {...DefaultTheme.colors, background: ground},
   };
+  // The key drops every screen at once when a sign-in starts or ends.
   return (
     <NavigationContainer
+      key={visitor}
       ref={navigationRef}
       theme={theme}
       documentTitle={{enabled: false}}
@@ -42,7 +44,7 @@ const AppNavigation = ({routes}) => {
         {routes.filter(opensTo(visitor)).map(({name, load, options}) => (
           <Stack.Screen
             key={name}
-            navigationKey={visitor}
+
             name={name}
             getComponent={load}
             options={options}

@@ -31,13 +31,13 @@ const useStyles = makeStyles(({colors}) => ({
 const Home = () => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const name = useMember()?.name.split(' ')[0];
+  const name = useMember().name.split(' ')[0];
   return (
     <View style={layout.fill}>
       <Screen
         tab
         padded={false}
-        title={name ? t('home.greeting', {name}) : t('tabs.Home')}
+        title={t('home.greeting', {name})}
         onRefresh={() => queryClient.invalidateQueries()}>
         <View style={styles.banner}>
           <Text variant="large" color="onBrand">

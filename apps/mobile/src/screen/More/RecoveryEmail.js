@@ -47,7 +47,7 @@ const CodeStep = ({email, onConfirmed, onChange}) => {
 
 const RecoveryEmail = ({navigation}) => {
   const {t} = useTranslation();
-  const {email, recoveryEmail} = useMember() ?? {};
+  const {email, recoveryEmail} = useMember();
   const [sentTo, setSentTo] = useState(null);
   const form = useSchemaForm({
     schema: recoveryEmailInput,

@@ -17,7 +17,7 @@ const More = ({navigation}) => {
         <ListRow
           icon="account-outline"
           title={t('profile.title')}
-          subtitle={member?.name}
+          subtitle={member.name}
           onPress={open(ROUTES.PROFILE)}
         />
         <Slot name="moreRows" />
@@ -29,7 +29,7 @@ const More = ({navigation}) => {
         <ListRow
           icon="email-outline"
           title={t('recovery.title')}
-          subtitle={member?.recoveryEmail ?? t('recovery.missing')}
+          subtitle={member.recoveryEmail ?? t('recovery.missing')}
           onPress={open(ROUTES.RECOVERY_EMAIL)}
         />
         <ListRow

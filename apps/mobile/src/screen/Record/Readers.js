@@ -8,7 +8,7 @@ import {credentialsOf} from '../../utils/people';
 
 const Readers = () => {
   const {t} = useTranslation();
-  const query = useQuery(readersQuery(useMember()?.id));
+  const query = useQuery(readersQuery(useMember().id));
   return (
     <Screen title={t('readers.title')} scroll={false}>
       <QueryList

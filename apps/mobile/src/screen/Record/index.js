@@ -23,7 +23,9 @@ const SECTION_ICONS = {
   exam: 'test-tube',
 };
 
-const styles = StyleSheet.create({chip: {flexGrow: 1, minWidth: '40%'}});
+const styles = StyleSheet.create({
+  chip: {flexGrow: 1, flexBasis: '40%', minWidth: 150},
+});
 
 const itemsIn = (section, {contacts, entries}) =>
   section === 'contact'
@@ -33,7 +35,7 @@ const itemsIn = (section, {contacts, entries}) =>
 const Record = ({navigation}) => {
   const {t} = useTranslation();
   const [section, setSection] = useState('contact');
-  const query = useQuery(recordQuery(useMember()?.id));
+  const query = useQuery(recordQuery(useMember().id));
   const Row = section === 'contact' ? ContactCard : EntryCard;
 
   const header = (

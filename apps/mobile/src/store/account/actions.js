@@ -44,7 +44,7 @@ export const startSignIn = async (newToken, wipeAreas) => {
     .build(queryClient, queryClient.defaultQueryOptions(memberQuery))
     .setData(member);
   store.dispatch(accountOpened(member.loginId));
-  await flushStore();
+  await Promise.all([flushStore(), saveOfflineQueries()]);
   await keepToken(newToken);
 };
 

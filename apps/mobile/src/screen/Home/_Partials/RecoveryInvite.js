@@ -17,7 +17,7 @@ const RecoveryInvite = () => {
   const dismissed = useSelector(
     (state) => state.account.recoveryInviteDismissed,
   );
-  if (!member || member.recoveryEmail || dismissed) {
+  if (member.recoveryEmail || dismissed) {
     return null;
   }
   const choices = (

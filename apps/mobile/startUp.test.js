@@ -1,0 +1,64 @@
+import {CARD} from './testing/server';
+
+const HEAVY_LIBRARIES = [
+  'react-native-webrtc',
+  'react-native-incall-manager',
+  'react-native-pdf',
+  'react-native-maps',
+  'react-native-video',
+  'react-native-gifted-chat',
+];
+
+// Starts from index.js, with new modules on the same phone.
+const launch = (adapterFor) => {
+  jest.resetModules();
+  const evaluated = [];
+  HEAVY_LIBRARIES.forEach((name) =>
+    jest.doMock(name, () => {
+      evaluated.push(name);
+      return {};
+    }),
+  );
+  jest.doMock('react-native-get-random-values', () => ({}));
+  const registerRootComponent = jest.fn();
+  jest.doMock('expo', () => ({registerRootComponent}));
+
+  const {server} = require('./testing/server');
+  server.reset();
+  require('axios').defaults.adapter = adapterFor(server);
+  const {queryClient} = require('./src/services/queries');
+  queryClient.setDefaultOptions({queries: {retry: false, gcTime: Infinity}});
+  require('./index');
+  const [[App]] = registerRootComponent.mock.calls;
+  const library = require('@testing-library/react-native/pure');
+  library.configure({asyncUtilTimeout: 10_000});
+  return {
+    ...library,
+    evaluated,
+    view: library.render(require('react').createElement(App)),
+  };
+};
+
+test('Home and the card open from the cache before any response, with no heavy library', async () => {
+  const first = launch((server) => server.adapter);
+  first.fireEvent.changeText(
+    await first.view.findByLabelText('CPF or e-mail'),
+    'member@example.com',
+  );
+  first.fireEvent.changeText(
+    first.view.getByLabelText('Password'),
+    'a-password',
+  );
+  first.fireEvent.press(first.view.getByText('Sign in'));
+  first.fireEvent.press(await first.view.findByText('Member card'));
+  await first.view.findByText(CARD.planName);
+  first.view.unmount();
+
+  const neverAnswers = () => () => new Promise(() => {});
+  const {view, fireEvent, evaluated} = launch(neverAnswers);
+  await view.findByText('Hello, Maria');
+  fireEvent.press(view.getByText('Member card'));
+  expect(await view.findByText('7001 0002 0003 0004')).toBeTruthy();
+  view.unmount();
+  expect([...first.evaluated, ...evaluated]).toEqual([]);
+});
