@@ -10,3 +10,10 @@ export const noContent = (handler) => async (request, reply) => {
   await handler(request);
   return reply.code(204).send();
 };
+
+// For a service function that takes (context, actor, the id in the path, the body).
+export const onId =
+  (context) =>
+  (action) =>
+  ({actor, params, body}) =>
+    action(context, actor, params.id, body);

@@ -15,6 +15,7 @@ const memberProfile = (db, {loginId}) =>
       'phone',
       'members.status',
       'recoveryEmail',
+      'deletionRequestedAt',
     ])
     .select(['logins.id as loginId', 'threads.id as careThreadId'])
     .select((eb) =>

@@ -1,7 +1,8 @@
 import {ROLES_BY_KIND} from '@telehealth/rules/access';
 import {kindInput, signalInput} from '@telehealth/rules/schemas/care';
 import {idParams as params} from '@telehealth/rules/schemas/fields';
-import {allow, noContent} from '../../http/route.js';
+import {allow, noContent, onId} from '../../http/route.js';
+import {talkNow} from '../psychology/room.js';
 import {applyCallDeadlines} from './deadlines.js';
 import {followQueuePositions} from './positions.js';
 import {showCall} from './queries.js';
@@ -15,14 +16,16 @@ import {
   requestCareCall,
 } from './service.js';
 
+const REQUEST_BY_KIND = {care: requestCareCall, psychology: talkNow};
+
 export default async (app, {context}) => {
-  const onCall = (action) => (request) =>
-    action(context, request.actor, request.params.id);
+  const on = onId(context);
 
   app.post(
     '/api/calls',
     allow('activeMember', 'Join the queue for a video call', {body: kindInput}),
-    async ({actor}) => showCall(await requestCareCall(context, actor)),
+    async ({actor, body}) =>
+      showCall(await REQUEST_BY_KIND[body.kind](context, actor)),
   );
   app.get(
     '/api/calls',
@@ -32,24 +35,24 @@ export default async (app, {context}) => {
   app.post(
     '/api/calls/:id/accept',
     allow('clinical', 'Ring the member', {params}),
-    onCall(acceptCall),
+    on(acceptCall),
   );
   app.post(
     '/api/calls/:id/join',
     allow('memberOrClinical', 'Join or rejoin, with fresh ICE servers', {
       params,
     }),
-    onCall(joinCall),
+    on(joinCall),
   );
   app.post(
     '/api/calls/:id/hang-up',
     allow('memberOrClinical', 'End, cancel or put back a call', {params}),
-    onCall(hangUp),
+    on(hangUp),
   );
   app.post(
     '/api/calls/:id/confirm-identity',
     allow('clinical', 'Confirm the photo ID shown on this call', {params}),
-    noContent(onCall(confirmIdentity)),
+    noContent(on(confirmIdentity)),
   );
 
   context.hub.handle(
@@ -57,6 +60,9 @@ export default async (app, {context}) => {
     {access: 'memberOrClinical', input: signalInput},
     (input, {actor}) => relaySignal(context, actor, input),
   );
+  context.reactions.on('member.exporting', async (_, actor) => ({
+    calls: await listCalls(context, actor, null),
+  }));
   context.deadlines.add((now) => applyCallDeadlines(context, now));
   Object.keys(ROLES_BY_KIND).forEach((kind) =>
     followQueuePositions(context, kind),

@@ -60,7 +60,8 @@ export const keepLiveCall = async (context, actor, kind, isWanted) => {
   if (!live || (memberMaySee(actor, live) && isWanted(live))) {
     return live;
   }
-  if (!(await stopCall(context, live))) {
+  const talking = live.state === 'in_call' && memberMaySee(actor, live);
+  if (talking || !(await stopCall(context, live))) {
     throw new Problem('call_in_progress');
   }
   return undefined;
@@ -77,11 +78,11 @@ export const requestCareCall = atomic(async (context, actor) => {
   );
 });
 
-export const listCalls = async ({db}, actor) => {
+export const listCalls = async ({db}, actor, limit = LISTED_CALLS) => {
   const calls = await selectPlacedCalls(db)
     .where(isMember(actor) ? 'memberId' : 'staffId', '=', actor.id)
     .orderBy('arrival', 'desc')
-    .limit(LISTED_CALLS)
+    .limit(limit)
     .execute();
   return calls.filter((call) => isCallParty(actor, call)).map(showCall);
 };

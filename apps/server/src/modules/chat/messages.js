@@ -33,7 +33,7 @@ export const threadToWrite = async ({db}, actor, id) => {
   return thread;
 };
 
-export const selectMessages = (db, threadId) =>
+const selectMessages = (db, threadId) =>
   db
     .selectFrom('messages')
     .selectAll()
@@ -55,6 +55,24 @@ export const pageMessages = async (
     .where('seq', '<=', Math.min(ceiling, floor + limit))
     .execute();
   return {items: messages.map(showMessage), lastSeq};
+};
+
+export const exportChats = async ({db}, actor) => {
+  const threads = await db
+    .selectFrom('threads')
+    .selectAll()
+    .where('memberId', '=', actor.id)
+    .where('lastSeq', '>', 0)
+    .execute();
+  return Promise.all(
+    threads
+      .filter((thread) => mayReadThread(actor, thread))
+      .map(async ({id, kind}) => ({
+        id,
+        kind,
+        messages: (await selectMessages(db, id).execute()).map(showMessage),
+      })),
+  );
 };
 
 export const relayTyping = async (context, actor, {threadId}) => {

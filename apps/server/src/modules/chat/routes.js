@@ -1,8 +1,8 @@
 import * as inputs from '@telehealth/rules/schemas/care';
 import {id, idParams as params} from '@telehealth/rules/schemas/fields';
-import {allow, noContent} from '../../http/route.js';
+import {allow, noContent, onId} from '../../http/route.js';
 import {readImage, storeImage} from './images.js';
-import {pageMessages, relayTyping} from './messages.js';
+import {exportChats, pageMessages, relayTyping} from './messages.js';
 import {createSender} from './send.js';
 import {
   claimThread,
@@ -15,7 +15,12 @@ import {
 
 export default async (app, {context}) => {
   const {db, clock, hub} = context;
+  const on = onId(context);
   const send = createSender(context);
+
+  context.reactions.on('member.exporting', async (_, actor) => ({
+    chats: await exportChats(context, actor),
+  }));
 
   hub.handle(
     'message.send',
@@ -81,15 +86,13 @@ export default async (app, {context}) => {
       params,
       body: inputs.readUpToInput,
     }),
-    noContent((request) =>
-      markRead(context, request.actor, request.params.id, request.body),
-    ),
+    noContent(on(markRead)),
   );
 
   app.post(
     '/api/threads/:id/claim',
     allow('clinical', 'Take a waiting chat', {params}),
-    (request) => claimThread(context, request.actor, request.params.id),
+    on(claimThread),
   );
   app.post(
     '/api/threads/:id/hand-over',
@@ -97,8 +100,7 @@ export default async (app, {context}) => {
       params,
       body: inputs.handOverInput,
     }),
-    (request) =>
-      handOverThread(context, request.actor, request.params.id, request.body),
+    on(handOverThread),
   );
   app.post(
     '/api/threads/:id/close',
@@ -106,7 +108,6 @@ export default async (app, {context}) => {
       params,
       body: inputs.closeChatInput,
     }),
-    (request) =>
-      closeThread(context, request.actor, request.params.id, request.body),
+    on(closeThread),
   );
 };

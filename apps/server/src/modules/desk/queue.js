@@ -1,8 +1,9 @@
-import {kindAnsweredBy} from '@telehealth/rules/access';
+import {ROLES_BY_KIND, kindAnsweredBy} from '@telehealth/rules/access';
 import {memberIn} from '../../database/people.js';
 import {selectCalls, showCall} from '../calls/queries.js';
 import {selectThreads, showThread} from '../chat/threads.js';
 import {selectContacts, showContact} from '../record/contacts.js';
+import {announceQueue} from './announce.js';
 import {selectOnDuty} from './presence.js';
 
 export const readQueue = async (context, actor) => {
@@ -56,4 +57,20 @@ export const readQueue = async (context, actor) => {
     wrapUps: wrapUps.map((contact) => showContact(actor, contact)),
     colleagues,
   };
+};
+
+// An erased member can be neither answered nor called back.
+export const clearFromQueue = async (context, memberId) => {
+  const {db, clock} = context;
+  await db
+    .updateTable('threads')
+    .set({status: 'closed'})
+    .where('memberId', '=', memberId)
+    .execute();
+  await db
+    .updateTable('callRequests')
+    .set({calledBackAt: clock.now()})
+    .where((eb) => eb.and({memberId, state: 'missed'}))
+    .execute();
+  Object.keys(ROLES_BY_KIND).forEach((kind) => announceQueue(context, kind));
 };

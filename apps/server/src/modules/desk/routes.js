@@ -5,7 +5,7 @@ import {watchAbsences} from './absence.js';
 import {relayQueueChanges} from './announce.js';
 import {setDuty} from './duty.js';
 import {markSeen, readAvailability} from './presence.js';
-import {readQueue} from './queue.js';
+import {clearFromQueue, readQueue} from './queue.js';
 
 export default async (app, {context}) => {
   app.get(
@@ -27,6 +27,7 @@ export default async (app, {context}) => {
   context.hub.onConnect(
     (actor) => isClinical(actor) && markSeen(context, [actor.id]),
   );
+  context.reactions.on('member.erased', clearFromQueue);
   relayQueueChanges(context);
   watchAbsences(context);
 };

@@ -1,0 +1,154 @@
+import {isMember, memberMaySee} from '@telehealth/rules/access';
+import {LIVE_CALL_STATES} from '@telehealth/rules/calls';
+import {DAY} from '@telehealth/rules/dates';
+import {SESSION_MOVES, isLiveSession} from '@telehealth/rules/sessions';
+import {notFound} from '../../database/errors.js';
+import {memberIn, personIn} from '../../database/people.js';
+import {atomic} from '../../database/transaction.js';
+import {to} from '../../socket/hub.js';
+import {stopCall} from '../calls/moves.js';
+import {changeThread, loadThread} from '../chat/threads.js';
+
+const LISTED_SESSIONS = 500;
+
+const selectSessions = (db) =>
+  db
+    .selectFrom('sessions')
+    .selectAll('sessions')
+    .select([
+      personIn('sessions.psychologistId').as('psychologist'),
+      memberIn('sessions.memberId').as('member'),
+    ]);
+
+export const showSession = ({loginId, serviceWasDown, ...session}) => session;
+
+const isParty = (actor, session) =>
+  isMember(actor)
+    ? memberMaySee(actor, session)
+    : session.psychologistId === actor.id;
+
+export const loadSession = (db, id) =>
+  selectSessions(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+export const ownSession = async ({db}, actor, id) => {
+  const session = await loadSession(db, id);
+  if (!isParty(actor, session)) {
+    throw notFound();
+  }
+  return session;
+};
+
+export const lockOwnSession = async (context, actor, id) => {
+  await context.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .execute();
+  return ownSession(context, actor, id);
+};
+
+export const listSessions = async (
+  {db, clock},
+  actor,
+  {memberId, from, to: until},
+) => {
+  const earliest =
+    from ?? new Date(isMember(actor) || memberId ? 0 : clock.now() - DAY);
+  const sessions = await selectSessions(db)
+    .where(isMember(actor) ? 'memberId' : 'psychologistId', '=', actor.id)
+    .where('startsAt', '>=', earliest)
+    .$if(Boolean(memberId), (query) => query.where('memberId', '=', memberId))
+    .$if(Boolean(until), (query) => query.where('startsAt', '<', until))
+    .orderBy('startsAt', 'desc')
+    .$if(isMember(actor), (query) => query.limit(LISTED_SESSIONS))
+    .execute();
+  return sessions
+    .filter((session) => isParty(actor, session))
+    .map(showSession)
+    .reverse();
+};
+
+export const announceSession = ({hub}, session) =>
+  hub.markStale(
+    [...to.memberOf(session), ...to.person(session.psychologistId)],
+    'sessions',
+  );
+
+export const updateSession = async (context, session, changes) => {
+  await context.db
+    .updateTable('sessions')
+    .set(changes)
+    .where('id', '=', session.id)
+    .execute();
+  announceSession(context, session);
+};
+
+// A chat that holds words no summary covers stays open, in a psychologist's Queue.
+const windUp = async (context, session) => {
+  const call = await context.db
+    .selectFrom('callRequests')
+    .selectAll()
+    .where('id', '=', session.callRequestId)
+    .where('state', 'in', LIVE_CALL_STATES)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (call) {
+    await stopCall(context, call);
+  }
+  if (session.threadId) {
+    await context.db
+      .selectFrom('threads')
+      .select('id')
+      .where('id', '=', session.threadId)
+      .forNoKeyUpdate()
+      .execute();
+    const {lastSeq} = await loadThread(context.db, session.threadId);
+    if (session.state === 'done' || lastSeq === 0) {
+      await changeThread(context, session.threadId, {status: 'closed'});
+    }
+  }
+};
+
+// Every state change is this one conditional update. Gives the moved session,
+// or nothing if it had left the state it was read in.
+export const moveSession = atomic(
+  async (context, session, moveName, changes) => {
+    const {from, to: state} = SESSION_MOVES[moveName];
+    const moved = await context.db
+      .updateTable('sessions')
+      .set({state, ...changes})
+      .where((eb) => eb.and({id: session.id, state: session.state}))
+      .where('state', 'in', from)
+      .returningAll()
+      .executeTakeFirst();
+    if (moved) {
+      announceSession(context, {
+        ...moved,
+        psychologistId: moved.psychologistId ?? session.psychologistId,
+      });
+      if (!isLiveSession(moved)) {
+        await windUp(context, moved);
+      }
+    }
+    return moved;
+  },
+);
+
+export const cancelSession = (
+  context,
+  session,
+  cancelReason,
+  cancelNote = '',
+) => moveSession(context, session, 'cancel', {cancelReason, cancelNote});
+
+// The latest session that makes this psychologist the member's, if there is one.
+export const treatingSession = (db, psychologistId, memberId) =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where((eb) => eb.and({psychologistId, memberId}))
+    .where('state', 'in', ['confirmed', 'in_progress', 'done', 'no_show'])
+    .orderBy('startsAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();

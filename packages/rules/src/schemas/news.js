@@ -1,0 +1,28 @@
+import {z} from 'zod';
+import {id, optionalText, requiredText} from './fields.js';
+
+export const NEWS_CATEGORIES = ['tips', 'questions', 'nutrition', 'exercise'];
+export const AUTHOR_ROLES = [
+  'doctor',
+  'nurse',
+  'nutritionist',
+  'physical_educator',
+];
+export const NEWS_MEDIA_MAX_BYTES = 100 * 1024 * 1024;
+
+const category = z.enum(NEWS_CATEGORIES, 'field_required');
+
+export const feedInput = z.object({
+  category: category.optional(),
+  offset: z.coerce.number().int().min(0).max(1_000_000).default(0),
+  limit: z.coerce.number().int().min(1).max(100).default(20),
+});
+export const newsInput = z.object({
+  title: requiredText(200),
+  category,
+  body: requiredText(20_000),
+  authorRole: z.enum(AUTHOR_ROLES, 'field_required'),
+  mediaId: id.nullable().default(null),
+  mediaDescription: optionalText(300).default(''),
+});
+export const publishedInput = z.object({published: z.boolean()});
