@@ -40,8 +40,8 @@ test('refuses what is not plainly an amount', () => {
   }
 });
 
-test('reads back whatever it formats', () => {
-  fc.assert(
+test('reads back whatever it formats', async () => {
+  await fc.assert(
     fc.property(
       fc.nat(MAX_PRICE_CENTS),
       (cents) => readMoney(formatMoney(cents)) === cents,

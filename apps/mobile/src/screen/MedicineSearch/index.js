@@ -13,6 +13,8 @@ import {searchRemembered} from '../../store/medicines';
 import RecentSearches from './_Partials/RecentSearches';
 import Results from './_Partials/Results';
 
+const TYPING_PAUSE_MS = 200;
+
 const styles = StyleSheet.create({
   field: {paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm},
 });
@@ -26,7 +28,7 @@ const MedicineSearch = ({route}) => {
   const given = route.params?.query ?? '';
   const [text, setText] = useState(given);
   const typed = text.trim();
-  const searched = useDebounced(typed);
+  const searched = useDebounced(typed, TYPING_PAUSE_MS);
 
   useEffect(() => setText(given), [given]);
 

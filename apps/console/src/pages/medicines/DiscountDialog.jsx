@@ -1,0 +1,100 @@
+import {MultiSelect, NativeSelect} from '@mantine/core';
+import {useDebouncedValue} from '@mantine/hooks';
+import {useQuery} from '@tanstack/react-query';
+import {
+  DISCOUNT_GROUPINGS,
+  MAX_QUERY_LENGTH,
+  bulkDiscountFormSchema,
+} from '@telehealth/rules/schemas/medicines';
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {FormDialog} from '../../components/Dialog.jsx';
+import {Field} from '../../components/Form.jsx';
+import {useApiForm} from '../../hooks/useApiForm.js';
+import {describeProblem, formatNumber} from '../../utils/format.js';
+import {discountGroupsQuery} from './catalogue.js';
+import {DiscountPreview} from './DiscountPreview.jsx';
+
+const GroupsField = () => {
+  const {t} = useTranslation();
+  const by = useWatch({name: 'by'});
+  const [typed, setTyped] = useState('');
+  const [q] = useDebouncedValue(typed, 250);
+  const groups = useQuery(discountGroupsQuery(by, q));
+  const counts = new Map(
+    groups.data?.items.map(({name, count}) => [name, count]),
+  );
+  const whyEmpty = groups.isPending
+    ? 'common.loading'
+    : 'medicines.bulk.nothingFound';
+  return (
+    <Field
+      name="names"
+      as={MultiSelect}
+      label={t(`medicines.bulk.${by}`)}
+      placeholder={t('medicines.bulk.pick')}
+      searchable
+      hidePickedOptions
+      maxLength={MAX_QUERY_LENGTH}
+      searchValue={typed}
+      onSearchChange={setTyped}
+      data={[...counts.keys()]}
+      // The server has already searched, ignoring accents.
+      filter={({options}) => options}
+      renderOption={({option: {value}}) =>
+        `${value} (${formatNumber(counts.get(value) ?? 0)})`
+      }
+      nothingFoundMessage={
+        groups.error ? describeProblem(groups.error) : t(whyEmpty)
+      }
+    />
+  );
+};
+
+export const DiscountDialog = ({onClose}) => {
+  const {t} = useTranslation();
+  const [discount, setDiscount] = useState(null);
+  const form = useApiForm({
+    schema: bulkDiscountFormSchema,
+    defaultValues: {by: DISCOUNT_GROUPINGS[0], names: [], discountPct: ''},
+    submit: setDiscount,
+  });
+  const chooseGrouping = (event) => {
+    form.setValue('by', event.target.value);
+    form.setValue('names', []);
+  };
+
+  return discount ? (
+    <DiscountPreview
+      discount={discount}
+      onBack={() => setDiscount(null)}
+      onApplied={onClose}
+    />
+  ) : (
+    <FormDialog
+      form={form}
+      title={t('medicines.bulk.title')}
+      submitLabel={t('medicines.bulk.preview')}
+      onClose={onClose}>
+      <Field
+        name="by"
+        as={NativeSelect}
+        label={t('medicines.bulk.by')}
+        data={DISCOUNT_GROUPINGS.map((value) => ({
+          value,
+          label: t(`medicines.fields.${value}`),
+        }))}
+        onChange={chooseGrouping}
+      />
+      <GroupsField />
+      <Field
+        name="discountPct"
+        label={t('medicines.bulk.newDiscount')}
+        rightSection="%"
+        inputMode="numeric"
+        maw={200}
+      />
+    </FormDialog>
+  );
+};

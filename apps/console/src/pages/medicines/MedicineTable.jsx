@@ -1,0 +1,97 @@
+import {Group, Text} from '@mantine/core';
+import {
+  IconEye,
+  IconEyeOff,
+  IconHistory,
+  IconPencil,
+} from '@tabler/icons-react';
+import {formatMoney} from '@telehealth/rules/money';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/IconButton.jsx';
+import {PagedTable} from '../../components/PagedTable.jsx';
+import {useAction} from '../../hooks/useAction.js';
+import {CATALOGUE_KEY, PAGE_SIZE, editMedicine} from './catalogue.js';
+import {MedicineName} from './MedicineName.jsx';
+
+const FIGURE = {ta: 'right', style: {whiteSpace: 'nowrap'}};
+
+const RowActions = ({medicine, onEdit, onHistory}) => {
+  const {t} = useTranslation();
+  const {id, name, active} = medicine;
+  const toggle = useAction(() => editMedicine(id, {active: !active}), {
+    refresh: CATALOGUE_KEY,
+    done: t(active ? 'medicines.deactivated' : 'medicines.activated'),
+  });
+  return (
+    <Group gap={0} wrap="nowrap">
+      <IconButton
+        icon={IconPencil}
+        label={`${t('common.edit')}: ${name}`}
+        onClick={() => onEdit(medicine)}
+      />
+      <IconButton
+        icon={IconHistory}
+        label={`${t('history.title')}: ${name}`}
+        onClick={() => onHistory(medicine)}
+      />
+      <IconButton
+        icon={active ? IconEyeOff : IconEye}
+        label={`${t(active ? 'medicines.deactivate' : 'medicines.activate')}: ${name}`}
+        loading={toggle.isPending}
+        onClick={() => toggle.mutate()}
+      />
+    </Group>
+  );
+};
+
+export const MedicineTable = ({onEdit, onHistory, ...props}) => {
+  const {t} = useTranslation();
+  const words = (field) => ({
+    title: t(`medicines.fields.${field}`),
+    cell: (medicine) => (
+      <Text size="sm" lineClamp={2} title={medicine[field]}>
+        {medicine[field]}
+      </Text>
+    ),
+  });
+  const columns = [
+    {
+      title: t('medicines.medicine'),
+      w: '30%',
+      cell: (medicine) => <MedicineName medicine={medicine} />,
+    },
+    words('activeIngredient'),
+    words('laboratory'),
+    {
+      ...FIGURE,
+      title: t('medicines.fields.maxPriceCents'),
+      cell: ({maxPriceCents}) => formatMoney(maxPriceCents),
+    },
+    {
+      ...FIGURE,
+      title: t('medicines.fields.discountPct'),
+      cell: ({discountPct}) => `${discountPct}%`,
+    },
+    {
+      ...FIGURE,
+      title: t('medicines.memberPays'),
+      fw: 700,
+      cell: ({discountedPriceCents}) => formatMoney(discountedPriceCents),
+    },
+    {
+      title: t('common.actions'),
+      w: 150,
+      cell: (medicine) => (
+        <RowActions medicine={medicine} onEdit={onEdit} onHistory={onHistory} />
+      ),
+    },
+  ];
+  return (
+    <PagedTable
+      label={t('shell.tabs.medicines')}
+      columns={columns}
+      pageSize={PAGE_SIZE}
+      {...props}
+    />
+  );
+};
