@@ -31,6 +31,8 @@ const POSTCODE_STARTS = (
 // "Santa Bárbara d'Oeste" and "SANTA BARBARA DOESTE" are one town.
 export const cityKey = (city) => fold(city).replace(/[^a-z0-9]/g, '');
 
+export const townOf = ({city, state}) => (state ? `${city}, ${state}` : city);
+
 // A state's code, from its code or its name; null if it is neither.
 export const readState = (text) =>
   STATES.find(({code, name}) => [code, name].map(fold).includes(fold(text)))

@@ -99,9 +99,15 @@ export const locatorQuery = z
     message: 'field_required',
   });
 
+export const PHARMACY_PAGE_SIZE = 25;
+export const PHARMACY_FILTERS = [
+  'accredited',
+  'notAccredited',
+  'noCoordinates',
+];
 export const pharmacyListQuery = z.object({
   q: optionalText(100).default(''),
-  only: z.enum(['accredited', 'notAccredited', 'noCoordinates']).optional(),
+  only: z.enum(PHARMACY_FILTERS).optional(),
   offset,
 });
 export const accreditationInput = z.object({accredited: z.boolean()});

@@ -1,12 +1,14 @@
 import {readCnpj} from '@telehealth/rules/places';
-import {pharmacyKey} from '@telehealth/rules/schemas/pharmacies';
+import {
+  PHARMACY_PAGE_SIZE,
+  pharmacyKey,
+} from '@telehealth/rules/schemas/pharmacies';
 import {notFound, refuseOn} from '../../database/errors.js';
 import {atomic} from '../../database/transaction.js';
 import {changedFields, recordChange} from '../history/service.js';
 import {hasEveryWord} from './queries.js';
 import {PHARMACY_COLUMNS} from './view.js';
 
-const PAGE_SIZE = 25;
 const FILTERS = {
   accredited: ['accredited', '=', true],
   notAccredited: ['accredited', '=', false],
@@ -49,12 +51,12 @@ export const listPharmacies = async ({db}, {q, only, offset}) => {
     .orderBy('searchText')
     .orderBy('id')
     .offset(offset)
-    .limit(PAGE_SIZE)
+    .limit(PHARMACY_PAGE_SIZE)
     .execute();
   const {total} = await matching
     .select((eb) => eb.fn.countAll().as('total'))
     .executeTakeFirst();
-  return {items, total, pageSize: PAGE_SIZE};
+  return {items, total};
 };
 
 export const createPharmacy = atomic(async (context, admin, input) => {

@@ -1,6 +1,7 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {MINUTE} from '@telehealth/rules/dates';
 import {NEARBY_KM} from '@telehealth/rules/geo';
+import {townOf} from '@telehealth/rules/places';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,7 +10,6 @@ import {Chips, EmptyState, QueryState, Text} from '../../../components/Common';
 import ShowMore from '../../../components/ShowMore';
 import {useNow} from '../../../hook/useNow';
 import {pharmaciesQuery} from '../../../services/pharmacies';
-import {townOf} from './directions';
 import PharmacyCard from './PharmacyCard';
 import PharmacyMap, {numberForMap} from './PharmacyMap';
 

@@ -1,10 +1,8 @@
-import {formatPostcode} from '@telehealth/rules/places';
+import {formatPostcode, townOf} from '@telehealth/rules/places';
 import {Platform} from 'react-native';
 import i18n from '../../../locales';
 import {openLink} from '../../../services/device/links';
 import {ask} from '../../../utils/feedback';
-
-export const townOf = ({city, state}) => (state ? `${city}, ${state}` : city);
 
 export const addressOf = (pharmacy) =>
   [
