@@ -26,7 +26,7 @@ export const checkWith = (schema, values) => {
 const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
 const BLANK = /^[\s\-–—]*$|^\s*(null|n\/a)\s*$/i;
 const SPREADSHEET_ERROR = /^#(N\/[AD]|[A-ZÚ/0]+[!?]|#+)$/;
-const INVISIBLE = /[\u200b\u200e\u200f\u00ad\ufeff]/g;
+const INVISIBLE = /[\u007f-\u009f\u200b\u200e\u200f\u00ad\ufeff]/g;
 // Control codes, lost bytes, and signs inside a word where an accent once was.
 const GARBLED = /(?![\t\r\n])\p{Cc}|\ufffd|\p{L}[‚ƒ†‡ˆ‰‹›¡¢£ÆŽ]\p{L}/u;
 // An export puts an apostrophe before what a spreadsheet would run as a formula.
