@@ -4,7 +4,7 @@ import {deviceState} from '../../deviceState';
 import {server} from '../../server';
 
 // `container` is the app's folder, which iOS renames on every update.
-export const disk = deviceState('disk', {
+export const disk = deviceState('fileSystem', {
   container: '/containers/first',
   files: new Map(),
   folders: new Set(),
