@@ -45,8 +45,9 @@ afterEach(async () => {
 export const openRoute = (route, params) =>
   act(async () => navigationRef.navigate(route, params));
 
-export const press = async (name, role = 'button') =>
+export const press = async (name, role = 'button') => {
   fireEvent.press(await screen.findByRole(role, {name}));
+};
 
 // fillIn({CPF: '529…'}) types into each field, by its label.
 export const fillIn = async (texts) => {

@@ -1,5 +1,5 @@
 import {Problem} from '@telehealth/rules/problems';
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {expectText, fillIn, press, renderApp} from '../../../testing/render';
 import {CONFIG, server} from '../../../testing/server';
@@ -42,13 +42,16 @@ test.each([
   ],
   [new Problem('totp_required'), /^This app is for members/],
   [new Error('Bad gateway'), 'Network unavailable'],
-])('%s is explained, and what was typed stays', async (refusal, message) => {
-  server.on(SIGN_IN, refusal);
-  await renderApp({member: null});
-  await trySignIn();
-  await expectText(message);
-  expect(screen.getByLabelText('Password')).toHaveDisplayValue('a-password');
-});
+])(
+  'refusal %# is explained, and what was typed stays',
+  async (refusal, message) => {
+    server.on(SIGN_IN, refusal);
+    await renderApp({member: null});
+    await trySignIn();
+    await expectText(message);
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('a-password');
+  },
+);
 
 test('a staff login is turned away, and its token revoked', async () => {
   server.on('GET /api/me', {role: 'nurse'});
@@ -73,7 +76,7 @@ test('first access masks what is typed, and is sent once however often it is pre
   expect(screen.getByLabelText('Birth date')).toHaveDisplayValue('10/05/1990');
   await press('Create password');
   await press('Create password');
-  await act(async () => answer({token: 'new-token'}));
+  await waitFor(() => answer({token: 'new-token'}));
   await expectText('Hello, Maria');
   expect(server.sentTo(FIRST_ACCESS).map(({body}) => body)).toEqual([
     {cpf: '11144477735', birthDate: '1990-05-10', password: 'long enough'},
