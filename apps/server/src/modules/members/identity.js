@@ -2,7 +2,7 @@ import {setImmediate as breathe} from 'node:timers/promises';
 
 const IDS_PER_EVENT = 2000;
 // Whatever else is kept of a member comes through one of these.
-const TRACES = ['logins', 'contacts'];
+const TRACES = ['logins', 'contacts', 'recordEntries'];
 
 // A professional opens a record to whoever shows an ID with its CPF and birth
 // date. An administrator who could change them could have it opened to themself.
