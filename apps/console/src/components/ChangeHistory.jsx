@@ -47,19 +47,8 @@ const WhatChanged = ({change: {subject, action, details, former = null}}) => {
   );
 };
 
-// Who changed what, for a whole kind of thing or for the one with `subjectId`.
-export const ChangeHistory = ({subject, subjectId}) => {
-  const {t} = useTranslation();
-  const query = useInfiniteQuery({
-    queryKey: ['changes', subject, subjectId],
-    queryFn: ({pageParam: before}) =>
-      api.get('/api/admin/changes', {subject, subjectId, before}),
-    initialPageParam: undefined,
-    getNextPageParam: ({nextBefore}) => nextBefore,
-    select: ({pages}) => ({items: pages.flatMap(({items}) => items)}),
-    gcTime: 0,
-  });
-  const columns = [
+const columnsFor = (t, subjectId) =>
+  [
     {
       title: t('history.when'),
       w: 160,
@@ -83,12 +72,25 @@ export const ChangeHistory = ({subject, subjectId}) => {
       cell: (change) => <WhatChanged change={change} />,
     },
   ].filter(Boolean);
+
+// Who changed what, for a whole kind of thing or for the one with `subjectId`.
+export const ChangeHistory = ({subject, subjectId}) => {
+  const {t} = useTranslation();
+  const query = useInfiniteQuery({
+    queryKey: ['changes', subject, subjectId],
+    queryFn: ({pageParam: before}) =>
+      api.get('/api/admin/changes', {subject, subjectId, before}),
+    initialPageParam: undefined,
+    getNextPageParam: ({nextBefore}) => nextBefore,
+    select: ({pages}) => ({items: pages.flatMap(({items}) => items)}),
+    gcTime: 0,
+  });
   return (
     <Stack>
       <PagedTable
         query={query}
         label={t('history.title')}
-        columns={columns}
+        columns={columnsFor(t, subjectId)}
         empty={t('history.empty')}
       />
       {query.hasNextPage && (

@@ -50,7 +50,6 @@ export default {
         none: 'No registered medicine matches',
         noneHint:
           'Try the active ingredient, the first letters only, or the barcode number on the box.',
-        more: 'Show more',
       },
       cheaper: {
         title: 'Same medicine, lower price',
@@ -132,7 +131,6 @@ export default {
         none: 'Nenhum medicamento cadastrado corresponde à busca',
         noneHint:
           'Tente o princípio ativo, só as primeiras letras ou o número do código de barras da caixa.',
-        more: 'Mostrar mais',
       },
       cheaper: {
         title: 'Mesmo medicamento, menor preço',

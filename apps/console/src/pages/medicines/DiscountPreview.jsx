@@ -36,6 +36,26 @@ const Summary = ({preview: {total, lowered, items}, discountPct}) => {
   );
 };
 
+const columnsFor = (t, discountPct) => [
+  {
+    title: t('medicines.medicine'),
+    cell: (medicine) => <MedicineName medicine={medicine} />,
+  },
+  {
+    title: t('medicines.fields.discountPct'),
+    w: 130,
+    cell: (medicine) => `${medicine.discountPct}% → ${discountPct}%`,
+  },
+  {
+    title: t('medicines.memberPays'),
+    w: 240,
+    cell: (medicine) =>
+      [medicine, {...medicine, discountPct}]
+        .map((one) => formatMoney(discountedPriceCents(one)))
+        .join(' → '),
+  },
+];
+
 export const DiscountPreview = ({discount, onBack, onApplied}) => {
   const {t} = useTranslation();
   const {discountPct} = discount;
@@ -51,25 +71,6 @@ export const DiscountPreview = ({discount, onBack, onApplied}) => {
       onApplied();
     },
   });
-  const columns = [
-    {
-      title: t('medicines.medicine'),
-      cell: (medicine) => <MedicineName medicine={medicine} />,
-    },
-    {
-      title: t('medicines.fields.discountPct'),
-      w: 130,
-      cell: (medicine) => `${medicine.discountPct}% → ${discountPct}%`,
-    },
-    {
-      title: t('medicines.memberPays'),
-      w: 240,
-      cell: (medicine) =>
-        [medicine, {...medicine, discountPct}]
-          .map((one) => formatMoney(discountedPriceCents(one)))
-          .join(' → '),
-    },
-  ];
   return (
     <Dialog size={860} title={t('medicines.bulk.title')} onClose={onBack}>
       <Stack>
@@ -81,7 +82,7 @@ export const DiscountPreview = ({discount, onBack, onApplied}) => {
             <PagedTable
               query={{...query, data: preview && {items: preview.items}}}
               label={t('medicines.bulk.preview')}
-              columns={columns}
+              columns={columnsFor(t, discountPct)}
               empty={t('medicines.bulk.unchanged')}
             />
           </div>

@@ -44,8 +44,7 @@ const RowActions = ({medicine, onEdit, onHistory}) => {
   );
 };
 
-export const MedicineTable = ({onEdit, onHistory, ...props}) => {
-  const {t} = useTranslation();
+const columnsFor = (t, onEdit, onHistory) => {
   const words = (field) => ({
     title: t(`medicines.fields.${field}`),
     cell: (medicine) => (
@@ -54,7 +53,7 @@ export const MedicineTable = ({onEdit, onHistory, ...props}) => {
       </Text>
     ),
   });
-  const columns = [
+  return [
     {
       title: t('medicines.medicine'),
       w: '30%',
@@ -86,10 +85,14 @@ export const MedicineTable = ({onEdit, onHistory, ...props}) => {
       ),
     },
   ];
+};
+
+export const MedicineTable = ({onEdit, onHistory, ...props}) => {
+  const {t} = useTranslation();
   return (
     <PagedTable
       label={t('shell.tabs.medicines')}
-      columns={columns}
+      columns={columnsFor(t, onEdit, onHistory)}
       pageSize={PAGE_SIZE}
       {...props}
     />

@@ -29,7 +29,7 @@ const Alternatives = ({items}) => {
       {items.length > shown && (
         <Button
           variant="text"
-          title={t('medicines.search.more')}
+          title={t('paging.showMore')}
           onPress={() => setShown(items.length)}
         />
       )}

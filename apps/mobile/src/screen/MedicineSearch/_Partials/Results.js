@@ -3,10 +3,10 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
-import {Button, Notice, QueryList, Text} from '../../../components/Common';
+import {Notice, QueryList, Text} from '../../../components/Common';
 import MedicineCard from '../../../components/Medicine/MedicineCard';
+import ShowMore from '../../../components/ShowMore';
 import {medicineSearchQuery} from '../../../services/medicines';
-import {problemMessage} from '../../../utils/problems';
 
 const Summary = ({text, page: {items, total}, outdated}) => {
   const {t} = useTranslation();
@@ -25,23 +25,6 @@ const Summary = ({text, page: {items, total}, outdated}) => {
         </Text>
         {outdated && <ActivityIndicator aria-hidden size={16} />}
       </View>
-    </View>
-  );
-};
-
-const More = ({query}) => {
-  const {t} = useTranslation();
-  return (
-    <View style={layout.stack}>
-      {query.isFetchNextPageError && (
-        <Notice tone="danger">{problemMessage(query.error)}</Notice>
-      )}
-      <Button
-        variant="outline"
-        title={t('medicines.search.more')}
-        loading={query.isFetchingNextPage}
-        onPress={() => query.fetchNextPage()}
-      />
     </View>
   );
 };
@@ -83,9 +66,7 @@ const Results = ({text, onOpen}) => {
           <Summary text={text} page={data.pages[0]} outdated={outdated} />
         ) : null
       }
-      ListFooterComponent={
-        query.hasNextPage && !outdated ? <More query={query} /> : null
-      }
+      ListFooterComponent={outdated ? null : <ShowMore query={query} />}
       empty={{
         icon: 'magnify-close',
         title: t('medicines.search.none'),

@@ -39,7 +39,7 @@ const mayBeMisspelt = (index, term) =>
   !isNumber(term) &&
   term.length >= 3 &&
   term.length <= MAX_NEAR_LENGTH &&
-  !(index.words.get(term)?.inNames > 1);
+  !(index.words.get(term)?.inNames > 0);
 
 const nearMatches = (index, term) => {
   const limits = editLimits(term);
