@@ -134,7 +134,7 @@ export const advance = (book, moment) => {
 
 // Instants on the way from `seenAt` to `now`, when the two are far apart.
 export const catchUpStops = (seenAt, now) => {
-  const from = Math.max(seenAt ?? now, now - LONGEST_ABSENCE);
+  const from = seenAt && now - seenAt <= LONGEST_ABSENCE ? seenAt : now;
   const length = Math.ceil((now - from) / CATCH_UP_STEP) - 1;
   return Array.from({length}, (_, index) => from + (index + 1) * CATCH_UP_STEP);
 };

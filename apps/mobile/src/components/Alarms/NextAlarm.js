@@ -1,0 +1,42 @@
+import {alarmById} from '@telehealth/rules/alarms/book';
+import {needsRefill} from '@telehealth/rules/alarms/stock';
+import {whatIsNext} from '@telehealth/rules/alarms/timeline';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import layout from '../../assets/styles/partials/layout';
+import {useBook, useMoment} from '../../hook/useAlarms';
+import {describeWall} from '../../utils/alarmWords';
+import {Card, Icon, Pill, Text} from '../Common';
+import {openAlarms} from './Entrances';
+import {useRingTrouble} from './RingNotice';
+
+const NextAlarm = () => {
+  const {t} = useTranslation();
+  const book = useBook();
+  const moment = useMoment();
+  const trouble = useRingTrouble();
+  const {isDue, doses} = whatIsNext(book, moment);
+  const [first] = doses;
+  const title = first && alarmById(book, first.alarmId).title;
+  return (
+    <Card style={layout.row} onPress={openAlarms}>
+      <Icon name={isDue ? 'bell-ring' : 'alarm'} size={44} color="heading" />
+      <View style={[layout.fill, layout.tight]}>
+        <View>
+          {first && <Text variant="label">{t(isDue ? 'alarms.waiting' : 'alarms.next')}</Text>}
+          <Text variant="heading">{first ? describeWall(first.wall, moment) : t('alarms.noneNext')}</Text>
+          {first ? (
+            <Text>{doses.length > 1 ? t('alarms.andMore', {title, count: doses.length - 1}) : title}</Text>
+          ) : (
+            <Text variant="caption">{t('alarms.hint')}</Text>
+          )}
+        </View>
+        {first && trouble && <Pill tone={trouble.tone} label={trouble.title} />}
+        {book.alarms.some((alarm) => needsRefill(alarm, moment)) && <Pill tone="warning" label={t('alarms.runningLow')} />}
+      </View>
+      <Icon name="chevron-right" color="muted" />
+    </Card>
+  );
+};
+
+export default NextAlarm;

@@ -1,0 +1,4 @@
+import en from './en';
+import pt from './pt';
+
+export default {en, pt};
