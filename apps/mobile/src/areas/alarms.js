@@ -1,5 +1,9 @@
 import AlarmKeeper from '../components/Alarms/AlarmKeeper';
-import {AlarmsButton, AlarmsRow, NotificationsRow} from '../components/Alarms/Entrances';
+import {
+  AlarmsButton,
+  AlarmsRow,
+  NotificationsRow,
+} from '../components/Alarms/Entrances';
 import NextAlarm from '../components/Alarms/NextAlarm';
 import {remindersSet, selectBook} from '../store/alarms';
 import {changeAlarms, eraseAlarms} from '../store/alarms/actions';
@@ -11,9 +15,18 @@ const forAnyone = (name, load) => ({name, load, access: 'anyone'});
 export default {
   routes: [
     forAnyone(ROUTES.ALARMS, () => require('../screen/Alarms').default),
-    forAnyone(ROUTES.ALARM_EDITOR, () => require('../screen/AlarmEditor').default),
-    forAnyone(ALARM_ROUTES.HISTORY, () => require('../screen/AlarmHistory').default),
-    forAnyone(ALARM_ROUTES.SETTINGS, () => require('../screen/AlarmSettings').default),
+    forAnyone(
+      ROUTES.ALARM_EDITOR,
+      () => require('../screen/AlarmEditor').default,
+    ),
+    forAnyone(
+      ALARM_ROUTES.HISTORY,
+      () => require('../screen/AlarmHistory').default,
+    ),
+    forAnyone(
+      ALARM_ROUTES.SETTINGS,
+      () => require('../screen/AlarmSettings').default,
+    ),
   ],
   deviceLayers: [AlarmKeeper],
   signInRows: [AlarmsButton],
@@ -22,5 +35,8 @@ export default {
   moreRows: [NotificationsRow],
   // Session reminders belong to the account. A full disk must not stop the wipe.
   wipe: () => changeAlarms(remindersSet([])).catch(() => {}),
-  alarms: {exist: (state) => selectBook(state).alarms.length > 0, erase: eraseAlarms},
+  alarms: {
+    exist: (state) => selectBook(state).alarms.length > 0,
+    erase: eraseAlarms,
+  },
 };

@@ -10,7 +10,13 @@ import {selectBook} from '../store/alarms';
 import {useNow} from './useNow';
 
 // These queries read the phone, so they run with no network, and afresh each time.
-const ON_THE_PHONE = {networkMode: 'always', staleTime: 0, gcTime: 0, retry: false, refetchOnWindowFocus: 'always'};
+const ON_THE_PHONE = {
+  networkMode: 'always',
+  staleTime: 0,
+  gcTime: 0,
+  retry: false,
+  refetchOnWindowFocus: 'always',
+};
 
 export const useBook = () => useSelector(selectBook);
 
@@ -21,7 +27,11 @@ export const useMoment = () => {
 };
 
 export const useNotificationChecks = () =>
-  useQuery({...ON_THE_PHONE, queryKey: ['notificationChecks'], queryFn: checkNotifications});
+  useQuery({
+    ...ON_THE_PHONE,
+    queryKey: ['notificationChecks'],
+    queryFn: checkNotifications,
+  });
 
 // The log's rows in some months (YYYY-MM), from the archive and the book together.
 export const useLogOf = (months) => {
@@ -35,7 +45,12 @@ export const useLogOf = (months) => {
   });
   const wanted = months.join();
   const data = useMemo(
-    () => query.data && mergeRows(query.data, log.filter((row) => wanted.includes(monthOf(row)))),
+    () =>
+      query.data &&
+      mergeRows(
+        query.data,
+        log.filter((row) => wanted.includes(monthOf(row))),
+      ),
     [query.data, log, wanted],
   );
   return {data, error: query.error, refetch: query.refetch};

@@ -1,4 +1,10 @@
-import {addDays, dateAt, dateOf, timeAt, timeOf} from '@telehealth/rules/alarms/zone';
+import {
+  addDays,
+  dateAt,
+  dateOf,
+  timeAt,
+  timeOf,
+} from '@telehealth/rules/alarms/zone';
 import {formatCalendarDate} from '@telehealth/rules/dates';
 import i18n from '../locales';
 import {formatAs, formatDay} from './format';
@@ -8,11 +14,15 @@ const A_SUNDAY = '2023-01-01';
 const say = (key, values) => i18n.t(`alarmSchedule.${key}`, values);
 
 export const WEEK = [0, 1, 2, 3, 4, 5, 6];
-export const weekdayName = (day, pattern) => formatAs(addDays(A_SUNDAY, day), pattern);
-export const formatUnits = (units) => String(units).replace('.', say('decimalMark'));
+export const weekdayName = (day, pattern) =>
+  formatAs(addDays(A_SUNDAY, day), pattern);
+export const formatUnits = (units) =>
+  String(units).replace('.', say('decimalMark'));
 
 const listOf = (items) =>
-  items.length > 1 ? say('list', {most: items.slice(0, -1).join(', '), last: items.at(-1)}) : items[0];
+  items.length > 1
+    ? say('list', {most: items.slice(0, -1).join(', '), last: items.at(-1)})
+    : items[0];
 
 const describeSpan = ({repeat, startDate, endDate, courseDays}, today) => {
   if (repeat === 'once') {
@@ -20,7 +30,8 @@ const describeSpan = ({repeat, startDate, endDate, courseDays}, today) => {
   }
   return [
     courseDays && say('forDays', {count: courseDays}),
-    (startDate > today || courseDays) && say('from', {date: formatCalendarDate(startDate)}),
+    (startDate > today || courseDays) &&
+      say('from', {date: formatCalendarDate(startDate)}),
     endDate && say('until', {date: formatCalendarDate(endDate)}),
   ];
 };
@@ -42,7 +53,10 @@ export const describeSchedule = (alarm, {now, zone}) =>
 
 // "Tomorrow at 08:00"
 export const describeWall = (wall, {now, zone}) =>
-  i18n.t('format.dateTime', {date: formatDay(dateOf(wall), dateAt(now, zone)), time: timeOf(wall)});
+  i18n.t('format.dateTime', {
+    date: formatDay(dateOf(wall), dateAt(now, zone)),
+    time: timeOf(wall),
+  });
 
 // The time of something that happened to a dose, with its date if that differs.
 export const describeInstant = (instant, {wall}, zone) =>
@@ -51,4 +65,8 @@ export const describeInstant = (instant, {wall}, zone) =>
     : `${timeAt(instant, zone)} (${formatCalendarDate(dateAt(instant, zone))})`;
 
 export const describeReading = ({systolic, diastolic, pulse}) =>
-  i18n.t(pulse ? 'alarmReading.withPulse' : 'alarmReading.value', {systolic, diastolic, pulse});
+  i18n.t(pulse ? 'alarmReading.withPulse' : 'alarmReading.value', {
+    systolic,
+    diastolic,
+    pulse,
+  });

@@ -1,5 +1,9 @@
 import i18n from '../locales';
-import {canRingOnTime, fixNotifications, requestNotificationPermission} from '../services/device/notifications';
+import {
+  canRingOnTime,
+  fixNotifications,
+  requestNotificationPermission,
+} from '../services/device/notifications';
 import {queryClient} from '../services/queries';
 import {syncAlarms} from '../store/alarms/sync';
 import {confirm} from './feedback';

@@ -1,6 +1,15 @@
-export const ALARM_ROUTES = {HISTORY: 'AlarmHistory', SETTINGS: 'AlarmSettings'};
+export const ALARM_ROUTES = {
+  HISTORY: 'AlarmHistory',
+  SETTINGS: 'AlarmSettings',
+};
 
-export const RESULT_TONES = {done: 'success', snoozed: 'warning', missed: 'danger', undone: 'neutral', measured: 'info'};
+export const RESULT_TONES = {
+  done: 'success',
+  snoozed: 'warning',
+  missed: 'danger',
+  undone: 'neutral',
+  measured: 'info',
+};
 
 export const STATUS_LOOKS = {
   upcoming: {tone: 'neutral', icon: 'clock-outline'},

@@ -89,7 +89,9 @@ export const weekdayOf = (date) => weekdayOfDay(dayNumber(date));
 
 export const monthAt = (instant, zone) => wallAt(instant, zone).slice(0, 7);
 export const addMonths = (month, months) =>
-  new Date(Date.UTC(month.slice(0, 4), month.slice(5) - 1 + months)).toISOString().slice(0, 7);
+  new Date(Date.UTC(month.slice(0, 4), month.slice(5) - 1 + months))
+    .toISOString()
+    .slice(0, 7);
 export const datesOfMonth = (month) => {
   const first = dayNumber(`${month}-01`);
   const length = dayNumber(`${addMonths(month, 1)}-01`) - first;

@@ -9,12 +9,26 @@ export const openAlarmSettings = () => openScreen(ALARM_ROUTES.SETTINGS);
 
 export const AlarmsButton = () => {
   const {t} = useTranslation();
-  return <Button variant="text" icon="alarm" title={t('alarms.title')} onPress={openAlarms} />;
+  return (
+    <Button
+      variant="text"
+      icon="alarm"
+      title={t('alarms.title')}
+      onPress={openAlarms}
+    />
+  );
 };
 
 export const AlarmsRow = () => {
   const {t} = useTranslation();
-  return <ListRow icon="alarm" title={t('alarms.title')} subtitle={t('alarms.hint')} onPress={openAlarms} />;
+  return (
+    <ListRow
+      icon="alarm"
+      title={t('alarms.title')}
+      subtitle={t('alarms.hint')}
+      onPress={openAlarms}
+    />
+  );
 };
 
 export const NotificationsRow = () => {

@@ -10,8 +10,17 @@ const MonthPager = ({month, latest, onChange}) => {
   const {t} = useTranslation();
   return (
     <View style={layout.row}>
-      <IconButton icon="chevron-left" label={t('alarmHistory.previousMonth')} onPress={() => onChange(addMonths(month, -1))} />
-      <Text role="heading" aria-live="polite" variant="title" center style={layout.fill}>
+      <IconButton
+        icon="chevron-left"
+        label={t('alarmHistory.previousMonth')}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="title"
+        center
+        style={layout.fill}>
         {formatMonth(`${month}-01`)}
       </Text>
       <IconButton

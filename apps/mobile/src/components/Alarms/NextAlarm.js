@@ -23,16 +23,28 @@ const NextAlarm = () => {
       <Icon name={isDue ? 'bell-ring' : 'alarm'} size={44} color="heading" />
       <View style={[layout.fill, layout.tight]}>
         <View>
-          {first && <Text variant="label">{t(isDue ? 'alarms.waiting' : 'alarms.next')}</Text>}
-          <Text variant="heading">{first ? describeWall(first.wall, moment) : t('alarms.noneNext')}</Text>
+          {first && (
+            <Text variant="label">
+              {t(isDue ? 'alarms.waiting' : 'alarms.next')}
+            </Text>
+          )}
+          <Text variant="heading">
+            {first ? describeWall(first.wall, moment) : t('alarms.noneNext')}
+          </Text>
           {first ? (
-            <Text>{doses.length > 1 ? t('alarms.andMore', {title, count: doses.length - 1}) : title}</Text>
+            <Text>
+              {doses.length > 1
+                ? t('alarms.andMore', {title, count: doses.length - 1})
+                : title}
+            </Text>
           ) : (
             <Text variant="caption">{t('alarms.hint')}</Text>
           )}
         </View>
         {first && trouble && <Pill tone={trouble.tone} label={trouble.title} />}
-        {book.alarms.some((alarm) => needsRefill(alarm, moment)) && <Pill tone="warning" label={t('alarms.runningLow')} />}
+        {book.alarms.some((alarm) => needsRefill(alarm, moment)) && (
+          <Pill tone="warning" label={t('alarms.runningLow')} />
+        )}
       </View>
       <Icon name="chevron-right" color="muted" />
     </Card>

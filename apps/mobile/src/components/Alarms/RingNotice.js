@@ -11,12 +11,18 @@ import {Button, Notice} from '../Common';
 
 // Worst first. Battery limits are on by default on most phones, so they stay
 // on the settings screen.
-const BANNER_TONES = {permission: 'danger', channel: 'danger', sound: 'warning', exact: 'warning'};
+const BANNER_TONES = {
+  permission: 'danger',
+  channel: 'danger',
+  sound: 'warning',
+  exact: 'warning',
+};
 const RUNS_OUT_SOON = 30 * DAY;
 
 export const useFix = () => {
   const {refetch} = useNotificationChecks();
-  return (check) => fixNotifications(check).then(refetch).then(syncAlarms).catch(toastProblem);
+  return (check) =>
+    fixNotifications(check).then(refetch).then(syncAlarms).catch(toastProblem);
 };
 
 // The worst thing that stands between the alarms and ringing, if any does.
@@ -25,13 +31,18 @@ export const useRingTrouble = () => {
   const checks = useNotificationChecks().data;
   const {failed} = useSignal(planStatus);
   const fix = useFix();
-  const check = Object.keys(BANNER_TONES).find((name) => checks?.[name] === false);
+  const check = Object.keys(BANNER_TONES).find(
+    (name) => checks?.[name] === false,
+  );
   if (failed && check !== 'permission') {
     return {
       tone: 'danger',
       title: t('alarmChecks.failed'),
       hint: t('alarmChecks.failedHint'),
-      button: {title: t('common.retry'), onPress: () => syncAlarms().catch(toastProblem)},
+      button: {
+        title: t('common.retry'),
+        onPress: () => syncAlarms().catch(toastProblem),
+      },
     };
   }
   return (
@@ -49,7 +60,10 @@ export const RunsOutNotice = () => {
   const moment = useMoment();
   const {runsOutAt} = useSignal(planStatus);
   return runsOutAt && runsOutAt - moment.now < RUNS_OUT_SOON ? (
-    <Notice title={t('alarmChecks.runsOut', {when: describeWall(wallAt(runsOutAt, moment.zone), moment)})}>
+    <Notice
+      title={t('alarmChecks.runsOut', {
+        when: describeWall(wallAt(runsOutAt, moment.zone), moment),
+      })}>
       {t('alarmChecks.runsOutHint')}
     </Notice>
   ) : null;
@@ -58,7 +72,10 @@ export const RunsOutNotice = () => {
 const RingNotice = () => {
   const trouble = useRingTrouble();
   return trouble ? (
-    <Notice tone={trouble.tone} title={trouble.title} action={<Button {...trouble.button} />}>
+    <Notice
+      tone={trouble.tone}
+      title={trouble.title}
+      action={<Button {...trouble.button} />}>
       {trouble.hint}
     </Notice>
   ) : null;

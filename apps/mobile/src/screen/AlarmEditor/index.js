@@ -1,4 +1,8 @@
-import {alarmById, listedAlarms, nextDoses} from '@telehealth/rules/alarms/book';
+import {
+  alarmById,
+  listedAlarms,
+  nextDoses,
+} from '@telehealth/rules/alarms/book';
 import {reviseAlarm} from '@telehealth/rules/alarms/edits';
 import {haveSameSchedule} from '@telehealth/rules/alarms/schedule';
 import {dateAt} from '@telehealth/rules/alarms/zone';
@@ -7,7 +11,15 @@ import {LONGEST_TITLE} from '@telehealth/rules/schemas/alarms';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import uuid from 'react-native-uuid';
-import {Button, Field, FormError, Notice, Screen, SubmitButton, Text} from '../../components/Common';
+import {
+  Button,
+  Field,
+  FormError,
+  Notice,
+  Screen,
+  SubmitButton,
+  Text,
+} from '../../components/Common';
 import {useBook} from '../../hook/useAlarms';
 import {useLeaveGuard} from '../../hook/useLeaveGuard';
 import {useSchemaForm} from '../../hook/useSchemaForm';
@@ -37,7 +49,8 @@ const AlarmEditor = ({route: {params}}) => {
     };
   });
   const medicine = params?.medicine;
-  const twin = medicine && others.find(({medicineId}) => medicineId === medicine.id);
+  const twin =
+    medicine && others.find(({medicineId}) => medicineId === medicine.id);
 
   const save = async (input) => {
     const moment = currentMoment();
@@ -47,20 +60,32 @@ const AlarmEditor = ({route: {params}}) => {
     if (input.stock && input.stock.left === original?.stock?.left) {
       changes.stock = {...input.stock, left: undefined};
     }
-    const [next] = nextDoses(book, reviseAlarm(book, changes, moment), moment, 1);
+    const [next] = nextDoses(
+      book,
+      reviseAlarm(book, changes, moment),
+      moment,
+      1,
+    );
     // Giving a running course its last day may rightly leave nothing to ring.
     if (!next && isRescheduled && (!original || input.repeat === 'once')) {
       throw new Problem('alarm_never_rings');
     }
     await changeAlarms(alarmSaved(changes));
     leave();
-    toast(next ? t('alarmEditor.saved', {when: describeWall(next.wall, moment)}) : t('alarmEditor.savedSilent'));
+    toast(
+      next
+        ? t('alarmEditor.saved', {when: describeWall(next.wall, moment)})
+        : t('alarmEditor.savedSilent'),
+    );
     askToRing({isFirstAlarm: others.length === 0}).catch(toastProblem);
   };
 
   const form = useSchemaForm({
     schema: formSchema,
-    defaultValues: valuesOf(original ?? {title: medicine?.name, medicineId: medicine?.id}, today),
+    defaultValues: valuesOf(
+      original ?? {title: medicine?.name, medicineId: medicine?.id},
+      today,
+    ),
     onSubmit: save,
   });
   const {isDirty, errors} = form.formState;
@@ -92,12 +117,29 @@ const AlarmEditor = ({route: {params}}) => {
           <SubmitButton form={form} title={t('common.save')} />
         </>
       }>
-      {twin && <Notice tone="warning">{t('alarmEditor.twin', {title: twin.title})}</Notice>}
-      <Field form={form} name="title" label={t('alarmEditor.title')} placeholder={t('alarmEditor.titleExample')} maxLength={LONGEST_TITLE} />
+      {twin && (
+        <Notice tone="warning">
+          {t('alarmEditor.twin', {title: twin.title})}
+        </Notice>
+      )}
+      <Field
+        form={form}
+        name="title"
+        label={t('alarmEditor.title')}
+        placeholder={t('alarmEditor.titleExample')}
+        maxLength={LONGEST_TITLE}
+      />
       <ScheduleFields form={form} today={today} />
       <Preview form={form} id={id} />
       <ExtraFields form={form} today={today} canPause={Boolean(original)} />
-      {original && <Button variant="dangerText" icon="delete-outline" title={t('alarmEditor.delete')} onPress={remove} />}
+      {original && (
+        <Button
+          variant="dangerText"
+          icon="delete-outline"
+          title={t('alarmEditor.delete')}
+          onPress={remove}
+        />
+      )}
     </Screen>
   );
 };

@@ -5,7 +5,13 @@ import {addMonths, monthAt} from '@telehealth/rules/alarms/zone';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import MonthPager from '../../components/Alarms/MonthPager';
-import {Button, QueryState, Screen, Section, Text} from '../../components/Common';
+import {
+  Button,
+  QueryState,
+  Screen,
+  Section,
+  Text,
+} from '../../components/Common';
 import {useBook, useLogOf} from '../../hook/useAlarms';
 import {currentMoment} from '../../services/alarms/moment';
 import {toastProblem} from '../../utils/problems';
@@ -28,23 +34,37 @@ const AlarmHistory = ({route}) => {
   const isOwn = ({alarmId}) => alarmId === alarm.id;
 
   const renderMonth = (rows) => {
-    const doses = recordedDoses(rows.filter(isOwn), book.open.filter(isOwn), moment.now);
-    const dosesIn = (wanted) => doses.filter((dose) => monthOf(dose) === wanted);
+    const doses = recordedDoses(
+      rows.filter(isOwn),
+      book.open.filter(isOwn),
+      moment.now,
+    );
+    const dosesIn = (wanted) =>
+      doses.filter((dose) => monthOf(dose) === wanted);
     const counted = tally(dosesIn(month));
     const measured = dosesIn(month).filter(({reading}) => reading);
     return (
       <>
         <Text variant="large" center>
-          {counted.total > 0 ? t('alarms.doneOf', counted) : t('alarmHistory.empty')}
+          {counted.total > 0
+            ? t('alarms.doneOf', counted)
+            : t('alarmHistory.empty')}
         </Text>
-        <Calendar key={month} month={month} doses={dosesIn(month)} moment={moment} />
+        <Calendar
+          key={month}
+          month={month}
+          doses={dosesIn(month)}
+          moment={moment}
+        />
         {measured.length > 0 && (
           <Section title={t('alarmHistory.readings')}>
             <PressureChart doses={measured} />
           </Section>
         )}
         <Section title={t('alarmHistory.adherence')}>
-          <AdherenceChart bars={months.map((one) => ({month: one, ...tally(dosesIn(one))}))} />
+          <AdherenceChart
+            bars={months.map((one) => ({month: one, ...tally(dosesIn(one))}))}
+          />
         </Section>
       </>
     );

@@ -1,7 +1,14 @@
 import {SECOND} from '@telehealth/rules/dates';
 import {useTranslation} from 'react-i18next';
 import RingNotice, {RunsOutNotice} from '../../components/Alarms/RingNotice';
-import {Button, QueryState, Screen, Section, Switch, Text} from '../../components/Common';
+import {
+  Button,
+  QueryState,
+  Screen,
+  Section,
+  Switch,
+  Text,
+} from '../../components/Common';
 import {useBook, useNotificationChecks} from '../../hook/useAlarms';
 import {useSignal} from '../../hook/useSignal';
 import {testAtSet, titlesShownSet} from '../../store/alarms';
@@ -32,18 +39,28 @@ const AlarmSettings = () => {
       <Section title={t('alarmSettings.willRing')}>
         {failed && checks.data?.permission && <RingNotice />}
         <QueryState query={checks}>
-          {(results) => Object.entries(results).map(([name, passes]) => <Check key={name} name={name} passes={passes} />)}
+          {(results) =>
+            Object.entries(results).map(([name, passes]) => (
+              <Check key={name} name={name} passes={passes} />
+            ))
+          }
         </QueryState>
         <RunsOutNotice />
         <Text color="muted">{t('alarmSettings.silentHint')}</Text>
-        <Button icon="bell-ring-outline" title={t('alarmSettings.test')} onPress={ringTest} />
+        <Button
+          icon="bell-ring-outline"
+          title={t('alarmSettings.test')}
+          onPress={ringTest}
+        />
       </Section>
       <Section title={t('alarmSettings.lockScreen')}>
         <Switch
           label={t('alarmSettings.showTitles')}
           hint={t('alarmSettings.showTitlesHint')}
           value={showTitles}
-          onChange={(shown) => changeAlarms(titlesShownSet(shown)).catch(toastProblem)}
+          onChange={(shown) =>
+            changeAlarms(titlesShownSet(shown)).catch(toastProblem)
+          }
         />
       </Section>
       <Transfer />

@@ -26,7 +26,10 @@ const Alarms = ({navigation, route}) => {
   const book = useBook();
   const tab = route.params?.tab ?? 'today';
   const isEmpty = listedAlarms(book).length === 0;
-  const add = {icon: 'plus', onPress: () => navigation.navigate(ROUTES.ALARM_EDITOR)};
+  const add = {
+    icon: 'plus',
+    onPress: () => navigation.navigate(ROUTES.ALARM_EDITOR),
+  };
   const showsList = tab === 'list' || (tab === 'today' && isEmpty);
 
   const header = (
@@ -35,7 +38,11 @@ const Alarms = ({navigation, route}) => {
         title={t('alarms.title')}
         actions={[
           showsList
-            ? {icon: 'cog-outline', label: t('alarmSettings.title'), onPress: openAlarmSettings}
+            ? {
+                icon: 'cog-outline',
+                label: t('alarmSettings.title'),
+                onPress: openAlarmSettings,
+              }
             : {...add, label: t('alarms.add')},
         ]}
       />
@@ -43,7 +50,10 @@ const Alarms = ({navigation, route}) => {
         <View style={styles.tabs}>
           <Chips
             label={t('alarms.views')}
-            options={TABS.map((value) => ({value, label: t(`alarms.tabs.${value}`)}))}
+            options={TABS.map((value) => ({
+              value,
+              label: t(`alarms.tabs.${value}`),
+            }))}
             value={tab}
             onChange={(value) => navigation.setParams({tab: value})}
             chipStyle={styles.tab}
@@ -61,10 +71,22 @@ const Alarms = ({navigation, route}) => {
     );
   }
   // In the footer, a new warning can't move another dose's Done under the finger.
-  const low = book.alarms.filter((alarm) => needsRefill(alarm, currentMoment()));
-  const refills = low.length > 0 && <RefillWarning alarms={low} onSeeAll={() => navigation.setParams({tab: 'list'})} />;
+  const low = book.alarms.filter((alarm) =>
+    needsRefill(alarm, currentMoment()),
+  );
+  const refills = low.length > 0 && (
+    <RefillWarning
+      alarms={low}
+      onSeeAll={() => navigation.setParams({tab: 'list'})}
+    />
+  );
   return (
-    <Screen key={tab} header={header} footer={showsList ? <Button {...add} title={t('alarms.add')} /> : refills}>
+    <Screen
+      key={tab}
+      header={header}
+      footer={
+        showsList ? <Button {...add} title={t('alarms.add')} /> : refills
+      }>
       <Notices />
       {showsList ? <AlarmList /> : <Today />}
     </Screen>

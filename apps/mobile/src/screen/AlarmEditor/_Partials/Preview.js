@@ -22,12 +22,20 @@ const Preview = ({form, id}) => {
   }
   const alarm = reviseAlarm(book, {...schedule, id, enabled: true}, moment);
   const next = nextDoses(book, alarm, moment, 3);
-  const skipsToday = alarm.skippedSlots.some((slot) => slot.startsWith(dateAt(moment.now, moment.zone)));
+  const skipsToday = alarm.skippedSlots.some((slot) =>
+    slot.startsWith(dateAt(moment.now, moment.zone)),
+  );
   return (
     <Card style={{backgroundColor}} aria-live="polite">
       <Text variant="heading">{describeSchedule(alarm, moment)}</Text>
       <View>
-        <Text variant="label">{t(next.length > 0 ? 'alarmEditor.nextTimes' : 'alarmEditor.noNextTimes')}</Text>
+        <Text variant="label">
+          {t(
+            next.length > 0
+              ? 'alarmEditor.nextTimes'
+              : 'alarmEditor.noNextTimes',
+          )}
+        </Text>
         {next.map(({slot, wall}) => (
           <Text key={slot} variant="large">
             {describeWall(wall, moment)}

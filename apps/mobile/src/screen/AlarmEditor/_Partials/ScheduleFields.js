@@ -1,4 +1,7 @@
-import {ALARM_REPEATS, MOST_TIMES_A_DAY} from '@telehealth/rules/schemas/alarms';
+import {
+  ALARM_REPEATS,
+  MOST_TIMES_A_DAY,
+} from '@telehealth/rules/schemas/alarms';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,14 +11,33 @@ import {WEEK, weekdayName} from '../../../utils/alarmWords';
 import {hasOneTime} from './formValues';
 import {Choice, DateChoice, Labelled, NumberField, Picker} from './inputs';
 
-const USUAL_TIMES = ['20:00', '14:00', '08:00', '22:00', '12:00', '18:00', '06:00', '16:00', '10:00', '00:00', '02:00', '04:00'];
-const NUMBERS = {hours: ['everyHours'], days: ['everyDays'], cycle: ['daysOn', 'daysOff']};
+const USUAL_TIMES = [
+  '20:00',
+  '14:00',
+  '08:00',
+  '22:00',
+  '12:00',
+  '18:00',
+  '06:00',
+  '16:00',
+  '10:00',
+  '00:00',
+  '02:00',
+  '04:00',
+];
+const NUMBERS = {
+  hours: ['everyHours'],
+  days: ['everyDays'],
+  cycle: ['daysOn', 'daysOff'],
+};
 const ENDINGS = ['never', 'afterDays', 'onDate'];
 
 const Times = ({form, repeat}) => {
   const {t} = useTranslation();
   const isSingle = hasOneTime(repeat);
-  const label = t(repeat === 'hours' ? 'alarmEditor.firstTime' : 'alarmEditor.time');
+  const label = t(
+    repeat === 'hours' ? 'alarmEditor.firstTime' : 'alarmEditor.time',
+  );
   return (
     <Labelled form={form} name="times" label={label}>
       {({value: times, onChange}) => (
@@ -27,14 +49,20 @@ const Times = ({form, repeat}) => {
                   mode="time"
                   label={index === 0 ? label : `${label} ${index + 1}`}
                   value={time}
-                  onChange={(chosen) => onChange(times.map((old, at) => (at === index ? chosen : old)))}
+                  onChange={(chosen) =>
+                    onChange(
+                      times.map((old, at) => (at === index ? chosen : old)),
+                    )
+                  }
                 />
               </View>
               {!isSingle && times.length > 1 && (
                 <IconButton
                   icon="close"
                   label={t('alarmEditor.removeTime', {time})}
-                  onPress={() => onChange(times.filter((_, at) => at !== index))}
+                  onPress={() =>
+                    onChange(times.filter((_, at) => at !== index))
+                  }
                 />
               )}
             </View>
@@ -44,7 +72,12 @@ const Times = ({form, repeat}) => {
               variant="text"
               icon="plus"
               title={t('alarmEditor.addTime')}
-              onPress={() => onChange([...times, USUAL_TIMES.find((time) => !times.includes(time))])}
+              onPress={() =>
+                onChange([
+                  ...times,
+                  USUAL_TIMES.find((time) => !times.includes(time)),
+                ])
+              }
             />
           )}
         </>
@@ -55,32 +88,67 @@ const Times = ({form, repeat}) => {
 
 const ScheduleFields = ({form, today}) => {
   const {t} = useTranslation();
-  const [repeat, ends, startDate] = useWatch({control: form.control, name: ['repeat', 'ends', 'startDate']});
-  const optionsFor = (values, group) => values.map((value) => ({value, label: t(`alarmEditor.${group}.${value}`)}));
+  const [repeat, ends, startDate] = useWatch({
+    control: form.control,
+    name: ['repeat', 'ends', 'startDate'],
+  });
+  const optionsFor = (values, group) =>
+    values.map((value) => ({value, label: t(`alarmEditor.${group}.${value}`)}));
   // A new rhythm counts from today, not from when the alarm was made.
-  const startAfresh = () => startDate < today && form.setValue('startDate', today);
+  const startAfresh = () =>
+    startDate < today && form.setValue('startDate', today);
 
   return (
     <>
       <Times form={form} repeat={repeat} />
-      <Choice form={form} name="repeat" label={t('alarmEditor.repeat')} options={optionsFor(ALARM_REPEATS, 'repeats')} onChosen={startAfresh} />
+      <Choice
+        form={form}
+        name="repeat"
+        label={t('alarmEditor.repeat')}
+        options={optionsFor(ALARM_REPEATS, 'repeats')}
+        onChosen={startAfresh}
+      />
       {repeat === 'custom' && (
         <Choice
           form={form}
           name="days"
           label={t('alarmEditor.days')}
-          options={WEEK.map((day) => ({value: day, label: weekdayName(day, 'ddd'), accessibilityLabel: weekdayName(day, 'dddd')}))}
+          options={WEEK.map((day) => ({
+            value: day,
+            label: weekdayName(day, 'ddd'),
+            accessibilityLabel: weekdayName(day, 'dddd'),
+          }))}
         />
       )}
       {NUMBERS[repeat]?.map((name) => (
         <NumberField key={name} form={form} name={name} />
       ))}
-      <DateChoice form={form} name="startDate" label={t(repeat === 'once' ? 'alarmEditor.date' : 'alarmEditor.startDate')} />
+      <DateChoice
+        form={form}
+        name="startDate"
+        label={t(
+          repeat === 'once' ? 'alarmEditor.date' : 'alarmEditor.startDate',
+        )}
+      />
       {repeat !== 'once' && (
         <>
-          <Choice form={form} name="ends" label={t('alarmEditor.ends')} options={optionsFor(ENDINGS, 'endings')} />
-          {ends === 'afterDays' && <NumberField form={form} name="courseDays" />}
-          {ends === 'onDate' && <DateChoice form={form} name="endDate" label={t('alarmEditor.endDate')} min={startDate} />}
+          <Choice
+            form={form}
+            name="ends"
+            label={t('alarmEditor.ends')}
+            options={optionsFor(ENDINGS, 'endings')}
+          />
+          {ends === 'afterDays' && (
+            <NumberField form={form} name="courseDays" />
+          )}
+          {ends === 'onDate' && (
+            <DateChoice
+              form={form}
+              name="endDate"
+              label={t('alarmEditor.endDate')}
+              min={startDate}
+            />
+          )}
         </>
       )}
     </>

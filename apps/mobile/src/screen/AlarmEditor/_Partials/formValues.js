@@ -1,4 +1,8 @@
-import {LONGEST_TITLE, alarmInput, alarmSchedule} from '@telehealth/rules/schemas/alarms';
+import {
+  LONGEST_TITLE,
+  alarmInput,
+  alarmSchedule,
+} from '@telehealth/rules/schemas/alarms';
 import {z} from 'zod';
 import {formatUnits} from '../../../utils/alarmWords';
 
@@ -17,7 +21,8 @@ export const valuesOf = (alarm = {}, today) => ({
   daysOn: String(alarm.daysOn ?? 21),
   daysOff: String(alarm.daysOff ?? 7),
   startDate: alarm.startDate ?? today,
-  ends: (alarm.courseDays && 'afterDays') || (alarm.endDate && 'onDate') || 'never',
+  ends:
+    (alarm.courseDays && 'afterDays') || (alarm.endDate && 'onDate') || 'never',
   courseDays: String(alarm.courseDays ?? 7),
   endDate: alarm.endDate ?? '',
   remindAgain: alarm.remindAgain ?? false,

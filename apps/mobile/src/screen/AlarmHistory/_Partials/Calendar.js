@@ -1,5 +1,10 @@
 import {tallyByDate} from '@telehealth/rules/alarms/timeline';
-import {dateOf, datesOfMonth, timeOf, weekdayOf} from '@telehealth/rules/alarms/zone';
+import {
+  dateOf,
+  datesOfMonth,
+  timeOf,
+  weekdayOf,
+} from '@telehealth/rules/alarms/zone';
 import {formatCalendarDate} from '@telehealth/rules/dates';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +14,12 @@ import {makeStyles, useColors} from '../../../assets/styles/theme';
 import {RADIUS, SPACE, TOUCH_TARGET} from '../../../assets/styles/variables';
 import {TONES} from '../../../assets/styles/variables/colors';
 import {Card, Icon, Text, Touchable} from '../../../components/Common';
-import {WEEK, describeInstant, describeReading, weekdayName} from '../../../utils/alarmWords';
+import {
+  WEEK,
+  describeInstant,
+  describeReading,
+  weekdayName,
+} from '../../../utils/alarmWords';
 
 const MARKS = {
   all: {tone: 'success', icon: 'check'},
@@ -17,13 +27,20 @@ const MARKS = {
   none: {tone: 'danger', icon: 'close'},
 };
 
-const markFor = ({done, total}) => (done === total ? MARKS.all : MARKS[done > 0 ? 'some' : 'none']);
+const markFor = ({done, total}) =>
+  done === total ? MARKS.all : MARKS[done > 0 ? 'some' : 'none'];
 
 const useStyles = makeStyles(({colors}) => ({
   // It takes most of the margins, so that seven thumb-sized days fit across.
   grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm},
   column: {width: '14.28%', minWidth: 0},
-  day: {minHeight: TOUCH_TARGET, alignItems: 'center', borderWidth: 2, borderRadius: RADIUS.control, borderColor: colors.ground},
+  day: {
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    borderWidth: 2,
+    borderRadius: RADIUS.control,
+    borderColor: colors.ground,
+  },
   chosen: {borderColor: colors.accent},
   key: {flexDirection: 'row', alignItems: 'center', gap: SPACE.xs},
 }));
@@ -47,7 +64,12 @@ const Day = ({date, counted, isChosen, onPress}) => {
       aria-label={`${formatCalendarDate(date)}: ${t('alarms.doneOf', counted)}`}
       aria-expanded={isChosen}
       onPress={onPress}
-      style={[styles.column, styles.day, {backgroundColor: colors[wash]}, isChosen && styles.chosen]}>
+      style={[
+        styles.column,
+        styles.day,
+        {backgroundColor: colors[wash]},
+        isChosen && styles.chosen,
+      ]}>
       {number('text')}
       <Icon name={icon} color={ink} size={18} />
     </Touchable>
@@ -65,7 +87,9 @@ const Calendar = ({month, doses, moment}) => {
     [
       timeOf(dose.wall),
       dose.doneAt
-        ? t('alarms.statuses.done', {time: describeInstant(dose.doneAt, dose, moment.zone)})
+        ? t('alarms.statuses.done', {
+            time: describeInstant(dose.doneAt, dose, moment.zone),
+          })
         : t(`alarms.statuses.${dose.status === 'missed' ? 'missed' : 'due'}`),
       dose.reading && describeReading(dose.reading),
     ]
@@ -76,7 +100,13 @@ const Calendar = ({month, doses, moment}) => {
     <View style={layout.stack}>
       <View style={styles.grid}>
         {WEEK.map((day) => (
-          <Text key={day} aria-hidden variant="label" center maxFontSizeMultiplier={1.3} style={styles.column}>
+          <Text
+            key={day}
+            aria-hidden
+            variant="label"
+            center
+            maxFontSizeMultiplier={1.3}
+            style={styles.column}>
             {weekdayName(day, 'ddd')}
           </Text>
         ))}
@@ -84,7 +114,13 @@ const Calendar = ({month, doses, moment}) => {
           <View key={day} style={styles.column} />
         ))}
         {dates.map((date) => (
-          <Day key={date} date={date} counted={counts.get(date)} isChosen={date === chosen} onPress={() => setChosen(date)} />
+          <Day
+            key={date}
+            date={date}
+            counted={counts.get(date)}
+            isChosen={date === chosen}
+            onPress={() => setChosen(date)}
+          />
         ))}
       </View>
       {chosen && (

@@ -13,11 +13,15 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // No cell holds the member's own text, so none needs quoting.
 export const shareHistory = async (alarm) => {
   const {now, zone} = currentMoment();
-  const rows = (await readWholeLog()).filter(({alarmId}) => alarmId === alarm.id);
+  const rows = (await readWholeLog()).filter(
+    ({alarmId}) => alarmId === alarm.id,
+  );
   const doses = recordedDoses(rows, [], now);
   const readings = doses.some(({reading}) => reading) ? READING_COLUMNS : [];
   const lines = [
-    [...COLUMNS, ...readings].map((name) => i18n.t(`alarmHistory.columns.${name}`)),
+    [...COLUMNS, ...readings].map((name) =>
+      i18n.t(`alarmHistory.columns.${name}`),
+    ),
     ...doses.map(({wall, status, doneAt, reading}) => [
       dateOf(wall),
       timeOf(wall),
@@ -26,7 +30,9 @@ export const shareHistory = async (alarm) => {
       ...readings.map((name) => reading?.[name]),
     ]),
   ];
-  const text = lines.map((cells) => `${cells.join(i18n.t('alarmHistory.separator'))}\r\n`).join('');
+  const text = lines
+    .map((cells) => `${cells.join(i18n.t('alarmHistory.separator'))}\r\n`)
+    .join('');
   await shareText(BYTE_ORDER_MARK + text, {
     shownName: `${i18n.t('alarmHistory.title')} - ${alarm.title}.csv`,
     type: 'text/csv',

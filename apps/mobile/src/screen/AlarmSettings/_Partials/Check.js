@@ -14,7 +14,13 @@ const Check = ({name, passes}) => {
     <Notice
       tone={passes === null ? 'info' : 'warning'}
       title={say('bad')}
-      action={<Button variant="outline" title={say('fix')} onPress={() => fix(name)} />}>
+      action={
+        <Button
+          variant="outline"
+          title={say('fix')}
+          onPress={() => fix(name)}
+        />
+      }>
       {say('hint')}
     </Notice>
   );

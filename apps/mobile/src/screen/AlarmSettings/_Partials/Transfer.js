@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {Button, Notice, Section, Text} from '../../../components/Common';
 import {useBook} from '../../../hook/useAlarms';
 import {chooseFile} from '../../../services/device/filePicker';
-import {discardPicked, inspectPicked, readPickedText} from '../../../services/device/files';
+import {
+  discardPicked,
+  inspectPicked,
+  readPickedText,
+} from '../../../services/device/files';
 import {shareText} from '../../../services/device/share';
 import {exportAlarms, importAlarms} from '../../../store/alarms/actions';
 import {askToRing} from '../../../utils/askToRing';
@@ -37,7 +41,9 @@ const Transfer = () => {
     networkMode: 'always',
     mutationFn: async () =>
       shareText(await exportAlarms(), {
-        shownName: t('alarmSettings.fileName', {date: calendarDateOf(Date.now())}),
+        shownName: t('alarmSettings.fileName', {
+          date: calendarDateOf(Date.now()),
+        }),
         type: 'application/json',
       }),
     onError: toastProblem,
@@ -45,7 +51,8 @@ const Transfer = () => {
   const importing = useMutation({
     networkMode: 'always',
     mutationFn: importChosenFile,
-    onSuccess: (added) => added?.length && askToRing({isFirstAlarm: true}).catch(toastProblem),
+    onSuccess: (added) =>
+      added?.length && askToRing({isFirstAlarm: true}).catch(toastProblem),
   });
   const added = importing.data;
   const off = added?.filter(({enabled}) => !enabled).length;
@@ -54,15 +61,31 @@ const Transfer = () => {
     <Section title={t('alarmSettings.newPhone')}>
       <Text color="muted">{t('alarmSettings.newPhoneHint')}</Text>
       {hasAlarms && (
-        <Button variant="outline" icon="export-variant" title={t('alarmSettings.export')} loading={exporting.isPending} onPress={() => exporting.mutate()} />
+        <Button
+          variant="outline"
+          icon="export-variant"
+          title={t('alarmSettings.export')}
+          loading={exporting.isPending}
+          onPress={() => exporting.mutate()}
+        />
       )}
-      {importing.error && <Notice tone="danger">{problemMessage(importing.error)}</Notice>}
+      {importing.error && (
+        <Notice tone="danger">{problemMessage(importing.error)}</Notice>
+      )}
       {added && (
-        <Notice tone="success" title={t('alarmSettings.imported', {count: added.length})}>
+        <Notice
+          tone="success"
+          title={t('alarmSettings.imported', {count: added.length})}>
           {off > 0 ? t('alarmSettings.importedOff', {count: off}) : null}
         </Notice>
       )}
-      <Button variant="outline" icon="file-import-outline" title={t('alarmSettings.import')} loading={importing.isPending} onPress={() => importing.mutate()} />
+      <Button
+        variant="outline"
+        icon="file-import-outline"
+        title={t('alarmSettings.import')}
+        loading={importing.isPending}
+        onPress={() => importing.mutate()}
+      />
     </Section>
   );
 };

@@ -8,7 +8,13 @@ import {Text} from '../../../components/Common';
 import {useBook} from '../../../hook/useAlarms';
 
 const useStyles = makeStyles(({colors}) => ({
-  number: {minWidth: 36, minHeight: 36, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.control, backgroundColor: colors.brand},
+  number: {
+    minWidth: 36,
+    minHeight: 36,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.brand,
+  },
 }));
 
 // The number is the one that the alarm's notifications carry.
@@ -18,7 +24,11 @@ const AlarmHeading = ({alarm, subtitle, right}) => {
   const number = alarmNumber(useBook(), alarm.id);
   return (
     <View style={layout.row}>
-      <View accessible role="img" aria-label={t('alarmNotifications.numbered', {number})} style={[layout.centered, styles.number]}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('alarmNotifications.numbered', {number})}
+        style={[layout.centered, styles.number]}>
         <Text variant="heading" color="onBrand">
           {number}
         </Text>

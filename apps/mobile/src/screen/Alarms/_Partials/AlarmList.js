@@ -7,11 +7,23 @@ import {StyleSheet, View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {openAlarmSettings} from '../../../components/Alarms/Entrances';
 import {RunsOutNotice} from '../../../components/Alarms/RingNotice';
-import {Button, Card, EmptyState, ListRow, Pill, Switch, Text} from '../../../components/Common';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListRow,
+  Pill,
+  Switch,
+  Text,
+} from '../../../components/Common';
 import {useBook, useMoment} from '../../../hook/useAlarms';
 import {alarmSaved} from '../../../store/alarms';
 import {changeAlarms} from '../../../store/alarms/actions';
-import {describeSchedule, describeWall, formatUnits} from '../../../utils/alarmWords';
+import {
+  describeSchedule,
+  describeWall,
+  formatUnits,
+} from '../../../utils/alarmWords';
 import {openScreen} from '../../../utils/navigation';
 import {toastProblem} from '../../../utils/problems';
 import {ALARM_ROUTES} from '../../../variables/alarms';
@@ -29,8 +41,16 @@ const standingOf = (alarm, next, moment, t) => {
     return {tone: 'neutral', label: t('alarms.ended')};
   }
   return alarm.pausedUntil > dateAt(moment.now, moment.zone)
-    ? {tone: 'warning', label: t('alarms.paused', {date: formatCalendarDate(alarm.pausedUntil)})}
-    : {tone: 'info', label: t('alarms.nextAt', {when: describeWall(next.wall, moment)})};
+    ? {
+        tone: 'warning',
+        label: t('alarms.paused', {
+          date: formatCalendarDate(alarm.pausedUntil),
+        }),
+      }
+    : {
+        tone: 'info',
+        label: t('alarms.nextAt', {when: describeWall(next.wall, moment)}),
+      };
 };
 
 const AlarmCard = ({alarm, next, moment}) => {
@@ -55,14 +75,20 @@ const AlarmCard = ({alarm, next, moment}) => {
             hideLabel
             label={title}
             value={enabled}
-            onChange={(on) => changeAlarms(alarmSaved({id, enabled: on})).catch(toastProblem)}
+            onChange={(on) =>
+              changeAlarms(alarmSaved({id, enabled: on})).catch(toastProblem)
+            }
           />
         }
       />
       <View>
         <Text variant="large">{describeSchedule(alarm, moment)}</Text>
         <Text color="muted">
-          {[t(`alarms.types.${type}`), alarm.note, stock && t('alarms.left', {left: formatUnits(stock.left)})]
+          {[
+            t(`alarms.types.${type}`),
+            alarm.note,
+            stock && t('alarms.left', {left: formatUnits(stock.left)}),
+          ]
             .filter(Boolean)
             .join(' · ')}
         </Text>
@@ -70,7 +96,11 @@ const AlarmCard = ({alarm, next, moment}) => {
       <Pill {...standingOf(alarm, next, moment, t)} />
       {needsRefill(alarm, moment) && <RefillWarning alarms={[alarm]} />}
       <View style={layout.wrap}>
-        {action(t('alarmHistory.title'), 'calendar-check', ALARM_ROUTES.HISTORY)}
+        {action(
+          t('alarmHistory.title'),
+          'calendar-check',
+          ALARM_ROUTES.HISTORY,
+        )}
         {action(t('common.edit'), 'pencil-outline', ROUTES.ALARM_EDITOR)}
       </View>
     </Card>
@@ -88,7 +118,11 @@ const AlarmList = () => {
         icon="alarm-plus"
         title={t('alarms.empty')}
         message={t('alarms.emptyHint')}
-        action={{variant: 'text', title: t('alarms.fromOldPhone'), onPress: openAlarmSettings}}
+        action={{
+          variant: 'text',
+          title: t('alarms.fromOldPhone'),
+          onPress: openAlarmSettings,
+        }}
       />
     );
   }
@@ -96,9 +130,18 @@ const AlarmList = () => {
     <View style={layout.stack}>
       <RunsOutNotice />
       {alarms.map((alarm) => (
-        <AlarmCard key={alarm.id} alarm={alarm} next={nextDoses(book, alarm, moment, 1)[0]} moment={moment} />
+        <AlarmCard
+          key={alarm.id}
+          alarm={alarm}
+          next={nextDoses(book, alarm, moment, 1)[0]}
+          moment={moment}
+        />
       ))}
-      <ListRow icon="bell-check-outline" title={t('alarmSettings.willRing')} onPress={openAlarmSettings} />
+      <ListRow
+        icon="bell-check-outline"
+        title={t('alarmSettings.willRing')}
+        onPress={openAlarmSettings}
+      />
     </View>
   );
 };

@@ -14,7 +14,9 @@ import {toastProblem} from '../../../utils/problems';
 import {STATUS_LOOKS} from '../../../variables/alarms';
 import AlarmHeading from './AlarmHeading';
 
-const styles = StyleSheet.create({action: {flexGrow: 1, paddingHorizontal: SPACE.sm}});
+const styles = StyleSheet.create({
+  action: {flexGrow: 1, paddingHorizontal: SPACE.sm},
+});
 
 // Done leaves Undo in its place, so a double tap never lands on the next dose.
 const DoseCard = ({dose, zone, onMeasure}) => {
@@ -25,9 +27,12 @@ const DoseCard = ({dose, zone, onMeasure}) => {
   const [ink, wash] = TONES[tone];
   const name = `${alarm.title}, ${timeOf(dose.wall)}`;
   const takesReading = alarm.type === 'pressure';
-  const time = dose.doneAt ? describeInstant(dose.doneAt, dose, zone) : dose.ring && timeAt(dose.ring.at, zone);
+  const time = dose.doneAt
+    ? describeInstant(dose.doneAt, dose, zone)
+    : dose.ring && timeAt(dose.ring.at, zone);
 
-  const answer = (action) => changeAlarms(doseAnswered({action, alarmId, slot})).catch(toastProblem);
+  const answer = (action) =>
+    changeAlarms(doseAnswered({action, alarmId, slot})).catch(toastProblem);
   const markDone = () => {
     answer('done');
     if (takesReading) {
@@ -35,7 +40,14 @@ const DoseCard = ({dose, zone, onMeasure}) => {
     }
   };
   const undo = async () => {
-    if (await confirm({title: t('alarms.undoTitle'), message: name, confirmLabel: t('alarms.undoConfirm'), cancelLabel: t('alarms.undoCancel')})) {
+    if (
+      await confirm({
+        title: t('alarms.undoTitle'),
+        message: name,
+        confirmLabel: t('alarms.undoConfirm'),
+        cancelLabel: t('alarms.undoCancel'),
+      })
+    ) {
       answer('undo');
     }
   };
@@ -61,11 +73,17 @@ const DoseCard = ({dose, zone, onMeasure}) => {
       {reading && <Text variant="large">{describeReading(reading)}</Text>}
       {(status !== 'upcoming' || dose.isSoon) && (
         <View style={layout.wrap}>
-          {status === 'done' && takesReading && button(reading ? 'changeReading' : 'addReading', 'outline', () => onMeasure(dose))}
+          {status === 'done' &&
+            takesReading &&
+            button(reading ? 'changeReading' : 'addReading', 'outline', () =>
+              onMeasure(dose),
+            )}
           {status === 'done' && button('undo', 'text', undo)}
           {status === 'upcoming' && button('doneEarly', 'outline', markDone)}
-          {['due', 'snoozed', 'missed'].includes(status) && button('done', 'filled', markDone)}
-          {status === 'due' && button('snooze', 'outline', () => answer('snooze'))}
+          {['due', 'snoozed', 'missed'].includes(status) &&
+            button('done', 'filled', markDone)}
+          {status === 'due' &&
+            button('snooze', 'outline', () => answer('snooze'))}
         </View>
       )}
     </Card>

@@ -25,13 +25,21 @@ const DoseGroup = ({wall, doses, date, isLatest, moment, onMeasure}) => {
 
   return (
     <View style={layout.tight}>
-      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={layout.row}>
+      <Touchable
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={layout.row}>
         <View style={[layout.fill, layout.wrap]}>
-          <Text variant="display">{dateOf(wall) === date ? timeOf(wall) : describeWall(wall, moment)}</Text>
+          <Text variant="display">
+            {dateOf(wall) === date ? timeOf(wall) : describeWall(wall, moment)}
+          </Text>
           {!isOpen &&
             counts.map(([status, {length: count}]) => (
               <View key={status}>
-                <Pill tone={STATUS_LOOKS[status].tone} label={t(`alarms.counts.${status}`, {count})} />
+                <Pill
+                  tone={STATUS_LOOKS[status].tone}
+                  label={t(`alarms.counts.${status}`, {count})}
+                />
               </View>
             ))}
         </View>
@@ -40,11 +48,18 @@ const DoseGroup = ({wall, doses, date, isLatest, moment, onMeasure}) => {
       {isOpen ? (
         <View style={layout.stack}>
           {doses.map((dose) => (
-            <DoseCard key={`${dose.alarmId}${dose.slot}`} dose={dose} zone={moment.zone} onMeasure={onMeasure} />
+            <DoseCard
+              key={`${dose.alarmId}${dose.slot}`}
+              dose={dose}
+              zone={moment.zone}
+              onMeasure={onMeasure}
+            />
           ))}
         </View>
       ) : (
-        <Text color="muted">{doses.map(({alarm}) => alarm.title).join(', ')}</Text>
+        <Text color="muted">
+          {doses.map(({alarm}) => alarm.title).join(', ')}
+        </Text>
       )}
     </View>
   );

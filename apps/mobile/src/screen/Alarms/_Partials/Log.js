@@ -6,13 +6,25 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {SPACE} from '../../../assets/styles/variables';
 import MonthPager from '../../../components/Alarms/MonthPager';
-import {EmptyState, ListRow, Pill, QueryState, Text} from '../../../components/Common';
+import {
+  EmptyState,
+  ListRow,
+  Pill,
+  QueryState,
+  Text,
+} from '../../../components/Common';
 import {useBook, useLogOf} from '../../../hook/useAlarms';
 import {currentMoment} from '../../../services/alarms/moment';
-import {describeInstant, describeReading, describeWall} from '../../../utils/alarmWords';
+import {
+  describeInstant,
+  describeReading,
+  describeWall,
+} from '../../../utils/alarmWords';
 import {RESULT_TONES} from '../../../variables/alarms';
 
-const styles = StyleSheet.create({list: {flexGrow: 1, paddingHorizontal: SPACE.md}});
+const styles = StyleSheet.create({
+  list: {flexGrow: 1, paddingHorizontal: SPACE.md},
+});
 
 const Log = () => {
   const {t} = useTranslation();
@@ -28,7 +40,10 @@ const Log = () => {
       subtitle={describeWall(row.wall, moment)}
       right={
         <View>
-          <Pill tone={RESULT_TONES[row.result]} label={t(`alarms.results.${row.result}`)} />
+          <Pill
+            tone={RESULT_TONES[row.result]}
+            label={t(`alarms.results.${row.result}`)}
+          />
           {row.result !== 'missed' && (
             <Text variant="caption" center>
               {describeInstant(row.at, row, moment.zone)}
@@ -46,11 +61,19 @@ const Log = () => {
       <QueryState query={query}>
         {(rows) => (
           <FlatList
-            data={rows.filter(({alarmId}) => alarmById(book, alarmId)).reverse()}
+            data={rows
+              .filter(({alarmId}) => alarmById(book, alarmId))
+              .reverse()}
             keyExtractor={rowKey}
             renderItem={renderRow}
             contentContainerStyle={styles.list}
-            ListEmptyComponent={<EmptyState icon="history" title={t('alarmHistory.empty')} message={t('alarmHistory.emptyHint')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="history"
+                title={t('alarmHistory.empty')}
+                message={t('alarmHistory.emptyHint')}
+              />
+            }
           />
         )}
       </QueryState>

@@ -16,7 +16,13 @@ const Notices = () => {
         <Notice
           icon="earth"
           title={t('alarms.zoneChanged')}
-          action={<Button variant="outline" title={t('alarms.understood')} onPress={() => dispatch(zoneChangeSeen())} />}>
+          action={
+            <Button
+              variant="outline"
+              title={t('alarms.understood')}
+              onPress={() => dispatch(zoneChangeSeen())}
+            />
+          }>
           {t('alarms.zoneChangedHint')}
         </Notice>
       )}

@@ -1,6 +1,12 @@
 import {pressureReading} from '@telehealth/rules/schemas/alarms';
 import {useTranslation} from 'react-i18next';
-import {Button, Field, FormError, Sheet, SubmitButton} from '../../../components/Common';
+import {
+  Button,
+  Field,
+  FormError,
+  Sheet,
+  SubmitButton,
+} from '../../../components/Common';
 import {useSchemaForm} from '../../../hook/useSchemaForm';
 import {doseAnswered} from '../../../store/alarms';
 import {changeAlarms} from '../../../store/alarms/actions';
@@ -11,9 +17,13 @@ const ReadingSheet = ({dose: {alarmId, slot, reading: earlier}, onClose}) => {
   const {t} = useTranslation();
   const form = useSchemaForm({
     schema: pressureReading,
-    defaultValues: Object.fromEntries(FIELDS.map((name) => [name, String(earlier?.[name] ?? '')])),
+    defaultValues: Object.fromEntries(
+      FIELDS.map((name) => [name, String(earlier?.[name] ?? '')]),
+    ),
     onSubmit: async (reading) => {
-      await changeAlarms(doseAnswered({action: 'measure', alarmId, slot, reading}));
+      await changeAlarms(
+        doseAnswered({action: 'measure', alarmId, slot, reading}),
+      );
       onClose();
     },
   });

@@ -14,7 +14,9 @@ const useStyles = makeStyles(({colors}) => ({
 }));
 
 const openDiscount = ({medicineId, title}) =>
-  medicineId ? openScreen(ROUTES.MEDICINE, {id: medicineId}) : openScreen(ROUTES.MEDICINE_SEARCH, {query: title});
+  medicineId
+    ? openScreen(ROUTES.MEDICINE, {id: medicineId})
+    : openScreen(ROUTES.MEDICINE_SEARCH, {query: title});
 
 const RefillWarning = ({alarms, onSeeAll}) => {
   const {t} = useTranslation();
@@ -23,9 +25,16 @@ const RefillWarning = ({alarms, onSeeAll}) => {
   const [alarm] = alarms;
   const {title, onPress, hint} =
     alarms.length > 1
-      ? {title: t('alarms.severalLow', {count: alarms.length}), hint: t('common.seeAll'), onPress: onSeeAll}
+      ? {
+          title: t('alarms.severalLow', {count: alarms.length}),
+          hint: t('common.seeAll'),
+          onPress: onSeeAll,
+        }
       : {
-          title: t('alarms.low', {title: alarm.title, left: formatUnits(alarm.stock.left)}),
+          title: t('alarms.low', {
+            title: alarm.title,
+            left: formatUnits(alarm.stock.left),
+          }),
           hint: t(signedIn ? 'alarms.seeDiscount' : 'alarms.signInForDiscount'),
           onPress: signedIn ? () => openDiscount(alarm) : undefined,
         };

@@ -26,30 +26,54 @@ const Today = () => {
   return (
     <>
       <View style={layout.row}>
-        <IconButton icon="chevron-left" label={t('alarms.showYesterday')} disabled={daysAgo === 1} onPress={() => setDaysAgo(1)} />
+        <IconButton
+          icon="chevron-left"
+          label={t('alarms.showYesterday')}
+          disabled={daysAgo === 1}
+          onPress={() => setDaysAgo(1)}
+        />
         <View style={layout.fill}>
           <Text role="heading" variant="heading" center>
             {daysAgo ? t('common.yesterday') : formatAs(date, t('format.day'))}
           </Text>
           {doses.length > 0 && (
             <Text color="muted" center>
-              {t('alarms.doneOf', {done: tally(doses).done, total: doses.length})}
+              {t('alarms.doneOf', {
+                done: tally(doses).done,
+                total: doses.length,
+              })}
             </Text>
           )}
         </View>
-        <IconButton icon="chevron-right" label={t('alarms.showToday')} disabled={daysAgo === 0} onPress={() => setDaysAgo(0)} />
+        <IconButton
+          icon="chevron-right"
+          label={t('alarms.showToday')}
+          disabled={daysAgo === 0}
+          onPress={() => setDaysAgo(0)}
+        />
       </View>
       {doses.length === 0 && (
         <EmptyState
           icon="calendar-blank-outline"
           title={t('alarms.nothingOnDay')}
-          message={next && t('alarms.nextAt', {when: describeWall(next.wall, moment)})}
+          message={
+            next && t('alarms.nextAt', {when: describeWall(next.wall, moment)})
+          }
         />
       )}
       {groups.map((group) => (
-        <DoseGroup key={group.wall} {...group} date={date} isLatest={group === latest} moment={moment} onMeasure={setMeasuring} />
+        <DoseGroup
+          key={group.wall}
+          {...group}
+          date={date}
+          isLatest={group === latest}
+          moment={moment}
+          onMeasure={setMeasuring}
+        />
       ))}
-      {measuring && <ReadingSheet dose={measuring} onClose={() => setMeasuring(null)} />}
+      {measuring && (
+        <ReadingSheet dose={measuring} onClose={() => setMeasuring(null)} />
+      )}
     </>
   );
 };
