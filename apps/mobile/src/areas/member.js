@@ -36,6 +36,10 @@ export default {
     },
     {name: ROUTES.RECORD, load: () => require('../screen/Record').default},
     {
+      name: ROUTES.RECORD_ENTRY,
+      load: () => require('../screen/Record/EntryEditor').default,
+    },
+    {
       name: ROUTES.RECORD_READERS,
       load: () => require('../screen/Record/Readers').default,
     },
@@ -55,6 +59,10 @@ export default {
       name: ROUTES.LANGUAGE,
       access: 'anyone',
       load: () => require('../screen/More/Language').default,
+    },
+    {
+      name: ROUTES.MY_DATA,
+      load: () => require('../screen/More/MyData').default,
     },
   ],
 };

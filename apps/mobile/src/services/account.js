@@ -36,3 +36,7 @@ export const proposeRecoveryEmail = (input) =>
   api.post('/api/me/recovery-email', input);
 export const confirmRecoveryEmail = (input) =>
   api.post('/api/me/recovery-email/confirm', input);
+
+export const fetchMyData = () => api.get('/api/me/export');
+export const requestDeletion = () => api.post('/api/me/deletion-request');
+export const withdrawDeletion = () => api.delete('/api/me/deletion-request');

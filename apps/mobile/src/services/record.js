@@ -11,3 +11,8 @@ export const readersQuery = (memberId) => ({
   queryKey: [...RECORD_KEY, memberId, 'reads'],
   queryFn: () => api.get(`/api/members/${memberId}/record-reads`),
 });
+
+export const addEntry = (memberId, entry) =>
+  api.post(`/api/members/${memberId}/entries`, entry);
+export const updateEntry = (id, entry) => api.put(`/api/entries/${id}`, entry);
+export const deleteEntry = (id) => api.delete(`/api/entries/${id}`);

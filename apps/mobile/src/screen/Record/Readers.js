@@ -22,7 +22,7 @@ const Readers = () => {
             title={reader.name}
             subtitle={credentialsOf(reader)}>
             <Text>
-              {t([`readers.subjects.${subject}`, 'readers.subjects.record'], {
+              {t(`readers.subjects.${subject}`, {
                 time: formatTime(readAt),
               })}
             </Text>

@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {SELF_REPORTED_KINDS} from '@telehealth/rules/schemas/record';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -55,7 +56,7 @@ const Record = ({navigation}) => {
       )}
     </View>
   );
-  const addButton = ['vaccine', 'exam'].includes(section) && (
+  const addButton = SELF_REPORTED_KINDS.includes(section) && (
     <Button
       icon="plus"
       title={t(`record.${section}.add`)}

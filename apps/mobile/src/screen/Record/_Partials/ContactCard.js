@@ -24,6 +24,7 @@ const ContactCard = ({item: contact}) => {
       pill={pending && {label: t('record.pending'), tone: 'warning'}}>
       <Note label={t('record.summary')} text={contact.summary} />
       <Note label={t('record.guidance')} text={contact.guidance} />
+      <Note label={t('record.safetyNote')} text={contact.safetyNote} />
       {contact.addenda.map(({id, text, author, createdAt}) => (
         <Note
           key={id}

@@ -1,0 +1,70 @@
+import {Problem} from '@telehealth/rules/problems';
+import {screen} from '@testing-library/react-native';
+import {expectText, fillIn, press, renderApp} from '../../../testing/render';
+import {server} from '../../../testing/server';
+import alarms from '../../areas/alarms';
+import documents from '../../areas/documents';
+import {ROUTES} from '../../variables/routes';
+
+const openSignOut = async () => {
+  await renderApp();
+  await press('More', 'tab');
+  await press('Sign out');
+  await expectText('Sign out?');
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+test('sign-out warns of what is unsent, and can be cancelled', async () => {
+  jest.spyOn(documents, 'countUnsent').mockReturnValue(2);
+  await openSignOut();
+  await expectText('2 messages or files have not been sent and will be lost.');
+  await press('Cancel');
+  expect(server.sentTo('POST /api/auth/sign-out')).toEqual([]);
+});
+
+test.each([
+  ['Sign out and keep alarms', 0],
+  ['Sign out and delete alarms', 1],
+])('"%s" works with no network', async (choice, erasures) => {
+  jest.spyOn(alarms.alarms, 'exist').mockReturnValue(true);
+  const erase = jest.spyOn(alarms.alarms, 'erase').mockResolvedValue();
+  await openSignOut();
+  server.reachable = false;
+  await press(choice);
+  await expectText('First access');
+  expect(screen.queryByText(/Nothing on this phone was lost/)).toBeNull();
+  expect(erase).toHaveBeenCalledTimes(erasures);
+});
+
+test('a wrong current password is shown beside its field, and does not sign out', async () => {
+  server.on('POST /api/me/password', new Problem('wrong_password'));
+  await renderApp({route: ROUTES.PASSWORD});
+  await fillIn({
+    'Current password': 'not-this-one',
+    'New password': 'long enough',
+  });
+  await press('Save new password');
+  await expectText('The password is wrong');
+  expect(screen.getByLabelText('Current password')).toHaveProp(
+    'accessibilityHint',
+    'The password is wrong',
+  );
+});
+
+test('the language can be chosen, and handed back to the phone', async () => {
+  await renderApp({route: ROUTES.LANGUAGE});
+  await press(/Português/, 'radio');
+  await press(/O mesmo do celular/, 'radio');
+  await expectText('Same as the phone');
+});
+
+test('the invitation to confirm a recovery e-mail can be put off', async () => {
+  await renderApp({member: {recoveryEmail: null}});
+  await press('Not now');
+  await press('More', 'tab');
+  await expectText('Not confirmed yet');
+  expect(
+    screen.queryByText('Confirm e-mail', {includeHiddenElements: true}),
+  ).toBeNull();
+});
