@@ -5,6 +5,8 @@ import {formatCalendarDate} from '@telehealth/rules/dates';
 import {useTranslation} from 'react-i18next';
 import {describeProblem} from '../utils/format.js';
 
+const LABEL_HEIGHT = 30;
+
 const Verdict = ({standing, name, cardNumber, cardValidUntil}) => {
   const {t} = useTranslation();
   const [color, Icon] =
@@ -47,34 +49,34 @@ export const CardCheck = ({field, check, disabled, onValid}) => {
     : check.error;
   return (
     <Stack component="form" gap="sm" onSubmit={submit}>
-      <TextInput
-        ref={field}
-        autoFocus
-        size="lg"
-        autoComplete="off"
-        maxLength={64}
-        disabled={disabled}
-        label={t('counter.cardNumber')}
-        placeholder={t('counter.scanOrType')}
-        aria-keyshortcuts="F2"
-        rightSection={<Kbd aria-hidden>F2</Kbd>}
-        error={problem && describeProblem(problem)}
-        errorProps={{role: 'alert'}}
-        onChange={() => check.reset()}
-        inputContainer={(input) => (
-          <Group gap="sm" wrap="nowrap" align="flex-start">
-            <div style={{flex: 1}}>{input}</div>
-            <Button
-              type="submit"
-              size="lg"
-              variant="outline"
-              disabled={disabled}
-              loading={check.isPending}>
-              {t('counter.check')}
-            </Button>
-          </Group>
-        )}
-      />
+      <Group gap="sm" wrap="nowrap" align="flex-start">
+        <TextInput
+          flex={1}
+          labelProps={{display: 'block', h: LABEL_HEIGHT}}
+          ref={field}
+          autoFocus
+          size="lg"
+          autoComplete="off"
+          maxLength={64}
+          disabled={disabled}
+          label={t('counter.cardNumber')}
+          placeholder={t('counter.scanOrType')}
+          aria-keyshortcuts="F2"
+          rightSection={<Kbd aria-hidden>F2</Kbd>}
+          error={problem && describeProblem(problem)}
+          errorProps={{role: 'alert'}}
+          onChange={() => check.reset()}
+        />
+        <Button
+          type="submit"
+          size="lg"
+          variant="outline"
+          mt={LABEL_HEIGHT}
+          disabled={disabled}
+          loading={check.isPending}>
+          {t('counter.check')}
+        </Button>
+      </Group>
       <div role="status">{check.data && <Verdict {...check.data} />}</div>
     </Stack>
   );

@@ -12,6 +12,29 @@ import {api} from './api.js';
 const contentsOf = ({items}) =>
   items.map(({quantity, name}) => `${quantity} × ${name}`).join(', ');
 
+const saleColumns = (t, onReverse) => [
+  {title: t('counter.when'), cell: ({soldAt}) => formatDateTime(soldAt)},
+  {title: t('counter.code'), cell: ({id}) => saleCode(id)},
+  {title: t('counter.medicines'), cell: contentsOf},
+  {
+    title: t('counter.total'),
+    ta: 'right',
+    cell: ({totalCents}) => formatMoney(totalCents),
+  },
+  {
+    title: t('common.actions'),
+    ta: 'right',
+    cell: (sale) =>
+      sale.reversedAt ? (
+        <Badge color="red">{t('counter.reversed')}</Badge>
+      ) : (
+        <Button variant="subtle" color="red" onClick={() => onReverse(sale)}>
+          {t('counter.reverse')}
+        </Button>
+      ),
+  },
+];
+
 export const RecentSales = () => {
   const {t} = useTranslation();
   const [reversing, setReversing] = useState(null);
@@ -24,38 +47,13 @@ export const RecentSales = () => {
     select: ({pages}) => ({items: pages.flatMap(({items}) => items)}),
     refetchOnWindowFocus: true,
   });
-  const columns = [
-    {title: t('counter.when'), cell: ({soldAt}) => formatDateTime(soldAt)},
-    {title: t('counter.code'), cell: ({id}) => saleCode(id)},
-    {title: t('counter.medicines'), cell: contentsOf},
-    {
-      title: t('counter.total'),
-      ta: 'right',
-      cell: ({totalCents}) => formatMoney(totalCents),
-    },
-    {
-      title: t('common.actions'),
-      ta: 'right',
-      cell: (sale) =>
-        sale.reversedAt ? (
-          <Badge color="red">{t('counter.reversed')}</Badge>
-        ) : (
-          <Button
-            variant="subtle"
-            color="red"
-            onClick={() => setReversing(sale)}>
-            {t('counter.reverse')}
-          </Button>
-        ),
-    },
-  ];
   return (
     <Stack gap="sm" mt="md">
       <Title order={2}>{t('counter.recent')}</Title>
       <PagedTable
         query={query}
         label={t('counter.recent')}
-        columns={columns}
+        columns={saleColumns(t, setReversing)}
         empty={t('counter.noSales', {days: REVERSAL_DAYS})}
       />
       {query.hasNextPage && (

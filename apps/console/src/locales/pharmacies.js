@@ -27,7 +27,7 @@ export default {
       name: 'Name',
       cnpj: 'CNPJ',
       address: 'Address',
-      neighborhood: 'District',
+      neighborhood: 'Neighbourhood',
       city: 'City',
       state: 'State',
       postcode: 'Postcode',

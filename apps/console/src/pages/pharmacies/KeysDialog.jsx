@@ -38,6 +38,30 @@ const NewKey = ({issued}) => {
   );
 };
 
+const keyColumns = (t, onRevoke) => [
+  {title: t('pharmacies.keys.label'), cell: ({label}) => label},
+  {
+    title: t('pharmacies.keys.issued'),
+    cell: ({createdAt}) => formatDateTime(createdAt),
+  },
+  {
+    title: t('common.actions'),
+    ta: 'right',
+    cell: (key) =>
+      key.revokedAt ? (
+        <Badge color="gray">
+          {t('pharmacies.keys.revoked', {
+            when: formatDateTime(key.revokedAt),
+          })}
+        </Badge>
+      ) : (
+        <Button variant="subtle" color="red" onClick={() => onRevoke(key)}>
+          {t('pharmacies.keys.revoke')}
+        </Button>
+      ),
+  },
+];
+
 export const KeysDialog = ({pharmacy, onClose}) => {
   const {t} = useTranslation();
   const [issued, setIssued] = useState([]);
@@ -62,29 +86,6 @@ export const KeysDialog = ({pharmacy, onClose}) => {
     setIssued(issued.filter(({id}) => id !== revoking.id));
     await query.refetch();
   };
-  const columns = [
-    {title: t('pharmacies.keys.label'), cell: ({label}) => label},
-    {
-      title: t('pharmacies.keys.issued'),
-      cell: ({createdAt}) => formatDateTime(createdAt),
-    },
-    {
-      title: t('common.actions'),
-      ta: 'right',
-      cell: (key) =>
-        key.revokedAt ? (
-          <Badge color="gray">
-            {t('pharmacies.keys.revoked', {
-              when: formatDateTime(key.revokedAt),
-            })}
-          </Badge>
-        ) : (
-          <Button variant="subtle" color="red" onClick={() => setRevoking(key)}>
-            {t('pharmacies.keys.revoke')}
-          </Button>
-        ),
-    },
-  ];
   const title = t('pharmacies.keys.title', pharmacy);
   return (
     <>
@@ -113,7 +114,7 @@ export const KeysDialog = ({pharmacy, onClose}) => {
           <PagedTable
             query={query}
             label={title}
-            columns={columns}
+            columns={keyColumns(t, setRevoking)}
             empty={t('pharmacies.keys.none')}
           />
         </Stack>
