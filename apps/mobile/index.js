@@ -1,7 +1,6 @@
 import 'react-native-get-random-values';
 import './src/background/crashReports';
 import './src/background/alarms';
-import './src/background/calls';
 import {registerRootComponent} from 'expo';
 import App from './App';
 

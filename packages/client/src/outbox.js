@@ -26,12 +26,15 @@ export const createOutbox = ({
   const {on, emit} = createEmitter();
   const busyThreads = new Set();
   let retryTimer = null;
-  let running = false;
+  let stopped = false;
 
   const items = () => view.getState().items;
 
+  // A send that settles after sign-out must not write the wiped list back.
   const save = (next) => {
-    storage?.write(next);
+    if (!stopped) {
+      storage?.write(next);
+    }
     update({items: next});
   };
 
@@ -78,20 +81,20 @@ export const createOutbox = ({
     amend(waitingIn(threadId), {state: 'failed'});
     clearTimeout(retryTimer);
     retryTimer =
-      running && socket.isOnline() && setTimeout(flushAll, RETRY_AFTER_MS);
+      !stopped && socket.isOnline() && setTimeout(flushAll, RETRY_AFTER_MS);
   };
 
   const flush = async (threadId) => {
     if (busyThreads.has(threadId)) {
       return amend(waitingIn(threadId), {state: 'sending'});
     }
-    if (!running || !socket.isOnline()) {
+    if (stopped || !socket.isOnline()) {
       return postpone(threadId);
     }
     busyThreads.add(threadId);
     amend(waitingIn(threadId), {state: 'sending'});
     let item;
-    while (running && (item = items().find(waitingIn(threadId)))) {
+    while (!stopped && (item = items().find(waitingIn(threadId)))) {
       try {
         await (item.photo && !item.imageId ? upload(item) : deliver(item));
       } catch ({code = 'unexpected', details}) {
@@ -128,11 +131,11 @@ export const createOutbox = ({
     },
     // Returns the function that stops it.
     start: () => {
-      running = true;
+      stopped = false;
       const stopListening = socket.on('connected', flushAll);
       flushAll();
       return () => {
-        running = false;
+        stopped = true;
         clearTimeout(retryTimer);
         stopListening();
       };

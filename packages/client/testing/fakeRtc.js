@@ -6,7 +6,7 @@ const fakeStream = (kind) => {
 // Keeps the rules that bite in a real one: no candidate before a remote
 // description, and no answer without an offer. It connects once it has both
 // descriptions and a candidate of the same ICE generation.
-class FakePeerConnection {
+export class FakePeerConnection {
   connectionState = 'new';
   transceivers = [];
   offers = [];

@@ -4,6 +4,7 @@ import {preferredLanguages} from '../services/device/locale';
 import account from './account';
 import alarms from './alarms';
 import calls from './calls';
+import chat from './chat';
 import common from './common';
 import device from './device';
 import documents from './documents';
@@ -20,6 +21,7 @@ export const TEXTS = [
   account,
   alarms,
   calls,
+  chat,
   common,
   device,
   documents,

@@ -3,6 +3,8 @@ const ALWAYS = {
   white: '#FFFFFF',
   black: '#000000',
   alert: '#C41A15',
+  callControl: '#3A4753',
+  callAnswer: '#00732E',
   scrim: 'rgba(0, 0, 0, 0.55)',
 };
 

@@ -1,1 +1,0 @@
-// Registers what a call needs while the app is in the background.

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {useCareCall} from '../../hook/useCareCall';
+import {CareAction, useWhenActive} from '../Common';
+
+const VideoAction = ({tile}) => {
+  const {t} = useTranslation();
+  return (
+    <CareAction
+      tile={tile}
+      icon="video"
+      label={t('call.video')}
+      hint={t('call.hint')}
+      onPress={useWhenActive()(useCareCall().start)}
+    />
+  );
+};
+
+export default VideoAction;

@@ -1,0 +1,39 @@
+import {EMERGENCY_NUMBERS} from '@telehealth/rules/emergency';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import layout from '../../assets/styles/partials/layout';
+import {SPACE} from '../../assets/styles/variables';
+import {showCareChat} from '../../utils/careNavigation';
+import {dial} from '../../utils/dial';
+import {Button} from '../Common';
+
+const styles = StyleSheet.create({
+  half: {flexGrow: 1, paddingHorizontal: SPACE.sm},
+});
+
+// Stays in view on the psychology screens: a person who can answer right now.
+const OtherHelp = () => {
+  const {t} = useTranslation();
+  const number = EMERGENCY_NUMBERS.cvv;
+  return (
+    <View style={layout.wrap}>
+      <Button
+        variant="outline"
+        icon="chat"
+        title={t('call.nurseChat')}
+        onPress={showCareChat}
+        style={styles.half}
+      />
+      <Button
+        variant="danger"
+        icon="phone"
+        title={t('emergency.cvv', {number})}
+        accessibilityHint={t('emergency.cvvHint')}
+        onPress={() => dial(number)}
+        style={styles.half}
+      />
+    </View>
+  );
+};
+
+export default OtherHelp;

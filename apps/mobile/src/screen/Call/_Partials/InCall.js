@@ -1,0 +1,116 @@
+import {SECOND} from '@telehealth/rules/dates';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import layout from '../../../assets/styles/partials/layout';
+import {makeStyles} from '../../../assets/styles/theme';
+import {RADIUS, SPACE} from '../../../assets/styles/variables';
+import {Text} from '../../../components/Common';
+import RoundButton from '../../../components/RoundButton';
+import {useNow} from '../../../hook/useNow';
+import {useObservable} from '../../../hook/useObservable';
+import {useUnread} from '../../../hook/useUnread';
+import {StreamPicture} from '../../../services/device/webrtc';
+import {showChatOf} from '../../../utils/careNavigation';
+import Controls from './Controls';
+import NoPicture, {reasonForNoPicture} from './NoPicture';
+import Stage from './Stage';
+
+const useStyles = makeStyles(({colors}) => ({
+  self: {
+    position: 'absolute',
+    top: SPACE.sm,
+    right: SPACE.sm,
+    width: 84,
+    height: 112,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+    borderColor: colors.white,
+  },
+  notes: {position: 'absolute', left: SPACE.sm, bottom: SPACE.sm, right: 0},
+  note: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.callControl,
+  },
+}));
+
+const twoDigits = (number) => String(Math.floor(number)).padStart(2, '0');
+
+const Elapsed = ({since}) => {
+  const seconds = Math.max(0, (useNow(SECOND) - new Date(since)) / SECOND);
+  return `${twoDigits(seconds / 60)}:${twoDigits(seconds % 60)}`;
+};
+
+const InCall = ({call, connection}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const media = useObservable(connection);
+  const unread = useUnread(call.threadId);
+  const reason = reasonForNoPicture(media);
+  const name = call.staff.name.split(' ')[0];
+  const chat = t('chat.title');
+  const notes = [
+    media.peer?.muted && t('call.peerMuted', {name}),
+    media.muted && t('call.youAreMuted'),
+    media.cameraFailed && t('call.cameraFailed'),
+  ].filter(Boolean);
+
+  return (
+    <Stage
+      staff={call.staff}
+      detail={<Elapsed since={call.startedAt} />}
+      controls={<Controls connection={connection} media={media} />}
+      corner={
+        <RoundButton
+          icon="chat"
+          label={
+            unread ? t('common.unread', {label: chat, count: unread}) : chat
+          }
+          badge={unread}
+          onPress={() => showChatOf(call)}
+        />
+      }>
+      {reason ? (
+        <NoPicture {...{reason, name, call, connection}} />
+      ) : (
+        <StreamPicture
+          testID="remote-video"
+          stream={media.remoteVideo}
+          fit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {media.camera && media.status !== 'failed' && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('call.yourPicture')}
+          style={styles.self}>
+          <StreamPicture
+            onTop
+            testID="self-video"
+            stream={media.camera}
+            mirror={media.facing === 'user'}
+            fit="cover"
+            style={layout.fill}
+          />
+        </View>
+      )}
+      <View
+        aria-live="polite"
+        pointerEvents="none"
+        style={[layout.tight, styles.notes]}>
+        {notes.map((note) => (
+          <Text key={note} variant="label" color="white" style={styles.note}>
+            {note}
+          </Text>
+        ))}
+      </View>
+    </Stage>
+  );
+};
+
+export default InCall;

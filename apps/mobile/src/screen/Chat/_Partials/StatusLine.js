@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../../../assets/styles/variables';
+import {Text} from '../../../components/Common';
+import ServiceLine from '../../../components/ServiceLine';
+import {useObservable} from '../../../hook/useObservable';
+import {useOnDuty} from '../../../hook/useOnDuty';
+import {socket} from '../../../services/socket';
+
+const styles = StyleSheet.create({
+  line: {paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs},
+});
+
+const statusKey = ({kind, thread, messages, typing}, link, onDuty) => {
+  if (link === 'offline') {
+    return 'chat.reconnecting';
+  }
+  if (typing) {
+    return 'chat.typing';
+  }
+  if (thread?.status === 'closed') {
+    return (kind !== 'care' || messages.length > 0) && `chat.${kind}.closed`;
+  }
+  if (!thread || thread.owner) {
+    return null;
+  }
+  return kind === 'care' && onDuty === false
+    ? 'chat.nobodyOnDuty'
+    : `chat.${kind}.waiting`;
+};
+
+// What the system has to say. It is never a bubble: those come from people.
+const StatusLine = (state) => {
+  const {t} = useTranslation();
+  const link = useObservable(socket).status;
+  const key = statusKey(state, link, useOnDuty(state.kind));
+  return (
+    <View role="status" aria-live="polite" style={key && styles.line}>
+      {key ? (
+        <Text variant="label" center maxFontSizeMultiplier={1.4}>
+          {t(key, {name: state.thread?.owner?.name.split(' ')[0]})}
+        </Text>
+      ) : null}
+      {key === 'chat.nobodyOnDuty' && <ServiceLine />}
+    </View>
+  );
+};
+
+export default StatusLine;

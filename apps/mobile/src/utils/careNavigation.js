@@ -1,0 +1,20 @@
+import {CARE_ROUTES} from '../variables/careRoutes';
+import {ROUTES} from '../variables/routes';
+import {navigationRef} from './navigation';
+
+// Goes back to the screen if it is already open underneath.
+const show = (name, params) =>
+  navigationRef.navigate(name, params, {pop: true});
+
+export const showCall = () => show(CARE_ROUTES.CALL);
+
+export const showCareChat = () => show(ROUTES.CHAT);
+
+export const showChatOf = ({kind, threadId}) =>
+  kind === 'care' ? showCareChat() : show(CARE_ROUTES.SESSION_CHAT, {threadId});
+
+export const currentRouteName = () =>
+  navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
+
+export const watchRoute = (listener) =>
+  navigationRef.addListener('state', listener);

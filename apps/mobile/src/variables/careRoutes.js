@@ -1,0 +1,11 @@
+// Routes that only chat, calls and psychology open.
+export const CARE_ROUTES = {
+  CALL: 'Call',
+  CHAT_PHOTO: 'ChatPhoto',
+  SESSION_CHAT: 'SessionChat',
+  SESSION: 'Session',
+  BOOK_SESSION: 'BookSession',
+  DEVICE_CHECK: 'DeviceCheck',
+  SAFETY_PLAN: 'SafetyPlan',
+  EMERGENCY_CONTACT: 'EmergencyContact',
+};
