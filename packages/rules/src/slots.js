@@ -1,10 +1,4 @@
-import {
-  dateAt,
-  dateOfDay,
-  dayNumber,
-  instantOf,
-  weekdayOfDay,
-} from './alarms/zone.js';
+import {dateAt, dateOfDay, dayNumber, instantOf, weekdayOfDay} from './zone.js';
 import {DAY, HOUR, MINUTE} from './dates.js';
 
 export const BOOKING_NOTICE_MS = HOUR;

@@ -3,7 +3,7 @@ import {saveAlarm} from '../src/alarms/edits.js';
 import {MISSED_AFTER, SNOOZE_FOR} from '../src/alarms/log.js';
 import {dosesBetween} from '../src/alarms/schedule.js';
 import {writeTransfer} from '../src/alarms/transfer.js';
-import {dateAt} from '../src/alarms/zone.js';
+import {dateAt} from '../src/zone.js';
 import {DAY, MINUTE} from '../src/dates.js';
 import {alarmInput} from '../src/schemas/alarms.js';
 

@@ -1,10 +1,4 @@
-import {
-  addDays,
-  dateAt,
-  dateOf,
-  timeAt,
-  timeOf,
-} from '@telehealth/rules/alarms/zone';
+import {addDays, dateAt, dateOf, timeAt, timeOf} from '@telehealth/rules/zone';
 import {formatCalendarDate} from '@telehealth/rules/dates';
 import i18n from '../locales';
 import {formatAs, formatDay} from './format';

@@ -196,41 +196,33 @@ export const nativeModule = {
 };
 
 // Lets whatever the app started in answer to an event run to its end.
-export const settle = async () => {
-  for (let round = 0; round < 3; round += 1) {
-    await jest.advanceTimersByTimeAsync(0);
+export const settle = () => jest.advanceTimersByTimeAsync(0);
+
+const fire = (entry) => {
+  if (entry.trigger.repeatFrequency === -1) {
+    system.triggers.delete(entry.notification.id);
+  } else {
+    // A repeat does not ring twice in the hour that a clock change repeats.
+    entry.next = nextMatch(entry.match, Date.now() + 2 * 3_600_000, entry.zone);
   }
+  return display(entry.notification);
 };
 
-// Moves the clock, ringing triggers one at a time. The app hears of each before
-// the next rings, as it may on a phone. `afterRing` plays the member.
+// Moves the clock and rings what comes due. Of triggers due together, the app
+// reacts to the first before the others ring. `afterRing` plays the member.
 export const runUntil = async (instant, afterRing) => {
-  for (;;) {
-    const entries = [...system.triggers.values()];
-    const at = Math.min(...entries.map(firesAt));
-    if (at > instant) {
-      break;
-    }
-    const entry = entries.find((candidate) => firesAt(candidate) === at);
-    jest.setSystemTime(Math.max(at, Date.now()));
-    if (entry.trigger.repeatFrequency === -1) {
-      system.triggers.delete(entry.notification.id);
-    } else {
-      entry.next = nextMatch(
-        entry.match,
-        Date.now() + 2 * 3_600_000,
-        entry.zone,
-      );
-    }
-    await display(entry.notification);
+  const nextAt = () => Math.min(...[...system.triggers.values()].map(firesAt));
+  const due = () =>
+    [...system.triggers.values()].filter(
+      (entry) => firesAt(entry) <= Date.now(),
+    );
+  while (nextAt() <= instant) {
+    jest.setSystemTime(Math.max(nextAt(), Date.now()));
+    await fire(due()[0]);
     await settle();
-    if (
-      ![...system.triggers.values()].some(
-        (other) => firesAt(other) <= Date.now(),
-      )
-    ) {
-      await afterRing?.();
-    }
+    await Promise.all(due().map(fire));
+    await settle();
+    await afterRing?.();
   }
   jest.setSystemTime(Math.max(instant, Date.now()));
 };

@@ -7,7 +7,7 @@ import {
   keepsInterval,
   takeDoses,
 } from './schedule.js';
-import {offsetAt} from './zone.js';
+import {offsetAt} from '../zone.js';
 
 // The book is all that the phone knows of alarms, except archived months.
 export const EMPTY_BOOK = {

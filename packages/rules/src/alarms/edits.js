@@ -3,7 +3,7 @@ import {advance, alarmById} from './book.js';
 import {outcomesOf} from './log.js';
 import {dosesBetween, haveSameSchedule, keepsInterval} from './schedule.js';
 import {countStock} from './stock.js';
-import {dateAt, dateOf, instantOf} from './zone.js';
+import {dateAt, dateOf, instantOf} from '../zone.js';
 
 const nearest = (doses, {dueAt}) =>
   [...doses].sort(

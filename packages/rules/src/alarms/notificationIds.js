@@ -1,6 +1,6 @@
 import {MINUTE} from '../dates.js';
 import {intervalSlot} from './schedule.js';
-import {addDays, dateOf, timeOf, wallAt, weekdayOf} from './zone.js';
+import {addDays, dateOf, timeOf, wallAt, weekdayOf} from '../zone.js';
 
 // An id says which dose a notification is about, so that a press can be
 // understood while the alarms themselves are still locked away.

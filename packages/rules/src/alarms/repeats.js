@@ -10,7 +10,7 @@ import {
   timeOf,
   wallAt,
   weekdayOf,
-} from './zone.js';
+} from '../zone.js';
 
 // iOS repeating triggers never run out, but they know only a time and a
 // weekday: they can't start late, skip a dose or end.

@@ -7,7 +7,7 @@ import {
   instantOf,
   wallAt,
   weekdayOfDay,
-} from './zone.js';
+} from '../zone.js';
 
 // A dose is {alarmId, slot, wall, dueAt}. Its slot names it for good: the wall
 // time, so that 08:00 is one dose in any zone, or the UTC time in a course

@@ -8,7 +8,7 @@ import {
   dosesBetween,
   takeDoses,
 } from './schedule.js';
-import {addDays, dateAt, dateOf} from './zone.js';
+import {addDays, dateAt, dateOf} from '../zone.js';
 
 const openStatus = ({ring}, now) =>
   ring?.kind === 'snooze' && ring.at > now ? 'snoozed' : 'due';

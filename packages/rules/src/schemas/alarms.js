@@ -127,4 +127,5 @@ export const pressureReading = z
   .refine(({systolic, diastolic}) => systolic > diastolic, {
     path: ['diastolic'],
     message: 'alarm_pressure_swapped',
+    when: ({issues}) => issues.length === 0,
   });

@@ -1,4 +1,4 @@
-import {addMonths} from '@telehealth/rules/alarms/zone';
+import {addMonths} from '@telehealth/rules/zone';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import layout from '../../assets/styles/partials/layout';

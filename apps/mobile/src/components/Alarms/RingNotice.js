@@ -1,4 +1,4 @@
-import {wallAt} from '@telehealth/rules/alarms/zone';
+import {wallAt} from '@telehealth/rules/zone';
 import {DAY} from '@telehealth/rules/dates';
 import {useTranslation} from 'react-i18next';
 import {useMoment, useNotificationChecks} from '../../hook/useAlarms';

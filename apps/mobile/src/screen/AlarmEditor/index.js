@@ -5,7 +5,7 @@ import {
 } from '@telehealth/rules/alarms/book';
 import {reviseAlarm} from '@telehealth/rules/alarms/edits';
 import {haveSameSchedule} from '@telehealth/rules/alarms/schedule';
-import {dateAt} from '@telehealth/rules/alarms/zone';
+import {dateAt} from '@telehealth/rules/zone';
 import {Problem} from '@telehealth/rules/problems';
 import {LONGEST_TITLE} from '@telehealth/rules/schemas/alarms';
 import {useState} from 'react';

@@ -1,7 +1,7 @@
 import {alarmById} from '@telehealth/rules/alarms/book';
 import {monthOf} from '@telehealth/rules/alarms/log';
 import {recordedDoses, tally} from '@telehealth/rules/alarms/timeline';
-import {addMonths, monthAt} from '@telehealth/rules/alarms/zone';
+import {addMonths, monthAt} from '@telehealth/rules/zone';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import MonthPager from '../../components/Alarms/MonthPager';

@@ -1,5 +1,5 @@
 import {alarmById, alarmNumber} from '@telehealth/rules/alarms/book';
-import {dateAt, timeAt, timeOf} from '@telehealth/rules/alarms/zone';
+import {dateAt, timeAt, timeOf} from '@telehealth/rules/zone';
 import {formatCalendarDate} from '@telehealth/rules/dates';
 import i18n from '../../locales';
 

@@ -12,9 +12,11 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import {PLATFORM_LIMITS} from '@telehealth/rules/alarms/planner';
+import {HOUR, MINUTE} from '@telehealth/rules/dates';
+import {instantOf, wallAt} from '@telehealth/rules/zone';
 import {Linking, Platform} from 'react-native';
 
-// A message is {id, at, repeat?, title, body, channel, buttons?: {done, snooze}}.
+// A message is {id, at, zone, repeat?, title, body, channel, buttons?: {done, snooze}}.
 // It travels whole in the notification's data, and comes back with each event.
 
 const isAndroid = Platform.OS === 'android';
@@ -83,6 +85,16 @@ export const canRingOnTime = async () =>
   (await notifee.getNotificationSettings()).android.alarm !==
   AndroidNotificationSetting.DISABLED;
 
+// iOS keeps a clock reading, not an instant. In the hour that repeats when clocks
+// go back it would ring an hour early, so the trigger waits for that hour's end.
+const timestampFor = ({at, zone}) => {
+  const firstReading = isAndroid ? at : instantOf(wallAt(at, zone), zone);
+  return firstReading < at - MINUTE && firstReading > Date.now()
+    ? (Math.floor(at / HOUR) + 1) * HOUR
+    : // notifee throws at a time that passed while we were planning.
+      Math.max(at, Date.now() + SHORTEST_LEAD);
+};
+
 // Replaces a pending notification with the same id.
 export const scheduleNotification = async (message) => {
   const type = (await canRingOnTime())
@@ -90,8 +102,7 @@ export const scheduleNotification = async (message) => {
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   await notifee.createTriggerNotification(toNotification(message), {
     type: TriggerType.TIMESTAMP,
-    // notifee throws at a time that passed while we were planning.
-    timestamp: Math.max(message.at, Date.now() + SHORTEST_LEAD),
+    timestamp: timestampFor(message),
     repeatFrequency: REPEATS[message.repeat],
     alarmManager: {type},
   });

@@ -6,11 +6,11 @@ import {PLATFORM_LIMITS} from '@telehealth/rules/alarms/planner';
 const STORAGE_KEY = 'preview-notifications';
 const STYLES = {
   tray: 'position:fixed;z-index:9999;top:0;left:0;right:0;margin:auto;max-width:420px;max-height:40vh;overflow:auto;font:16px system-ui,sans-serif',
-  card: 'display:flex;flex-wrap:wrap;margin:8px;border-radius:15px;background:#1B242D',
+  card: 'display:flex;flex-wrap:wrap;margin:8px;border:1px solid #3A4753;border-radius:15px;background:#1B242D',
   button:
-    'min-width:48px;min-height:48px;padding:10px 16px;border:0;background:none;color:#FFF;font:inherit;cursor:pointer',
-  text: 'flex:1 0 70%;text-align:left;white-space:pre-line',
-  action: 'flex:1;color:#7CC0F0;font-weight:bold',
+    'box-sizing:border-box;min-width:48px;min-height:48px;padding:10px 16px;border:0;background:none;color:#FFF;font:inherit;cursor:pointer',
+  text: 'flex:1 0 80%;text-align:left;white-space:pre-line',
+  action: 'flex:1 0 40%;color:#7CC0F0;font-weight:bold',
 };
 
 const listeners = new Set();

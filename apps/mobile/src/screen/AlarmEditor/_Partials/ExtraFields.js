@@ -1,4 +1,4 @@
-import {addDays} from '@telehealth/rules/alarms/zone';
+import {addDays} from '@telehealth/rules/zone';
 import {ALARM_TYPES, LONGEST_NOTE} from '@telehealth/rules/schemas/alarms';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';

@@ -1,6 +1,6 @@
 import {nextDoses} from '@telehealth/rules/alarms/book';
 import {reviseAlarm} from '@telehealth/rules/alarms/edits';
-import {dateAt} from '@telehealth/rules/alarms/zone';
+import {dateAt} from '@telehealth/rules/zone';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

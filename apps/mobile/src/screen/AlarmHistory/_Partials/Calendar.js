@@ -1,10 +1,5 @@
 import {tallyByDate} from '@telehealth/rules/alarms/timeline';
-import {
-  dateOf,
-  datesOfMonth,
-  timeOf,
-  weekdayOf,
-} from '@telehealth/rules/alarms/zone';
+import {dateOf, datesOfMonth, timeOf, weekdayOf} from '@telehealth/rules/zone';
 import {formatCalendarDate} from '@telehealth/rules/dates';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,5 +1,5 @@
 import {recordedDoses} from '@telehealth/rules/alarms/timeline';
-import {dateOf, timeOf, wallAt} from '@telehealth/rules/alarms/zone';
+import {dateOf, timeOf, wallAt} from '@telehealth/rules/zone';
 import i18n from '../../../locales';
 import {currentMoment} from '../../../services/alarms/moment';
 import {shareText} from '../../../services/device/share';

@@ -1,6 +1,6 @@
 import {listedAlarms, nextDoses} from '@telehealth/rules/alarms/book';
 import {needsRefill} from '@telehealth/rules/alarms/stock';
-import {dateAt} from '@telehealth/rules/alarms/zone';
+import {dateAt} from '@telehealth/rules/zone';
 import {formatCalendarDate} from '@telehealth/rules/dates';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';

@@ -1,4 +1,4 @@
-import {timeAt, timeOf} from '@telehealth/rules/alarms/zone';
+import {timeAt, timeOf} from '@telehealth/rules/zone';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';

@@ -1,6 +1,6 @@
 import {groupBy} from '@telehealth/rules/alarms/log';
 import {isWaiting} from '@telehealth/rules/alarms/timeline';
-import {dateOf, timeOf} from '@telehealth/rules/alarms/zone';
+import {dateOf, timeOf} from '@telehealth/rules/zone';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -12,10 +12,10 @@ import DoseCard from './DoseCard';
 
 // The doses of one time. Only what needs an answer starts open, so that with
 // eight medicines the evening's doses are not three screens down.
-const DoseGroup = ({wall, doses, date, isLatest, moment, onMeasure}) => {
+const DoseGroup = ({wall, doses, date, startsOpen, moment, onMeasure}) => {
   const {t} = useTranslation();
   const waits = doses.some(isWaiting);
-  const [isOpen, setOpen] = useState(waits || isLatest || doses.length === 1);
+  const [isOpen, setOpen] = useState(waits || startsOpen);
   const [waited, setWaited] = useState(waits);
   if (waits !== waited) {
     setWaited(waits);

@@ -1,6 +1,6 @@
 import {alarmById} from '@telehealth/rules/alarms/book';
 import {rowKey} from '@telehealth/rules/alarms/log';
-import {monthAt} from '@telehealth/rules/alarms/zone';
+import {monthAt} from '@telehealth/rules/zone';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';

@@ -1,5 +1,5 @@
 import {dayOf, tally, whatIsNext} from '@telehealth/rules/alarms/timeline';
-import {addDays, dateAt} from '@telehealth/rules/alarms/zone';
+import {addDays, dateAt} from '@telehealth/rules/zone';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -10,6 +10,8 @@ import {describeWall} from '../../../utils/alarmWords';
 import {formatAs} from '../../../utils/format';
 import DoseGroup from './DoseGroup';
 import ReadingSheet from './ReadingSheet';
+
+const FEW_DOSES = 4;
 
 const Today = () => {
   const {t} = useTranslation();
@@ -34,7 +36,7 @@ const Today = () => {
         />
         <View style={layout.fill}>
           <Text role="heading" variant="heading" center>
-            {daysAgo ? t('common.yesterday') : formatAs(date, t('format.day'))}
+            {`${t(daysAgo ? 'common.yesterday' : 'common.today')}, ${formatAs(date, 'ddd DD/MM')}`}
           </Text>
           {doses.length > 0 && (
             <Text color="muted" center>
@@ -66,7 +68,7 @@ const Today = () => {
           key={group.wall}
           {...group}
           date={date}
-          isLatest={group === latest}
+          startsOpen={doses.length <= FEW_DOSES || group === latest}
           moment={moment}
           onMeasure={setMeasuring}
         />

@@ -1,4 +1,4 @@
-import {DAY, MINUTE} from '../dates.js';
+import {DAY, MINUTE} from './dates.js';
 
 // A "wall" is what a clock on the wall shows: 'YYYY-MM-DDTHH:mm'. The zone is
 // always an argument, since Hermes' Date keeps the old one after a journey.
