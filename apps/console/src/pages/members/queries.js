@@ -1,0 +1,27 @@
+import {MEMBERS_PER_PAGE} from '@telehealth/rules/schemas/members';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {refetch} from '../../hooks/useLiveData.js';
+import {api} from '../../services/api.js';
+
+export const MEMBERS = '/api/admin/members';
+
+export const useMembers = ({q, status, page}) =>
+  useQuery({
+    queryKey: ['adminMembers', q, status, page],
+    queryFn: ({signal}) =>
+      api.get(
+        MEMBERS,
+        {q, status: status || undefined, offset: (page - 1) * MEMBERS_PER_PAGE},
+        {signal},
+      ),
+    placeholderData: keepPreviousData,
+  });
+
+export const useDeletionRequests = () =>
+  useQuery({
+    queryKey: ['deletionRequests'],
+    queryFn: () => api.get('/api/deletion-requests'),
+  });
+
+export const refreshMembers = () =>
+  Promise.all(['adminMembers', 'deletionRequests', 'changes'].map(refetch));

@@ -1,0 +1,102 @@
+import {readFile} from 'node:fs/promises';
+import {expect, test} from './fixtures.js';
+import {signInAtConsole} from './support/console.js';
+import {chooseImportFile} from './support/imports.js';
+
+const openAsAdmin = async (open, server) => {
+  const page = await open('/console/');
+  await signInAtConsole(page, server.url, 'admin');
+  return page;
+};
+const button = (page, name) => page.getByRole('button', {name, exact: true});
+const rowOf = (page, name) => page.getByRole('row', {name});
+
+test('an administrator adds, finds, suspends and deletes members', async ({
+  open,
+  server,
+}) => {
+  const page = await openAsAdmin(open, server);
+  await button(page, 'Add member').click();
+  const field = (name) => page.getByRole('dialog').getByRole('textbox', {name});
+  for (const [label, text] of Object.entries({
+    Name: 'Zuleica Xavier',
+    CPF: '52998224725',
+    'Birth date': '04031956',
+    Plan: 'Família',
+    'Card number': '7000 42',
+    'Valid until': '31122040',
+  })) {
+    await field(label).fill(text);
+  }
+  await button(page, 'Save').click();
+  await expect(field('CPF')).toHaveAccessibleDescription(
+    'Another member has this CPF',
+  );
+  await field('CPF').fill('01234567890');
+  await button(page, 'Save').click();
+  await expect(rowOf(page, 'Zuleica Xavier')).toContainText('012.345.678-90');
+
+  const member = await server.as('member2');
+  await page.getByRole('searchbox').fill('conceicao');
+  await expect(rowOf(page, 'Zuleica Xavier')).toBeHidden();
+  await button(page, `Edit ${member.name}`).click();
+  await expect(field('Birth date')).not.toBeEditable();
+  await field('Plan').fill('Sênior');
+  await button(page, 'Save').click();
+  await button(page, `Change the status of ${member.name}`).click();
+  await page.getByRole('menuitem', {name: 'Suspend'}).click();
+  await button(page, 'Suspend').click();
+  await expect(rowOf(page, member.name)).toContainText('Suspended');
+  expect(await member.get('/api/card')).toMatchObject({
+    planName: 'Sênior',
+    status: 'suspended',
+  });
+
+  await page.getByRole('tab', {name: 'Deletion requests'}).click();
+  await member.post('/api/me/deletion-request');
+  await rowOf(page, member.name)
+    .getByRole('button', {name: 'Delete account'})
+    .click();
+  await expect(
+    page.getByText('Phone the member before deleting'),
+  ).toBeVisible();
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText('Account deleted')).toBeVisible();
+  await page.getByRole('tab', {name: 'All members'}).click();
+  await expect(rowOf(page, member.name)).toContainText('Deleted');
+});
+
+test('a spreadsheet of members is mapped, previewed, imported and exported', async ({
+  open,
+  server,
+}) => {
+  const page = await openAsAdmin(open, server);
+  const file = [
+    'Movimentação de janeiro;;;;;;',
+    'Documento;Nome;Data de nascimento;Plano;Carteirinha;Validade;Situação',
+    '1234567890;Inês Simões;20518;Família;700042;31/12/2040;Ativa',
+    '111.444.777-35;;;;;;Cancelado',
+    '012.345.678-90;Inês Outra;04/03/1956;Família;700043;31/12/2040;Ativa',
+  ].join('\r\n');
+  await chooseImportFile(page, Buffer.from(file, 'latin1'));
+
+  await expect(page.getByText('No column was found for: CPF')).toBeVisible();
+  await page.getByRole('combobox', {name: 'CPF'}).selectOption('Documento');
+  await expect(rowOf(page, 'Duplicate of row 3')).toContainText(
+    '5Documento012.345.678-90',
+  );
+  await page.getByRole('tab', {name: 'Changed'}).click();
+  await expect(page.getByText('Status: Active → Ended')).toBeVisible();
+  await expect(button(page, 'Import 2 rows')).toBeDisabled();
+  await page.getByLabel('Skip the row with an error').check();
+  await button(page, 'Import 2 rows').click();
+  await button(page, 'Done').click();
+  await expect(rowOf(page, 'Inês Simões')).toContainText('04/03/1956');
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export').click(),
+  ]);
+  await chooseImportFile(page, await readFile(await download.path()));
+  await expect(page.getByText('This file changes nothing.')).toBeVisible();
+});
