@@ -1,1 +1,13 @@
-export default {};
+import LatestNews from '../components/News/LatestNews';
+import NewsRow from '../components/News/NewsRow';
+import {NEWS_ITEM} from '../components/News/routes';
+import {ROUTES} from '../variables/routes';
+
+export default {
+  routes: [
+    {name: ROUTES.NEWS, load: () => require('../screen/News').default},
+    {name: NEWS_ITEM, load: () => require('../screen/NewsItem').default},
+  ],
+  homeSections: [LatestNews],
+  moreRows: [NewsRow],
+};

@@ -1,1 +1,3 @@
-// Starts crash reporting before anything else runs.
+import {startCrashReports} from '../services/device/crashReports';
+
+startCrashReports();

@@ -1,1 +1,90 @@
-export default {en: {}, pt: {}};
+export default {
+  en: {
+    documents: {
+      title: 'Prescriptions and certificates',
+      hint: 'Keep them safe and at hand',
+      waiting: 'Not synced: {{count}}',
+      filter: 'Filter by kind',
+      kinds: {
+        all: 'All',
+        prescription: 'Prescriptions',
+        certificate: 'Certificates',
+      },
+      kind: {prescription: 'Prescription', certificate: 'Certificate'},
+      empty: {
+        all: 'No documents yet',
+        prescription: 'No prescriptions yet',
+        certificate: 'No certificates yet',
+      },
+      emptyHint:
+        'Add a photo or a PDF. Only you and the health team can see it.',
+      notSynced: 'not synced',
+      add: 'Add document',
+      source: {camera: 'Camera', photos: 'Photos', file: 'File'},
+      fileHint: 'A JPEG, PNG or PDF of up to {{megabytes}} MB.',
+      preview: 'The chosen photo',
+      field: {
+        kind: 'Kind',
+        title: 'Title',
+        issuedOn: 'Date',
+        issuer: 'Issuer',
+        notes: 'Notes',
+      },
+      issuerHint: 'Optional. The doctor or clinic.',
+      notesHint: 'Optional.',
+      share: 'Share',
+      rename: 'Rename',
+      zoomIn: 'Zoom in',
+      zoomOut: 'Zoom out',
+      cannotShow: 'This file cannot be shown here',
+      cannotShowHint:
+        'It may be damaged or have a password. Share it to open it in another app.',
+      deleteTitle: 'Delete “{{title}}”?',
+      deleteHint:
+        'It will be removed from this phone and from your account, for good.',
+      deleted: 'This document was deleted',
+    },
+  },
+  pt: {
+    documents: {
+      title: 'Receitas e atestados',
+      hint: 'Guardados com segurança e sempre à mão',
+      waiting: 'Não sincronizados: {{count}}',
+      filter: 'Filtrar por tipo',
+      kinds: {all: 'Todos', prescription: 'Receitas', certificate: 'Atestados'},
+      kind: {prescription: 'Receita', certificate: 'Atestado'},
+      empty: {
+        all: 'Nenhum documento ainda',
+        prescription: 'Nenhuma receita ainda',
+        certificate: 'Nenhum atestado ainda',
+      },
+      emptyHint:
+        'Adicione uma foto ou um PDF. Só você e a equipe de saúde podem ver.',
+      notSynced: 'não sincronizado',
+      add: 'Adicionar documento',
+      source: {camera: 'Câmera', photos: 'Fotos', file: 'Arquivo'},
+      fileHint: 'JPEG, PNG ou PDF de até {{megabytes}} MB.',
+      preview: 'A foto escolhida',
+      field: {
+        kind: 'Tipo',
+        title: 'Título',
+        issuedOn: 'Data',
+        issuer: 'Emitido por',
+        notes: 'Observações',
+      },
+      issuerHint: 'Opcional. O médico ou a clínica.',
+      notesHint: 'Opcional.',
+      share: 'Compartilhar',
+      rename: 'Renomear',
+      zoomIn: 'Aumentar',
+      zoomOut: 'Diminuir',
+      cannotShow: 'Não foi possível mostrar este arquivo',
+      cannotShowHint:
+        'Ele pode estar danificado ou ter senha. Compartilhe para abrir em outro aplicativo.',
+      deleteTitle: 'Excluir “{{title}}”?',
+      deleteHint:
+        'Ele será removido deste celular e da sua conta, para sempre.',
+      deleted: 'Este documento foi excluído',
+    },
+  },
+};

@@ -9,9 +9,8 @@ const sentEvents = async () => {
   return fetch.mock.calls.map(([, {body}]) => String(body));
 };
 
-beforeEach(() => {
-  global.fetch = jest.fn(async () => new Response('{}'));
-});
+global.fetch = jest.fn(async () => new Response('{}'));
+beforeEach(() => fetch.mockClear());
 
 test('nothing is sent until a DSN is set', async () => {
   startCrashReports('');

@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import i18n from '../../locales';
 
 const tryMedia = async (constraints) => {
   const stream = await navigator.mediaDevices.getUserMedia(constraints);
@@ -38,4 +38,4 @@ export const requestPermission = (name) =>
 // A page cannot open the browser's settings, so it says where they are.
 export const openSettings = async () =>
   // eslint-disable-next-line no-alert
-  window.alert(i18next.t('device.browserSettings'));
+  window.alert(i18n.t('device.browserSettings'));

@@ -1,0 +1,2 @@
+export const NEW_DOCUMENT = 'NewDocument';
+export const DOCUMENT = 'Document';

@@ -1,0 +1,45 @@
+import {extensionOf} from '@telehealth/rules/documentFile';
+import {api} from './api';
+import {downloadFile, fileForUpload, fileUri, hasFile} from './device/files';
+import {KEEP_OFFLINE} from './queries';
+
+const PATH = '/api/documents';
+
+export const documentsQuery = {
+  queryKey: ['documents'],
+  queryFn: async () => (await api.get(PATH)).items,
+  ...KEEP_OFFLINE,
+};
+
+export const fileNameOf = (document) =>
+  `documents/${document.id}.${extensionOf(document)}`;
+
+export const uploadDocument = async (document) => {
+  const {id, kind, title, issuedOn, issuer, notes, mime} = document;
+  return api.upload(
+    PATH,
+    {id, kind, title, issuedOn, issuer, notes},
+    await fileForUpload(fileNameOf(document), mime),
+  );
+};
+
+export const patchDocument = (id, changes) =>
+  api.patch(`${PATH}/${id}`, changes);
+
+export const deleteDocument = (id) => api.delete(`${PATH}/${id}`);
+
+// Fetched once; after that it opens from the phone, with or without a network.
+export const documentFileQuery = (document) => ({
+  queryKey: ['documentFile', document.id],
+  queryFn: async () => {
+    const name = fileNameOf(document);
+    if (!(await hasFile(name))) {
+      await downloadFile(name, {
+        url: api.absoluteUrl(`${PATH}/${document.id}/file`),
+        headers: api.authHeaders(),
+      });
+    }
+    return fileUri(name);
+  },
+  networkMode: 'always',
+});
