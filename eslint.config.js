@@ -51,6 +51,7 @@ export default [
         'error',
         {argsIgnorePattern: '^_', ignoreRestSiblings: true},
       ],
+      'react/jsx-uses-vars': 'error',
       'react/react-in-jsx-scope': 'off',
     },
   },
