@@ -1,7 +1,14 @@
 import {extensionOf} from '@telehealth/rules/documentFile';
 import {api} from './api';
-import {downloadFile, fileForUpload, fileUri, hasFile} from './device/files';
+import {
+  downloadFile,
+  fileForUpload,
+  fileUri,
+  hasFile,
+  removeFile,
+} from './device/files';
 import {KEEP_OFFLINE} from './queries';
+import {token} from './token';
 
 const PATH = '/api/documents';
 
@@ -38,6 +45,10 @@ export const documentFileQuery = (document) => ({
         url: api.absoluteUrl(`${PATH}/${document.id}/file`),
         headers: api.authHeaders(),
       });
+      // The download may have outlasted a sign-out and its wipe.
+      if (!token.get()) {
+        await removeFile(name);
+      }
     }
     return fileUri(name);
   },
