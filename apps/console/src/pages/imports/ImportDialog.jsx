@@ -105,6 +105,7 @@ export const ImportDialog = ({kind, onClose, onImported}) => {
   return (
     <Dialog
       size={920}
+      centered={false}
       title={t(`imports.titles.${kind}`)}
       withCloseButton={!mustWait}
       closeOnEscape={!mustWait}
