@@ -2,11 +2,14 @@ import path from 'node:path';
 import autoload from '@fastify/autoload';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
+import {MINUTE} from '@telehealth/rules/dates';
 import {Problem} from '@telehealth/rules/problems';
 import Fastify, {LogController} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {answerError, validateWithZod} from './http/errors.js';
 import {guardRoutes} from './http/guard.js';
+import {addHeaders} from './http/headers.js';
+import {serveMetrics} from './http/metrics.js';
 import {servePages} from './http/pages.js';
 import {serveSockets} from './socket/serve.js';
 
@@ -30,16 +33,22 @@ export const assembleApp = (context) => {
     logController: new LogController({disableRequestLogging: true}),
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: answerError,
+    trustProxy: context.settings.trustedProxies,
+    // Long enough for a 100 MB upload; a client that stalls does not stay for ever.
+    requestTimeout: 15 * MINUTE,
   });
   app.setValidatorCompiler(validateWithZod);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) =>
     answerError(new Problem('not_found'), request, reply),
   );
-  app.addHook('onRequest', (_, reply, done) => {
-    reply.header('x-server-time', context.clock.now().getTime());
-    done();
-  });
+  addHeaders(app, context.clock);
+
+  const sockets = serveSockets(app.server, context);
+  app.addHook('preClose', sockets.drain);
+  if (context.settings.metricsPort) {
+    serveMetrics(app, context, sockets);
+  }
 
   describeApi(app);
   app.register(multipart);
@@ -56,7 +65,5 @@ export const assembleApp = (context) => {
     });
   });
 
-  const sockets = serveSockets(app.server, context);
-  app.addHook('preClose', async () => sockets.close());
   return app;
 };

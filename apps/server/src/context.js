@@ -21,7 +21,7 @@ export const openContext = async (settings, parts = {}) => {
   } = parts;
   const {db} = database;
   await migrate(db);
-  const bus = await openBus(settings, log);
+  const bus = await openBus(settings, db, log);
   const secrets = createSecrets(settings.secretKey);
   const deadlines = createDeadlines(clock, log);
   return {

@@ -6,7 +6,7 @@ export const findInstallation = (db) =>
 // Marks a new database as demo or real, and refuses to mix the two or to run
 // under a key that would not open the stored files.
 export const claimInstallation = async ({db, settings, secrets}) => {
-  const keyCheck = secrets.fingerprint('installation');
+  const {keyCheck} = secrets;
   await db
     .insertInto('installation')
     .values({demo: settings.demo, keyCheck})

@@ -1,42 +1,33 @@
 const DEADLOCK = '40P01';
 
-// Runs `work` with a context whose `db` is one transaction, and whose
-// announcements wait for the commit. Inside another, it joins that one.
+// Runs `work` with a context whose `db` is one transaction. What it announces is
+// heard only if it commits, and by other processes even if this one then dies.
+// Inside another transaction, it joins that one.
 export const inTransaction = async (context, work, retries = 3) => {
   if (context.db.isTransaction) {
     return work(context);
   }
-  const committed = [];
-  const afterCommit = (action) => committed.push(action);
-  const deferring = (part, ...names) => ({
-    ...part,
-    ...Object.fromEntries(
-      names.map((name) => [
-        name,
-        (...args) => afterCommit(() => part[name](...args)),
-      ]),
-    ),
-  });
+  const events = [];
+  const bus = {...context.bus, publish: (...event) => events.push(event)};
+  const held = {
+    bus,
+    hub: context.hub.through(bus),
+    actors: context.actors.through(bus),
+  };
 
   let result;
   try {
-    result = await context.db.transaction().execute((db) =>
-      work({
-        ...context,
-        db,
-        afterCommit,
-        hub: deferring(context.hub, 'announce', 'markStale'),
-        bus: deferring(context.bus, 'publish'),
-        actors: deferring(context.actors, 'changed'),
-      }),
-    );
+    await context.db.transaction().execute(async (db) => {
+      result = await work({...context, ...held, db});
+      await context.bus.tellOthers(events, db);
+    });
   } catch (error) {
     if (error.code === DEADLOCK && retries > 0) {
       return inTransaction(context, work, retries - 1);
     }
     throw error;
   }
-  await Promise.all(committed.map((action) => action()));
+  context.bus.tellHere(events);
   return result;
 };
 

@@ -20,8 +20,7 @@ export const guardRoutes = (app, {actors}) => {
     };
   });
 
-  app.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+  app.addHook('onRequest', async (request) => {
     const {access} = request.routeOptions.config;
     if (!ACCESS_RULES[access].open) {
       const token = bearerToken(request);

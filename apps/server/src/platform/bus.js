@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {EventEmitter} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {sql} from 'kysely';
 import pg from 'pg';
 import {batched} from './batch.js';
 
@@ -8,76 +9,71 @@ const CHANNEL = 'telehealth';
 // NOTIFY takes under 8,000 bytes, and a code point is at most four.
 const PIECE = /.{1,1900}/gsu;
 const RETRY_MS = 500;
+const KEEP_ALIVE_MS = 10_000;
 
-// Tells this process at once, and the others through LISTEN/NOTIFY. The local
-// topic `gap` means that events may have been missed: drop what is cached.
-export const openBus = async ({databaseUrl}, log) => {
+// Carries [topic, data] events to this process, and to the others through
+// LISTEN/NOTIFY. The topic `gap` means that some may have been missed here:
+// drop what is cached.
+export const openBus = async ({databaseUrl}, db, log) => {
   const local = new EventEmitter().setMaxListeners(0);
   const origin = randomUUID();
-  let client;
+  let listener;
   let closed = false;
   let assembled = '';
+  let lastPublished;
+
+  const tellHere = (events) => events.forEach((event) => local.emit(...event));
+
+  const tellOthers = async (events, connection = db) => {
+    if (databaseUrl && events.length > 0) {
+      const pieces = JSON.stringify(events)
+        .match(PIECE)
+        .map(
+          (piece, index, all) => `${origin} ${all.length - 1 - index} ${piece}`,
+        );
+      await sql`select pg_notify(${CHANNEL}, piece) from unnest(${pieces}::text[]) piece`.execute(
+        connection,
+      );
+    }
+  };
+  const tellOthersSoon = batched(tellOthers);
 
   // The pieces of one statement arrive together and in order.
   const receive = ({payload}) => {
-    const [, sender, remaining, piece] =
-      /^(\S+) (\d+) (.*)$/s.exec(payload) ?? [];
-    if (!sender || sender === origin) {
-      return;
-    }
-    assembled += piece;
-    if (remaining === '0') {
-      const events = JSON.parse(assembled);
-      assembled = '';
-      events.forEach(([topic, data]) => local.emit(topic, data));
+    if (!payload.startsWith(origin)) {
+      const [, remaining, piece] = /^\S+ (\d+) (.*)$/s.exec(payload);
+      assembled += piece;
+      if (remaining === '0') {
+        const events = JSON.parse(assembled);
+        assembled = '';
+        tellHere(events);
+      }
     }
   };
 
   const connect = async () => {
-    const next = new pg.Client({
+    const client = new pg.Client({
       connectionString: databaseUrl,
       keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     });
-    next.on('error', () => {}).on('notification', receive);
-    await next.connect();
-    await next.query(`set synchronous_commit = off; listen ${CHANNEL}`);
-    client = next.once('end', reconnect);
+    client.on('error', () => {}).on('notification', receive);
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    listener = client.once('end', reconnect);
   };
 
   const reconnect = async () => {
-    client = null;
+    listener = null;
     assembled = '';
-    while (!closed && !client) {
+    while (!closed && !listener) {
       await sleep(RETRY_MS);
       await connect().catch(() => log.warn('The event connection is down'));
     }
     if (closed) {
-      await client?.end();
+      await listener?.off('end', reconnect).end();
     } else {
-      publish('gap');
-    }
-  };
-
-  const notify = batched(async (events) => {
-    const pieces = JSON.stringify(events).match(PIECE);
-    await client?.query(
-      'select pg_notify($1, piece) from unnest($2::text[]) piece',
-      [
-        CHANNEL,
-        pieces.map(
-          (piece, index) => `${origin} ${pieces.length - 1 - index} ${piece}`,
-        ),
-      ],
-    );
-  });
-
-  let lastSent;
-  const publish = (topic, data) => {
-    local.emit(topic, data);
-    if (client) {
-      lastSent = notify([topic, data]).catch((err) =>
-        log.warn({err}, 'An event was not shared'),
-      );
+      local.emit('gap');
     }
   };
 
@@ -85,12 +81,19 @@ export const openBus = async ({databaseUrl}, log) => {
     await connect();
   }
   return {
-    publish,
-    on: (topic, listener) => local.on(topic, listener),
+    tellHere,
+    tellOthers,
+    on: (topic, onEvent) => local.on(topic, onEvent),
+    publish: (...event) => {
+      tellHere([event]);
+      lastPublished = tellOthersSoon(event).catch((err) =>
+        log.warn({err}, 'An event was not shared'),
+      );
+    },
     close: async () => {
       closed = true;
-      await lastSent;
-      await client?.off('end', reconnect).end();
+      await lastPublished;
+      await listener?.off('end', reconnect).end();
     },
   };
 };

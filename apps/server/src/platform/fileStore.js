@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {mkdir, open, rm, stat, writeFile} from 'node:fs/promises';
+import {glob, mkdir, open, rename, rm, stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
@@ -93,21 +93,25 @@ export const createFileStore = (root, secrets) => {
     sizeOf,
     stream,
     remove,
+    // The finished files' paths within the store.
+    list: () => Array.fromAsync(glob('??/!(*.partial)', {cwd: root})),
     read: (id) => buffer(stream(id)),
     // Takes a Buffer or a stream, and gives the id once the file is on disk.
     save: async (content) => {
       const id = randomUUID();
       const folder = path.dirname(pathOf(id));
+      const partial = `${pathOf(id)}.partial`;
       const source = Buffer.isBuffer(content) ? [content] : content;
       await mkdir(folder, {recursive: true, mode: 0o700});
       try {
-        await writeFile(pathOf(id), sealBlocks(source, keyOf(id)), {
+        await writeFile(partial, sealBlocks(source, keyOf(id)), {
           flush: true,
           mode: 0o600,
         });
+        await rename(partial, pathOf(id));
         await flushFolder(folder);
       } catch (error) {
-        await remove(id);
+        await rm(partial, {force: true});
         throw error;
       }
       return id;

@@ -32,9 +32,13 @@ export const decrypt = (key, nonce, sealed) => {
 export const createSecrets = (secretKey) => {
   const keyFor = (purpose) =>
     createHmac('sha256', secretKey).update(purpose).digest();
+  const fingerprint = (text) =>
+    keyFor(`fingerprint ${text}`).toString('base64url');
   return {
     keyFor,
-    fingerprint: (text) => keyFor(`fingerprint ${text}`).toString('base64url'),
+    fingerprint,
+    // Tells one key from another without giving it away.
+    keyCheck: fingerprint('installation'),
     seal: (text) => {
       const nonce = randomBytes(NONCE_BYTES);
       return Buffer.concat([

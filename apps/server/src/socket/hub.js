@@ -24,6 +24,21 @@ const channelsOf = (actor) => {
   ].filter(Boolean);
 };
 
+const frameOf = (event, data) => JSON.stringify({event, data});
+
+const announcingOn = (bus) => {
+  const announce = (channels, event, data, except) =>
+    bus.publish('announcement', {
+      channels,
+      frame: frameOf(event, data),
+      except,
+    });
+  return {
+    announce,
+    markStale: (channels, what) => announce(channels, 'stale', {what}),
+  };
+};
+
 // Knows which sockets listen to what, and which requests a socket may make.
 export const createHub = (bus) => {
   const listeners = new Map();
@@ -34,7 +49,7 @@ export const createHub = (bus) => {
     const reached = new Set(
       channels.flatMap((channel) => listeners.get(channel) ?? []),
     );
-    reached.forEach((peer) => peer.id !== except && peer.socket.send(frame));
+    reached.forEach((peer) => peer.id !== except && peer.send(frame));
   };
   bus.on('announcement', deliver);
 
@@ -49,20 +64,14 @@ export const createHub = (bus) => {
     }
   };
 
-  const announce = (channels, event, data, except) =>
-    bus.publish('announcement', {
-      channels,
-      frame: JSON.stringify({event, data}),
-      except,
-    });
-
-  return {
+  const hub = {
     handlers,
     unsubscribe,
-    announce,
+    // The same hub, announcing on another bus.
+    through: (other) => ({...hub, ...announcingOn(other)}),
+    ...announcingOn(bus),
     announceHere: (channels, event, data) =>
-      deliver({channels, frame: JSON.stringify({event, data})}),
-    markStale: (channels, what) => announce(channels, 'stale', {what}),
+      deliver({channels, frame: frameOf(event, data)}),
     peersOn: (channels) =>
       channels.flatMap((channel) => listeners.get(channel) ?? []),
     subscribe: (peer, actor) => {
@@ -83,4 +92,5 @@ export const createHub = (bus) => {
       handlers.set(event, {access, input, handler});
     },
   };
+  return hub;
 };

@@ -1,22 +1,12 @@
-import {randomUUID} from 'node:crypto';
-import {refusalFor} from '@telehealth/rules/access';
-import {Problem, parseOrRefuse} from '@telehealth/rules/problems';
 import {WebSocketServer} from 'ws';
-import {z} from 'zod';
-import {to} from './hub.js';
+import {Peer} from './peer.js';
+import {CLOSE, answerRequests} from './requests.js';
 
 const PATH = '/api/socket';
 const MAX_FRAME_BYTES = 64 * 1024;
 const HELLO_WITHIN_MS = 10_000;
 const PING_EVERY_MS = 30_000;
-const CLOSE = {signedOut: 4401, badFrame: 4400, noHello: 4408, restart: 1012};
-
-const frameShape = z.object({
-  id: z.union([z.number(), z.string().max(64)]).optional(),
-  event: z.string(),
-  data: z.unknown().optional(),
-});
-const helloInput = z.object({token: z.string()});
+const GOODBYE_WITHIN_MS = 2000;
 
 // Browsers name the page's origin; React Native names the server's or none.
 const isOwnOrigin = ({origin, req}) =>
@@ -24,112 +14,52 @@ const isOwnOrigin = ({origin, req}) =>
   URL.parse(origin)?.hostname ===
     URL.parse(`http://${req.headers.host}`)?.hostname;
 
-export const serveSockets = (httpServer, {hub, actors, bus, clock, log}) => {
+export const serveSockets = (httpServer, context) => {
   const server = new WebSocketServer({
     server: httpServer,
     path: PATH,
     maxPayload: MAX_FRAME_BYTES,
     verifyClient: isOwnOrigin,
     clientTracking: false,
+    closeTimeout: GOODBYE_WITHIN_MS,
   });
   // The HTTP server reports its own errors; `ws` only repeats them.
   server.on('error', () => {});
+  const answer = answerRequests(context);
   const peers = new Set();
+  const answering = new Set();
+  let draining = false;
 
-  const identify = async (peer, token) => {
-    const actor = await actors.find(token);
-    if (!actor) {
-      hub.unsubscribe(peer);
-      peer.actor = null;
-      setImmediate(() => peer.socket.close(CLOSE.signedOut));
-    } else if (peers.has(peer)) {
-      peer.token = token;
-      hub.subscribe(peer, actor);
+  const receive = (peer, bytes) => {
+    if (!draining) {
+      const answered = answer(peer, bytes).finally(() =>
+        answering.delete(answered),
+      );
+      answering.add(answered);
     }
-    return actor;
-  };
-
-  const answer = async (peer, {event, data}) => {
-    if (event === 'hello') {
-      const actor = await identify(peer, parseOrRefuse(helloInput, data).token);
-      if (!actor) {
-        throw new Problem('not_signed_in');
-      }
-      clearTimeout(peer.helloTimer);
-      peer.helloTimer = null;
-      await hub.connected(actor);
-      return {serverTime: clock.now().getTime()};
-    }
-    const {access, input, handler} = hub.handlers.get(event) ?? {};
-    await peer.recheck;
-    const refusal = handler ? refusalFor(access, peer.actor) : 'not_found';
-    if (refusal) {
-      throw new Problem(refusal);
-    }
-    return (await handler(input && parseOrRefuse(input, data), peer)) ?? {};
-  };
-
-  const receive = async (peer, bytes) => {
-    let frame;
-    try {
-      frame = frameShape.parse(JSON.parse(bytes));
-    } catch {
-      return peer.socket.close(CLOSE.badFrame);
-    }
-    let reply;
-    try {
-      reply = {id: frame.id, data: await answer(peer, frame)};
-    } catch (err) {
-      if (!(err instanceof Problem)) {
-        log.error({err}, 'A socket request failed');
-      }
-      reply = {
-        id: frame.id,
-        error: err instanceof Problem ? err : new Problem('unexpected'),
-      };
-    }
-    peer.socket.send(JSON.stringify(reply));
   };
 
   server.on('connection', (socket) => {
-    const peer = {id: randomUUID(), socket, actor: null, alive: true};
-    peer.helloTimer = setTimeout(
-      () => socket.close(CLOSE.noHello),
-      HELLO_WITHIN_MS,
-    );
+    const peer = new Peer(socket);
     peers.add(peer);
+    setTimeout(
+      () => peer.actor || socket.close(CLOSE.noHello),
+      HELLO_WITHIN_MS,
+    ).unref();
     socket
       .on('message', (bytes) => receive(peer, bytes))
       .on('pong', () => (peer.alive = true))
-      .on('error', () => socket.terminate())
+      .on('error', () => {})
       .on('close', () => {
-        clearTimeout(peer.helloTimer);
-        hub.unsubscribe(peer);
+        context.hub.unsubscribe(peer);
         peers.delete(peer);
       });
-  });
-
-  hub.handle('ping', {access: 'signedIn'}, () => ({
-    serverTime: clock.now().getTime(),
-  }));
-
-  bus.on('people.changed', (ids) => {
-    for (const peer of hub.peersOn(ids.flatMap(to.person))) {
-      peer.recheck = identify(peer, peer.token).then(
-        (actor) =>
-          actor &&
-          peer.socket.send(
-            JSON.stringify({event: 'stale', data: {what: 'me'}}),
-          ),
-        () => peer.socket.terminate(),
-      );
-    }
   });
 
   // Reconnecting makes each client catch up on what this process missed.
   const dismissAll = () =>
     peers.forEach(({socket}) => socket.close(CLOSE.restart));
-  bus.on('gap', dismissAll);
+  context.bus.on('gap', dismissAll);
 
   const heartbeat = setInterval(() => {
     for (const peer of peers) {
@@ -143,10 +73,14 @@ export const serveSockets = (httpServer, {hub, actors, bus, clock, log}) => {
   }, PING_EVERY_MS).unref();
 
   return {
-    close: () => {
+    count: () => peers.size,
+    // Answers what was already asked, then sends everyone to reconnect.
+    drain: async () => {
+      draining = true;
       clearInterval(heartbeat);
       server.close();
-      peers.forEach(({socket}) => socket.terminate());
+      await Promise.all(answering);
+      dismissAll();
     },
   };
 };

@@ -32,6 +32,11 @@ export default {
     'Too many attempts. Try again in {minutes} min.',
     'Muitas tentativas. Tente de novo em {minutes} min.',
   ],
+  too_fast: [
+    429,
+    'More than {limit} requests a second. Slow down.',
+    'Mais de {limit} pedidos por segundo. Vá mais devagar.',
+  ],
   membership_inactive: [403, 'Membership inactive', 'Plano inativo'],
   field_required: [400, 'Fill in this field', 'Preencha este campo'],
   field_invalid: [400, 'This value is not valid', 'Este valor não é válido'],

@@ -61,51 +61,64 @@ const loadPerson = async (db, tokenHash, now) => {
       };
 };
 
+// Call `changed` on committing a change to these people or their tokens. Every
+// process forgets them, and their sockets are checked again.
+const reportingOn = (bus) => ({
+  changed: (ids) => bus.publish('people.changed', ids),
+});
+
 // Turns a token into the actor of the access policy, from a short-lived cache.
 export const createActors = ({db, bus, clock}) => {
   const cache = new LRUCache({max: 50_000});
   const sources = [(tokenHash, now) => loadPerson(db, tokenHash, now)];
-  let changes = 0;
+  // For each load under way, tests for whoever has changed since it began.
+  const loading = new Set();
 
-  bus.on('people.changed', (ids) => {
-    changes++;
-    const changed = new Set(ids);
+  const forget = (hasChanged) => {
+    loading.forEach((changes) => changes.push(hasChanged));
     [...cache.entries()]
-      .filter(([, {actor}]) => changed.has(actor.id))
+      .filter(([, {actor}]) => hasChanged(actor))
       .forEach(([tokenHash]) => cache.delete(tokenHash));
-  });
-  bus.on('gap', () => {
-    changes++;
-    cache.clear();
+  };
+  bus.on('gap', () => forget(() => true));
+  bus.on('people.changed', (ids) => {
+    const changed = new Set(ids);
+    forget(({id}) => changed.has(id));
   });
 
-  const find = async (token) => {
-    const tokenHash = hashToken(token);
-    const now = clock.now();
-    const cached = cache.get(tokenHash);
-    if (cached && now - cached.loadedAt < MINUTE) {
-      return cached.actor;
-    }
-    const changesBefore = changes;
-    for (const load of sources) {
-      const actor = await load(tokenHash, now);
-      if (actor) {
-        // What was read while someone changed may already be out of date.
-        if (changes === changesBefore) {
-          cache.set(tokenHash, {actor, loadedAt: now});
-        }
-        return actor;
+  const load = async (tokenHash, now) => {
+    const changes = [];
+    let actor = null;
+    loading.add(changes);
+    try {
+      for (const source of sources) {
+        actor ??= await source(tokenHash, now);
       }
+    } finally {
+      loading.delete(changes);
     }
-    return null;
+    if (actor && changes.some((hasChanged) => hasChanged(actor))) {
+      return load(tokenHash, now);
+    }
+    if (actor) {
+      cache.set(tokenHash, {actor, loadedAt: now});
+    }
+    return actor;
   };
 
-  return {
-    find,
-    // Another kind of credential: `load(tokenHash, now)` gives an actor or null.
-    addSource: (load) => sources.push(load),
-    // Call after committing a change to these people or their tokens. Every
-    // process forgets them, and their sockets are checked again.
-    changed: (ids) => bus.publish('people.changed', ids),
+  const actors = {
+    ...reportingOn(bus),
+    through: (other) => ({...actors, ...reportingOn(other)}),
+    find: async (token) => {
+      const tokenHash = hashToken(token);
+      const now = clock.now();
+      const cached = cache.get(tokenHash);
+      return cached && now - cached.loadedAt < MINUTE
+        ? cached.actor
+        : load(tokenHash, now);
+    },
+    // Another kind of credential: `source(tokenHash, now)` gives an actor or null.
+    addSource: (source) => sources.push(source),
   };
+  return actors;
 };
