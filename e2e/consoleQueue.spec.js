@@ -1,10 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
 import {MINUTE} from '@telehealth/rules/dates';
 import sharp from 'sharp';
 import {expect, test} from './fixtures.js';
 import {
   acceptCall,
+  button,
   closeChat,
+  expectAccessible,
   goOnDuty,
   hangUp,
   messageBox,
@@ -12,14 +13,13 @@ import {
   queueRow,
   reply,
   replyWithPhoto,
-  signInAtConsole,
+  openConsole,
   signSummary,
   takeChat,
 } from './support/console.js';
 
-const openOnDuty = async ({open, server}, role, options) => {
-  const page = await open('/console/', options);
-  await signInAtConsole(page, server.url, role);
+const openOnDuty = async (...parameters) => {
+  const page = await openConsole(...parameters);
   await goOnDuty(page);
   return page;
 };
@@ -36,11 +36,6 @@ const connectMember = async (server, key) => {
 
 const contactsOf = async (member) =>
   (await member.get(`/api/members/${member.id}/record`)).contacts;
-
-const button = (page, name) => page.getByRole('button', {name});
-
-const expectAccessible = async (page) =>
-  expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
 
 test('a nurse keeps several chats apart, through a reload and an outage', async ({
   open,

@@ -1,3 +1,6 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect} from '@playwright/test';
+
 export const signInAtConsole = async (page, baseUrl, role) => {
   await page.goto(`${baseUrl}/console/`);
   await page.getByLabel('E-mail').fill(`${role}@example.com`);
@@ -60,3 +63,38 @@ export const acceptCall = async (page, memberName) => {
 
 export const hangUp = (page) =>
   page.getByRole('button', {name: 'Hang up'}).click();
+
+export const sessionRequest = (page, memberName) =>
+  page
+    .getByRole('region', {name: 'Requests to confirm'})
+    .getByRole('article')
+    .filter({hasText: memberName});
+
+// Confirms the member's request in the Agenda, and returns to the Queue.
+export const confirmRequest = async (page, memberName) => {
+  await page.getByRole('link', {name: /^Agenda/}).click();
+  await sessionRequest(page, memberName)
+    .getByRole('button', {name: 'Confirm'})
+    .click();
+  await page.getByText('Session confirmed').waitFor();
+  await page.getByRole('link', {name: /^Queue/}).click();
+};
+
+export const findMember = async (page, text, memberName) => {
+  await page.getByRole('link', {name: 'Member record'}).click();
+  await page.getByRole('searchbox').fill(text);
+  await page.getByRole('link', {name: memberName}).click();
+  await page.getByRole('heading', {name: memberName}).waitFor();
+};
+
+// `fixtures` are the test's {open, server}.
+export const openConsole = async ({open, server}, role, options) => {
+  const page = await open('/console/', options);
+  await signInAtConsole(page, server.url, role);
+  return page;
+};
+
+export const button = (page, name) => page.getByRole('button', {name});
+
+export const expectAccessible = async (page) =>
+  expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);

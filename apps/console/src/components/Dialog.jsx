@@ -63,6 +63,7 @@ export const ConfirmDialog = ({
 export const FormDialog = ({
   form,
   submitLabel,
+  cancelLabel,
   onClose,
   children,
   ...props
@@ -82,6 +83,7 @@ export const FormDialog = ({
         <Form
           form={form}
           submitLabel={submitLabel ?? t('common.save')}
+          cancelLabel={cancelLabel}
           onCancel={leave}>
           {children}
         </Form>

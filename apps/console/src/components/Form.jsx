@@ -5,7 +5,14 @@ import {useTranslation} from 'react-i18next';
 import {ProblemAlert} from './ProblemAlert.jsx';
 
 // `form` comes from useApiForm. With `submitLabel`, the buttons are added.
-export const Form = ({form, submitLabel, onCancel, children, ...props}) => {
+export const Form = ({
+  form,
+  submitLabel,
+  cancelLabel,
+  onCancel,
+  children,
+  ...props
+}) => {
   const {t} = useTranslation();
   const {isSubmitting} = useFormState({control: form.control});
   const submit = (event) => {
@@ -25,7 +32,7 @@ export const Form = ({form, submitLabel, onCancel, children, ...props}) => {
           <Group justify="flex-end" gap="sm">
             {onCancel && (
               <Button variant="default" onClick={onCancel}>
-                {t('common.cancel')}
+                {cancelLabel ?? t('common.cancel')}
               </Button>
             )}
             <Button type="submit" loading={isSubmitting}>

@@ -11,7 +11,13 @@ export const Loading = () => {
   );
 };
 
-export const Empty = ({icon: Icon, title, children}) => (
+const MainAction = ({label, ...props}) => (
+  <Button size="md" {...props}>
+    {label}
+  </Button>
+);
+
+export const Empty = ({icon: Icon, title, action, children}) => (
   <Stack align="center" gap="sm" p="xl" ta="center">
     {Icon && (
       <ThemeIcon variant="light" size={64} radius="50%">
@@ -26,6 +32,7 @@ export const Empty = ({icon: Icon, title, children}) => (
     <Text component="div" c="dimmed" maw={440}>
       {children}
     </Text>
+    {action && <MainAction {...action} />}
   </Stack>
 );
 

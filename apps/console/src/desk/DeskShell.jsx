@@ -15,6 +15,8 @@ import {DutyTools} from './DutyTools.jsx';
 import {LockScreen} from './LockScreen.jsx';
 import {QueueAlerts} from './QueueAlerts.jsx';
 import {needsAttention, ownCall, queueItems} from './queueItems.js';
+import {useSessions} from './session/queries.js';
+import {requestsIn} from './session/sessions.js';
 import {useIdleLock} from './useIdleLock.js';
 
 // The clinical roles' shell. The Queue, the outbox and the call live here, so
@@ -30,7 +32,11 @@ export const DeskShell = () => {
     staleTime: MINUTE,
   });
   const queue = queueQuery.data;
-  const items = useMemo(() => queueItems(queue), [queue]);
+  const sessions = useSessions().data;
+  const items = useMemo(
+    () => (queue ? queueItems(queue, sessions) : []),
+    [queue, sessions],
+  );
   const outbox = useOutbox();
   const line = useLine(ownCall(queue));
   const inCall = Boolean(line.connection);
@@ -44,7 +50,10 @@ export const DeskShell = () => {
   return (
     <DeskContext value={{queueQuery, items, outbox, line}}>
       <Header
-        counts={{queue: items.filter(needsAttention).length}}
+        counts={{
+          queue: items.filter(needsAttention).length,
+          agenda: requestsIn(sessions).length,
+        }}
         tools={
           !locked && (
             <DutyTools
@@ -59,7 +68,8 @@ export const DeskShell = () => {
       {queue && (
         <QueueAlerts
           items={items}
-          audible={soundOn && me.onDuty}
+          soundOn={soundOn}
+          onDuty={me.onDuty}
           inCall={inCall}
         />
       )}

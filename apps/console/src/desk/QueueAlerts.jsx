@@ -2,39 +2,43 @@ import {VisuallyHidden} from '@mantine/core';
 import {useWindowEvent} from '@mantine/hooks';
 import {IconVolumeOff} from '@tabler/icons-react';
 import {SECOND} from '@telehealth/rules/dates';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Strip} from '../components/Strip.jsx';
 import {useStore} from '../hooks/useStore.js';
 import {chime} from './chime.js';
-import {arrivalIn} from './queueItems.js';
+import {arrivalIn, isOwnWork} from './queueItems.js';
 
 const REMIND_EVERY_MS = 30 * SECOND;
 
 // Sounds and announces arrivals, and reminds while anyone waits. It names no
 // member, as it goes on behind the lock.
-export const QueueAlerts = ({items, audible, inCall}) => {
+export const QueueAlerts = ({items, soundOn, onDuty, inCall}) => {
   const {t} = useTranslation();
   const {held} = useStore(chime);
   const known = useRef(items);
   const [arrival, setArrival] = useState({count: 0});
+  const mine = useMemo(
+    () => (onDuty ? items : items.filter(isOwnWork)),
+    [items, onDuty],
+  );
   const reminder =
-    audible && !inCall && items.find(({waiting}) => waiting)?.section;
+    soundOn && !inCall && mine.find(({waiting}) => waiting)?.section;
 
   useEffect(() => chime.wake(), []);
   useWindowEvent('click', chime.wake);
   useWindowEvent('keydown', chime.wake);
 
   useEffect(() => {
-    const section = arrivalIn(known.current, items);
+    const section = arrivalIn(known.current, mine);
     known.current = items;
     if (section) {
       setArrival(({count}) => ({section, count: count + 1}));
-      if (audible) {
+      if (soundOn) {
         chime.play(section);
       }
     }
-  }, [items, audible]);
+  }, [items, mine, soundOn]);
 
   useEffect(() => {
     const timer =
@@ -49,7 +53,7 @@ export const QueueAlerts = ({items, audible, inCall}) => {
           {arrival.section && t(`queue.arrivals.${arrival.section}`)}
         </span>
       </VisuallyHidden>
-      {audible && held && (
+      {soundOn && held && (
         // Over the page, so that the click which dismisses it moves nothing.
         <Strip
           pos="fixed"

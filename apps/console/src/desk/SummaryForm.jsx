@@ -1,10 +1,11 @@
 import {Textarea} from '@mantine/core';
 import {getHotkeyHandler} from '@mantine/hooks';
-import {summaryInput} from '@telehealth/rules/schemas/care';
+import {signInput} from '@telehealth/rules/schemas/care';
 import {useTranslation} from 'react-i18next';
 import {Field, Form} from '../components/Form.jsx';
 import {useDraftForm} from '../hooks/useDraftForm.js';
 import {refetch} from '../hooks/useLiveData.js';
+import {useMe} from '../hooks/useMe.js';
 import {notifyDone} from '../utils/notify.js';
 
 // By member and channel, so that notes begun in a call are there at its wrap-up.
@@ -23,8 +24,8 @@ export const SummaryForm = ({
 }) => {
   const {t} = useTranslation();
   const form = useDraftForm(draftKey, {
-    schema: summaryInput,
-    defaultValues: {summary: '', guidance: ''},
+    schema: signInput,
+    defaultValues: {summary: '', guidance: '', safetyNote: ''},
     submit,
     onSuccess: async () => {
       notifyDone(t('queue.signed'));
@@ -46,7 +47,11 @@ export const SummaryForm = ({
         name="summary"
         as={Textarea}
         label={t('queue.summary')}
-        description={t('queue.summaryHelp')}
+        description={t(
+          useMe().role === 'psychologist'
+            ? 'session.summaryHelp'
+            : 'queue.summaryHelp',
+        )}
         autosize
         minRows={4}
         autoFocus={autoFocus}

@@ -7,25 +7,36 @@ export const workPath = (type, {id}) => `/queue/${type}/${id}`;
 export const ownCall = (queue) =>
   queue?.calls.find(({state}) => state !== 'waiting');
 
-const section = (name, type, works, describe) => ({
-  name,
-  items: works.map((work) => ({
+const section = (name, type, works, describe) =>
+  works.map((work) => ({
     section: name,
     type,
     work,
     path: workPath(type, work),
     ...describe(work),
-  })),
-});
+  }));
 
-// The Queue as it is listed, most urgent first. An item has `waiting` while it
-// is anyone's to take, and `since` is when its clock started.
-export const queueSections = (queue) => {
+// The Queue as it is listed, most urgent first. An item is `waiting` until it is
+// taken, and `since` is when its clock started. A call is `booked` if it is for
+// one of the psychologist's own `sessions`.
+export const queueItems = (queue, sessions = []) => {
   const {calls, chats, wrapUps, callBacks} = queue;
   const live = ownCall(queue);
+  const describeWaitingCall = ({createdAt, sessionId}) => ({
+    since: createdAt,
+    waiting: true,
+    booked: sessions.some(({id}) => id === sessionId),
+    // Only a session that dropped can be taken up before its summary is written.
+    blocked:
+      Boolean(live) ||
+      wrapUps.some((contact) => !sessionId || contact.sessionId !== sessionId),
+  });
   return [
     section('myCall', 'call', live ? [live] : [], (call) => ({
-      since: call.startedAt ?? call.createdAt,
+      since:
+        sessions.find(({id}) => id === call.sessionId)?.connectedAt ??
+        call.startedAt ??
+        call.createdAt,
     })),
     section('wrapUps', 'wrap-up', wrapUps, (contact) => ({
       since: contact.endedAt,
@@ -34,7 +45,7 @@ export const queueSections = (queue) => {
       'waitingCalls',
       'call',
       calls.filter((call) => call !== live),
-      (call) => ({since: call.createdAt, waiting: true}),
+      describeWaitingCall,
     ),
     section(
       'waitingChats',
@@ -54,11 +65,12 @@ export const queueSections = (queue) => {
     section('callBacks', 'call-back', callBacks, (call) => ({
       since: call.createdAt,
     })),
-  ].filter(({items}) => items.length > 0);
+  ].flat();
 };
 
-export const queueItems = (queue) =>
-  queue ? queueSections(queue).flatMap(({items}) => items) : [];
+// Off duty, only one's own work sounds.
+export const isOwnWork = ({section: name, booked}) =>
+  booked || name === 'myChats';
 
 export const needsAttention = ({section: name, unread}) =>
   name === 'myChats' ? unread > 0 : name !== 'myCall';

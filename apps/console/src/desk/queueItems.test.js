@@ -60,3 +60,26 @@ test('claiming, replying and a refetch are not arrivals', () => {
   assert.equal(arrival(free, claimed), undefined);
   assert.equal(arrival(claimed, replied), undefined);
 });
+
+test('a pending summary blocks every call but its own session’s', () => {
+  const calls = [
+    {state: 'waiting', sessionId: 'dropped'},
+    {state: 'waiting', sessionId: 'other'},
+  ];
+  const blocked = (queue) =>
+    itemsOf(queue)
+      .filter(({waiting}) => waiting)
+      .map((item) => item.blocked);
+  assert.deepEqual(blocked({calls}), [false, false]);
+  assert.deepEqual(blocked({calls, wrapUps: [{sessionId: 'dropped'}]}), [
+    false,
+    true,
+  ]);
+  assert.deepEqual(
+    blocked({
+      calls: [{state: 'waiting', sessionId: null}],
+      wrapUps: [{sessionId: null}],
+    }),
+    [true],
+  );
+});

@@ -4,13 +4,14 @@ import {api} from '../services/api.js';
 import {useDesk} from './context.js';
 import {setDuty} from './DutyTools.jsx';
 
-// Claims a waiting chat or accepts a waiting call. Whoever does so is on duty.
+// Claims a waiting chat or accepts a waiting call. Whoever does so is on duty,
+// unless it is their own booked session.
 export const useTakeWork = () => {
   const {onDuty} = useMe();
   const {line} = useDesk();
   return useAction(
-    async ({type, work}) => {
-      if (!onDuty) {
+    async ({type, work, booked}) => {
+      if (!onDuty && !booked) {
         await setDuty(true);
       }
       if (type === 'chat') {

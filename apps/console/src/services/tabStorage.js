@@ -1,3 +1,5 @@
+import {getToken} from './signIn.js';
+
 // What this tab remembers through a reload. Sign-out wipes it.
 export const readStored = (key) => JSON.parse(sessionStorage.getItem(key));
 
@@ -8,8 +10,14 @@ const DRAFT = 'draft:';
 
 export const readDraft = (key) => readStored(DRAFT + key);
 
-export const saveDraft = (key, value) =>
-  value ? store(DRAFT + key, value) : sessionStorage.removeItem(DRAFT + key);
+// A request that settles after sign-out must not write its draft back.
+export const saveDraft = (key, value) => {
+  if (!value) {
+    sessionStorage.removeItem(DRAFT + key);
+  } else if (getToken()) {
+    store(DRAFT + key, value);
+  }
+};
 
 export const hasUnsentWork = () =>
   Object.keys(sessionStorage).some((key) => key.startsWith(DRAFT));

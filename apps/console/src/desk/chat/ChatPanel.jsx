@@ -27,7 +27,7 @@ const NotMine = ({chat, thread}) => {
         <Text c="dimmed">
           {thread.status === 'open'
             ? t('chat.withColleague', {name: thread.owner.name})
-            : t('chat.closed')}
+            : t(thread.kind === 'care' ? 'chat.closed' : 'chat.ended')}
         </Text>
       )}
     </Group>

@@ -1,8 +1,8 @@
-import {Button, Image, UnstyledButton} from '@mantine/core';
+import {Image, UnstyledButton} from '@mantine/core';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Dialog} from '../../components/Dialog.jsx';
+import {FileViewer} from '../../components/FileViewer.jsx';
 import {QueryState} from '../../components/QueryState.jsx';
 import {useObjectUrl} from '../../hooks/useObjectUrl.js';
 import {api} from '../../services/api.js';
@@ -11,7 +11,7 @@ export const Photo = ({blob, height = 180}) => {
   const {t} = useTranslation();
   const url = useObjectUrl(blob);
   const [open, setOpen] = useState(false);
-  const [zoomed, setZoomed] = useState(false);
+
   return (
     <>
       <UnstyledButton
@@ -28,24 +28,11 @@ export const Photo = ({blob, height = 180}) => {
         />
       </UnstyledButton>
       {open && (
-        <Dialog
+        <FileViewer
+          blob={blob}
           title={t('chat.photo')}
-          size="auto"
-          closeOnClickOutside
-          onClose={() => setOpen(false)}>
-          <Button
-            variant="light"
-            mb="sm"
-            aria-pressed={zoomed}
-            onClick={() => setZoomed(!zoomed)}>
-            {t('chat.fullSize')}
-          </Button>
-          <img
-            src={url}
-            alt={t('chat.photo')}
-            className={zoomed ? 'photo' : 'photo photo-fitted'}
-          />
-        </Dialog>
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -68,6 +68,7 @@ export const ContactCard = ({contact, amendable}) => {
     staff,
     summary,
     guidance,
+    safetyNote,
     pending,
     confidential,
     addenda,
@@ -85,6 +86,16 @@ export const ContactCard = ({contact, amendable}) => {
       {guidance && (
         <Text className="typed">
           <b>{t('queue.guidance')}:</b> {guidance}
+        </Text>
+      )}
+      {safetyNote && (
+        <Text
+          className="typed"
+          bg="var(--warning-wash)"
+          c="var(--warning)"
+          p="xs"
+          bdrs="xs">
+          <b>{t('session.safetyNote')}:</b> {safetyNote}
         </Text>
       )}
       <Text size="xs" c="dimmed">

@@ -9,10 +9,11 @@ export const useMember = (id) =>
   });
 
 // Each read is logged for the member, so moving between chats does not repeat it.
-export const useRecord = (id) =>
+export const useRecord = (id, options) =>
   useQuery({
     queryKey: ['record', id],
     queryFn: () => api.get(`/api/members/${id}/record`),
     staleTime: 5 * MINUTE,
     refetchOnReconnect: false,
+    ...options,
   });

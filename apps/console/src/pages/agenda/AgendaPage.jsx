@@ -1,9 +1,12 @@
-import {useTranslation} from 'react-i18next';
-import {Page} from '../../components/Page.jsx';
+import {Route, Routes} from 'react-router';
+import {Overview} from './Overview.jsx';
+import {SessionPage} from './SessionPage.jsx';
 
-const AgendaPage = () => {
-  const {t} = useTranslation();
-  return <Page title={t('shell.pages.agenda')} />;
-};
+const AgendaPage = () => (
+  <Routes>
+    <Route path=":memberId/:sessionId" element={<SessionPage />} />
+    <Route path="*" element={<Overview />} />
+  </Routes>
+);
 
 export default AgendaPage;

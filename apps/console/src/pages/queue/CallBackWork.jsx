@@ -1,7 +1,8 @@
-import {Alert, Anchor, Stack} from '@mantine/core';
+import {Alert, Stack} from '@mantine/core';
 import {IconPhoneOutgoing} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
+import {PhoneLink} from '../../components/PhoneLink.jsx';
 import {PhoneCallForm} from '../../desk/PhoneCallForm.jsx';
 import {formatDateTime} from '../../utils/format.js';
 import {Work} from './Work.jsx';
@@ -16,13 +17,7 @@ export const CallBackWork = ({item}) => {
         <Alert role="note" icon={<IconPhoneOutgoing aria-hidden />}>
           {t('queue.callBackHelp', {when: formatDateTime(createdAt)})}{' '}
           {member.phone ? (
-            <Anchor
-              display="block"
-              href={`tel:${member.phone.replace(/[^\d+]/g, '')}`}
-              fw={800}
-              size="xl">
-              {member.phone}
-            </Anchor>
+            <PhoneLink phone={member.phone} display="block" size="xl" />
           ) : (
             t('queue.noPhone')
           )}

@@ -1,4 +1,4 @@
-import {Button, Paper, Text} from '@mantine/core';
+import {Paper, Text} from '@mantine/core';
 import {IconVideo} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {Empty} from '../../components/QueryState.jsx';
@@ -9,23 +9,21 @@ import {summaryDraftKey, SummaryForm} from '../../desk/SummaryForm.jsx';
 import {useTakeWork} from '../../desk/useTakeWork.js';
 import {Work} from './Work.jsx';
 
-const WaitingCall = ({item, lineBusy}) => {
+const WaitingCall = ({item}) => {
   const {t} = useTranslation();
   const take = useTakeWork();
   return (
     <Work item={item}>
-      <Empty icon={IconVideo} title={t('call.waiting')}>
-        {t(lineBusy ? 'call.lineBusy' : 'call.waitingHelp')}
-        <Button
-          display="block"
-          mx="auto"
-          mt="md"
-          size="md"
-          disabled={lineBusy}
-          loading={take.isPending}
-          onClick={() => take.mutate(item)}>
-          {t('call.accept')}
-        </Button>
+      <Empty
+        icon={IconVideo}
+        action={{
+          label: t('call.accept'),
+          disabled: item.blocked,
+          loading: take.isPending,
+          onClick: () => take.mutate(item),
+        }}
+        title={t(item.booked ? 'session.memberWaiting' : 'call.waiting')}>
+        {t(item.blocked ? 'call.lineBusy' : 'call.waitingHelp')}
       </Empty>
     </Work>
   );
@@ -33,18 +31,14 @@ const WaitingCall = ({item, lineBusy}) => {
 
 const LiveCall = ({item}) => {
   const {t} = useTranslation();
-  const {threadId, member, memberId, kind} = item.work;
+  const {threadId, member, memberId} = item.work;
   const chat = useChat(threadId);
   return (
     <Work
       item={item}
       aside={
         <Paper bg="var(--wash)" p="sm">
-          <SummaryForm
-            draftKey={summaryDraftKey(
-              memberId,
-              kind === 'care' ? 'video' : kind,
-            )}>
+          <SummaryForm draftKey={summaryDraftKey(memberId, 'video')}>
             <Text size="xs">{t('call.notesHelp')}</Text>
           </SummaryForm>
         </Paper>

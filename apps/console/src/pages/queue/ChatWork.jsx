@@ -1,18 +1,40 @@
 import {Button, Paper, Text} from '@mantine/core';
+import {IconLock} from '@tabler/icons-react';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
+import {Empty} from '../../components/QueryState.jsx';
 import {ChatPanel} from '../../desk/chat/ChatPanel.jsx';
 import {chatDraftKey} from '../../desk/chat/Composer.jsx';
 import {useChat} from '../../desk/chat/useChat.js';
 import {summaryDraftKey, SummaryForm} from '../../desk/SummaryForm.jsx';
+import {useTakeWork} from '../../desk/useTakeWork.js';
 import {useStore} from '../../hooks/useStore.js';
 import {api} from '../../services/api.js';
 import {readDraft, saveDraft} from '../../services/tabStorage.js';
 import {HandOverMenu} from './HandOverMenu.jsx';
 import {Work} from './Work.jsx';
 
-export const ChatWork = ({item}) => {
+// No one reads a psychology chat before it is theirs.
+const SealedChat = ({item}) => {
+  const {t} = useTranslation();
+  const take = useTakeWork();
+  return (
+    <Work item={item}>
+      <Empty
+        icon={IconLock}
+        title={t('chat.sealed')}
+        action={{
+          label: t('chat.take'),
+          loading: take.isPending,
+          onClick: () => take.mutate(item),
+        }}
+      />
+    </Work>
+  );
+};
+
+const ReadableChat = ({item}) => {
   const {t} = useTranslation();
   const navigate = useNavigate();
   const {work: thread, waiting} = item;
@@ -80,3 +102,10 @@ export const ChatWork = ({item}) => {
     </Work>
   );
 };
+
+export const ChatWork = ({item}) =>
+  item.waiting && item.work.kind === 'psychology' ? (
+    <SealedChat item={item} />
+  ) : (
+    <ReadableChat item={item} />
+  );

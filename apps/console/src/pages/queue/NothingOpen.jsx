@@ -1,4 +1,4 @@
-import {Button, Group, Kbd, Stack, Text} from '@mantine/core';
+import {Group, Kbd, Stack, Text} from '@mantine/core';
 import {IconHeadset, IconMoon} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
@@ -39,17 +39,15 @@ export const NothingOpen = () => {
             : t('queue.alone')}
         </Empty>
       ) : (
-        <Empty icon={IconMoon} title={t('queue.offDuty')}>
+        <Empty
+          icon={IconMoon}
+          action={{
+            label: t('queue.goOnDuty'),
+            loading: duty.isPending,
+            onClick: () => duty.mutate(true),
+          }}
+          title={t('queue.offDuty')}>
           {t('queue.offDutyHelp')}
-          <Button
-            display="block"
-            mx="auto"
-            mt="md"
-            size="md"
-            loading={duty.isPending}
-            onClick={() => duty.mutate(true)}>
-            {t('queue.goOnDuty')}
-          </Button>
         </Empty>
       )}
       <Stack gap="xs">

@@ -14,9 +14,10 @@ import {IconButton} from '../../components/IconButton.jsx';
 import {chatDraftKey} from '../../desk/chat/Composer.jsx';
 import {useDesk} from '../../desk/context.js';
 import {describeAge} from '../../desk/member/Identity.jsx';
-import {LATE_AFTER_MS, queueSections} from '../../desk/queueItems.js';
+import {LATE_AFTER_MS} from '../../desk/queueItems.js';
 import {useStore} from '../../hooks/useStore.js';
 import {readDraft} from '../../services/tabStorage.js';
+import {NextSessions} from './NextSessions.jsx';
 
 const ICONS = {
   chat: IconMessage,
@@ -25,7 +26,7 @@ const ICONS = {
   'wrap-up': IconPencil,
 };
 
-const Row = ({item: {type, path, work, since, waiting, unread}}) => {
+const Row = ({item: {type, path, work, since, waiting, booked, unread}}) => {
   const {t} = useTranslation();
   const {items: unsent} = useStore(useDesk().outbox);
   const failed = unsent.some(
@@ -47,7 +48,7 @@ const Row = ({item: {type, path, work, since, waiting, unread}}) => {
               {work.member.name}
             </Text>
             <Text size="xs" c={failed ? 'var(--danger)' : 'dimmed'} truncate>
-              {describeAge(work.member)}
+              {booked ? t('session.bookedSession') : describeAge(work.member)}
               {failed && ` · ${t('chat.notSent')}`}
               {!isActive &&
                 readDraft(chatDraftKey(work.id)) &&
@@ -71,9 +72,9 @@ const Row = ({item: {type, path, work, since, waiting, unread}}) => {
   );
 };
 
-export const QueueList = ({queue, onTakeNext, taking}) => {
+export const QueueList = ({items: all, onTakeNext, taking}) => {
   const {t} = useTranslation();
-  const sections = queueSections(queue);
+  const sections = [...Map.groupBy(all, ({section}) => section)];
   return (
     <div className="pane-list">
       <Group p="sm" pl="md" gap="xs" wrap="nowrap">
@@ -99,7 +100,7 @@ export const QueueList = ({queue, onTakeNext, taking}) => {
           {t('queue.empty')}
         </Text>
       )}
-      {sections.map(({name, items}) => (
+      {sections.map(([name, items]) => (
         <section key={name} aria-label={t(`queue.sections.${name}`)}>
           <h2 className="band">
             {t(`queue.sections.${name}`)} <span>{items.length}</span>
@@ -109,6 +110,7 @@ export const QueueList = ({queue, onTakeNext, taking}) => {
           ))}
         </section>
       ))}
+      <NextSessions />
     </div>
   );
 };

@@ -24,12 +24,7 @@ const QueuePage = () => {
   const take = useTakeWork();
   const open = items.find(({path}) => path === pathname);
   const wrapUp = items.find(({type}) => type === 'wrap-up');
-  // No call can be accepted during another, or before its summary is written.
-  const lineBusy =
-    Boolean(wrapUp) || items.some(({section}) => section === 'myCall');
-  const next = items.find(
-    ({waiting, type}) => waiting && !(type === 'call' && lineBusy),
-  );
+  const next = items.find(({waiting, blocked}) => waiting && !blocked);
 
   const takeNext = () =>
     next &&
@@ -57,18 +52,14 @@ const QueuePage = () => {
   const View = VIEWS[open?.type];
   return (
     <QueryState query={queueQuery}>
-      {(queue) => (
+      {() => (
         <div className="panes">
           <QueueList
-            queue={queue}
+            items={items}
             onTakeNext={next && takeNext}
             taking={take.isPending}
           />
-          {open ? (
-            <View key={open.path} item={open} lineBusy={lineBusy} />
-          ) : (
-            <NothingOpen />
-          )}
+          {open ? <View key={open.path} item={open} /> : <NothingOpen />}
         </div>
       )}
     </QueryState>

@@ -3,8 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Elapsed} from '../../components/Elapsed.jsx';
 import {describeAge} from '../../desk/member/Identity.jsx';
 import {MemberPanel} from '../../desk/member/MemberPanel.jsx';
+import {SessionPanel} from '../../desk/session/SessionPanel.jsx';
 
-// The open item, with its member beside it.
+// The open item, with its member beside it. A session has its own panel, in
+// place of `aside`.
 export const Work = ({
   item: {section, type, since, work},
   actions,
@@ -12,6 +14,7 @@ export const Work = ({
   children,
 }) => {
   const {t} = useTranslation();
+  const call = type === 'call' ? work : null;
   return (
     <>
       <section className="pane-main" aria-label={work.member.name}>
@@ -31,11 +34,17 @@ export const Work = ({
         component="aside"
         className="pane-side"
         aria-label={t('common.roles.member')}>
-        <MemberPanel
-          memberId={work.memberId}
-          call={type === 'call' ? work : null}>
-          {aside}
-        </MemberPanel>
+        {work.sessionId ? (
+          <SessionPanel
+            memberId={work.memberId}
+            sessionId={work.sessionId}
+            call={call}
+          />
+        ) : (
+          <MemberPanel memberId={work.memberId} call={call}>
+            {aside}
+          </MemberPanel>
+        )}
       </Stack>
     </>
   );

@@ -1,6 +1,7 @@
-import {Stack, Text} from '@mantine/core';
+import {Stack, Text, Textarea} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
+import {Field} from '../../components/Form.jsx';
 import {summaryDraftKey, SummaryForm} from '../../desk/SummaryForm.jsx';
 import {api} from '../../services/api.js';
 import {Work} from './Work.jsx';
@@ -8,17 +9,26 @@ import {Work} from './Work.jsx';
 export const WrapUpWork = ({item}) => {
   const {t} = useTranslation();
   const navigate = useNavigate();
-  const {id, memberId, channel} = item.work;
+  const {id, memberId, channel, sessionId} = item.work;
   return (
     <Work item={item}>
       <Stack p="lg">
-        <Text>{t('queue.wrapUpHelp')}</Text>
+        <Text>{t(sessionId ? 'session.wrapUpHelp' : 'queue.wrapUpHelp')}</Text>
         <SummaryForm
           draftKey={summaryDraftKey(memberId, channel)}
           submitLabel={t('queue.sign')}
           submit={(notes) => api.post(`/api/contacts/${id}/summary`, notes)}
-          onSigned={() => navigate('/queue')}
-        />
+          onSigned={() => navigate('/queue')}>
+          {sessionId && (
+            <Field
+              name="safetyNote"
+              as={Textarea}
+              label={t('session.safetyNote')}
+              description={t('session.safetyNoteHelp')}
+              autosize
+            />
+          )}
+        </SummaryForm>
       </Stack>
     </Work>
   );

@@ -1,13 +1,64 @@
-import {QueryState} from '../../components/QueryState.jsx';
+import {Stack, Tabs} from '@mantine/core';
+import {ENTRY_KINDS} from '@telehealth/rules/schemas/record';
+import {useTranslation} from 'react-i18next';
+import {Empty, QueryState} from '../../components/QueryState.jsx';
 import {ContactCard} from '../../desk/member/ContactCard.jsx';
 import {useRecord} from '../../desk/member/queries.js';
+import {Documents} from './Documents.jsx';
+import {Entries} from './Entries.jsx';
 
-export const RecordTabs = ({memberId}) => (
-  <QueryState query={useRecord(memberId)}>
-    {({contacts}) =>
-      contacts.map((contact) => (
-        <ContactCard key={contact.id} contact={contact} amendable />
-      ))
-    }
-  </QueryState>
-);
+const Contacts = ({contacts}) => {
+  const {t} = useTranslation();
+  return contacts.length === 0 ? (
+    <Empty>{t('record.empty.contacts')}</Empty>
+  ) : (
+    contacts.map((contact) => (
+      <ContactCard key={contact.id} contact={contact} amendable />
+    ))
+  );
+};
+
+const sectionsOf = (memberId, {contacts, entries}) => [
+  {
+    name: 'contacts',
+    count: contacts.length,
+    content: <Contacts contacts={contacts} />,
+  },
+  ...ENTRY_KINDS.map((kind) => {
+    const ofKind = entries.filter((entry) => entry.kind === kind);
+    return {
+      name: kind,
+      count: ofKind.length,
+      content: <Entries memberId={memberId} kind={kind} entries={ofKind} />,
+    };
+  }),
+  // Not counted: listing them is a logged read of its own.
+  {name: 'documents', content: <Documents memberId={memberId} />},
+];
+
+export const RecordTabs = ({memberId}) => {
+  const {t} = useTranslation();
+  return (
+    <QueryState query={useRecord(memberId, {staleTime: 0})}>
+      {(record) => {
+        const sections = sectionsOf(memberId, record);
+        return (
+          <Tabs defaultValue="contacts" keepMounted={false}>
+            <Tabs.List mb="md">
+              {sections.map(({name, count}) => (
+                <Tabs.Tab key={name} value={name}>
+                  {t(`record.tabs.${name}`)} {count > 0 && `(${count})`}
+                </Tabs.Tab>
+              ))}
+            </Tabs.List>
+            {sections.map(({name, content}) => (
+              <Tabs.Panel key={name} value={name}>
+                <Stack gap="sm">{content}</Stack>
+              </Tabs.Panel>
+            ))}
+          </Tabs>
+        );
+      }}
+    </QueryState>
+  );
+};

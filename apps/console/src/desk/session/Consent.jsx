@@ -1,0 +1,81 @@
+import {Alert, Button, List, Text} from '@mantine/core';
+import {psychologyTexts} from '@telehealth/rules/psychologyTexts';
+import {consentInput} from '@telehealth/rules/schemas/psychology';
+import {CONSENT_VERSION} from '@telehealth/rules/sessions';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Field, Form} from '../../components/Form.jsx';
+import {formatDate} from '../../utils/format.js';
+import {usePersonalForm} from './usePersonalForm.js';
+
+const ConsentForm = ({memberId, needsGuardian, onCancel}) => {
+  const {t, i18n} = useTranslation();
+  const form = usePersonalForm(memberId, 'consent', {
+    schema: consentInput,
+    defaultValues: {version: CONSENT_VERSION, guardianName: ''},
+  });
+  return (
+    <Form
+      form={form}
+      gap="sm"
+      submitLabel={t(
+        needsGuardian ? 'session.guardianAgreed' : 'session.memberAgreed',
+      )}
+      onCancel={onCancel}>
+      {t('session.consentHelp')}
+      <List size="xs">
+        {psychologyTexts(i18n.language).consent.map((paragraph) => (
+          <List.Item key={paragraph}>{paragraph}</List.Item>
+        ))}
+      </List>
+      {needsGuardian && (
+        <Field name="guardianName" label={t('session.guardian')} required />
+      )}
+    </Form>
+  );
+};
+
+// A member consents in the app on joining a booked session. On "Talk now" the
+// psychologist records it, so it can be recorded only with the member there.
+export const Consent = ({
+  memberId,
+  personal: {consent, consentRequired, needsGuardian},
+  mayRecord,
+}) => {
+  const {t} = useTranslation();
+  const [open, setOpen] = useState(false);
+  if (!consentRequired) {
+    return (
+      <Text size="xs" c="dimmed">
+        {t(
+          consent.guardianName
+            ? 'session.guardianConsented'
+            : 'session.consented',
+          {date: formatDate(consent.savedAt), name: consent.guardianName},
+        )}
+      </Text>
+    );
+  }
+  if (!mayRecord) {
+    return (
+      <Text size="xs" c="dimmed">
+        {t('session.consentOnJoin')}
+      </Text>
+    );
+  }
+  return (
+    <Alert color="yellow" role="note" p="sm" title={t('session.noConsent')}>
+      {open ? (
+        <ConsentForm
+          memberId={memberId}
+          needsGuardian={needsGuardian}
+          onCancel={() => setOpen(false)}
+        />
+      ) : (
+        <Button size="xs" onClick={() => setOpen(true)}>
+          {t('session.recordConsent')}
+        </Button>
+      )}
+    </Alert>
+  );
+};

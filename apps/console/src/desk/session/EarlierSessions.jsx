@@ -1,0 +1,63 @@
+import {Accordion, Group, Stack, Text} from '@mantine/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {QueryState} from '../../components/QueryState.jsx';
+import {formatDateTime} from '../../utils/format.js';
+import {ContactCard} from '../member/ContactCard.jsx';
+import {useRecord} from '../member/queries.js';
+import {PrivateNotes} from './PrivateNotes.jsx';
+import {SessionState} from './SessionState.jsx';
+
+// A session's summary, if it has one, and its author's notes.
+export const SessionWriting = ({session, minRows}) => (
+  <Stack>
+    <QueryState query={useRecord(session.memberId)}>
+      {({contacts}) =>
+        contacts
+          .filter(({sessionId}) => sessionId === session.id)
+          .map((contact) => (
+            <ContactCard key={contact.id} contact={contact} amendable />
+          ))
+      }
+    </QueryState>
+    <PrivateNotes sessionId={session.id} minRows={minRows} />
+  </Stack>
+);
+
+export const EarlierSessions = ({sessions, before}) => {
+  const {t} = useTranslation();
+  const earlier = sessions
+    .filter(
+      ({id, state, startsAt}) =>
+        id !== before.id &&
+        startsAt <= before.startsAt &&
+        ['done', 'no_show'].includes(state),
+    )
+    .reverse();
+  const [openId, setOpenId] = useState(earlier[0]?.id);
+  if (earlier.length === 0) {
+    return <Text c="dimmed">{t('session.noEarlier')}</Text>;
+  }
+  return (
+    <Accordion
+      value={openId}
+      onChange={setOpenId}
+      styles={{control: {padding: 0}, content: {paddingInline: 0}}}>
+      {earlier.map((session) => (
+        <Accordion.Item key={session.id} value={session.id}>
+          <Accordion.Control>
+            <Group component="span" gap="sm">
+              <b>{formatDateTime(session.startsAt)}</b>{' '}
+              <SessionState session={session} />
+            </Group>
+          </Accordion.Control>
+          <Accordion.Panel>
+            {session.id === openId && (
+              <SessionWriting session={session} minRows={2} />
+            )}
+          </Accordion.Panel>
+        </Accordion.Item>
+      ))}
+    </Accordion>
+  );
+};

@@ -1,0 +1,89 @@
+import {Stack, Tabs, Text} from '@mantine/core';
+import {useTranslation} from 'react-i18next';
+import {QueryState} from '../../components/QueryState.jsx';
+import {MemberPanel} from '../member/MemberPanel.jsx';
+import {BookNext} from './BookNext.jsx';
+import {Consent} from './Consent.jsx';
+import {EarlierSessions} from './EarlierSessions.jsx';
+import {EmergencyContact} from './EmergencyContact.jsx';
+import {PrivateNotes} from './PrivateNotes.jsx';
+import {usePersonal, useSessions} from './queries.js';
+import {SafetyPlan} from './SafetyPlan.jsx';
+import {isTreating} from './sessions.js';
+
+const TreatingPanel = ({session, sessions, call, withNotes}) => {
+  const {t} = useTranslation();
+  const {id, memberId, mode, connectedAt, state} = session;
+  const personalQuery = usePersonal(memberId);
+  const tabs = {
+    ...(withNotes && {
+      notes:
+        mode === 'now' && !connectedAt ? (
+          <Text c="dimmed">{t('session.notesLater')}</Text>
+        ) : (
+          <PrivateNotes sessionId={id} />
+        ),
+    }),
+    earlier: <EarlierSessions sessions={sessions} before={session} />,
+    plan: (
+      <QueryState query={personalQuery}>
+        {({safetyPlan}) => <SafetyPlan memberId={memberId} plan={safetyPlan} />}
+      </QueryState>
+    ),
+    member: <MemberPanel memberId={memberId} call={call} />,
+  };
+  return (
+    <>
+      <QueryState query={personalQuery}>
+        {(personal) => (
+          <Stack gap="sm">
+            <EmergencyContact
+              memberId={memberId}
+              contact={personal.emergencyContact}
+            />
+            <Consent
+              memberId={memberId}
+              personal={personal}
+              mayRecord={mode === 'now' || state === 'in_progress'}
+            />
+          </Stack>
+        )}
+      </QueryState>
+      <BookNext session={session} />
+      <Tabs defaultValue={Object.keys(tabs)[0]} keepMounted={false}>
+        <Tabs.List grow mb="sm">
+          {Object.keys(tabs).map((name) => (
+            <Tabs.Tab key={name} value={name} px="xs">
+              {t(`session.tabs.${name}`)}
+            </Tabs.Tab>
+          ))}
+        </Tabs.List>
+        {Object.entries(tabs).map(([name, content]) => (
+          <Tabs.Panel key={name} value={name}>
+            <Stack>{content}</Stack>
+          </Tabs.Panel>
+        ))}
+      </Tabs>
+    </>
+  );
+};
+
+// What a psychologist has beside a session. Until the member is theirs, it is
+// what any clinical colleague would see.
+export const SessionPanel = ({memberId, sessionId, call, withNotes = true}) => (
+  <QueryState query={useSessions({memberId})}>
+    {(sessions) => {
+      const session = sessions.find(({id}) => id === sessionId);
+      return session && isTreating(sessions) ? (
+        <TreatingPanel
+          session={session}
+          sessions={sessions}
+          call={call}
+          withNotes={withNotes}
+        />
+      ) : (
+        <MemberPanel memberId={memberId} call={call} />
+      );
+    }}
+  </QueryState>
+);

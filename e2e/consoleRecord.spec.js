@@ -1,0 +1,102 @@
+import {createStaff} from '../apps/server/src/modules/accounts/staff.js';
+import {expect, test} from './fixtures.js';
+import {
+  button,
+  expectAccessible,
+  findMember,
+  openConsole,
+  signSummary,
+} from './support/console.js';
+
+test('a nurse finds a caller, logs the call and writes in the record', async ({
+  open,
+  server,
+}) => {
+  const page = await openConsole({open, server}, 'nurse');
+  const maria = await server.as('member');
+  await findMember(page, '529.982.247-25', maria.name);
+  await button(page, 'Log a phone call').click();
+  await page
+    .getByRole('textbox', {name: 'Summary'})
+    .fill('Dúvida sobre a dose');
+  await page.reload();
+  await expect(page.getByRole('textbox', {name: 'Summary'})).toHaveValue(
+    'Dúvida sobre a dose',
+  );
+  await signSummary(page, 'Dúvida sobre a dose da manhã');
+  const contact = page.getByRole('article').filter({hasText: 'dose da manhã'});
+  await button(contact, 'Add an addendum').click();
+  await contact.getByLabel('Addendum').fill('Era a dose da noite');
+  await button(contact, 'Sign addendum').click();
+  await expect(contact).toContainText('Addendum: Era a dose da noite');
+  await expectAccessible(page);
+
+  await page.getByRole('tab', {name: 'Vaccines'}).click();
+  await expect(
+    button(
+      page.getByRole('article').filter({hasText: 'self-reported'}),
+      'Edit',
+    ),
+  ).toHaveCount(0);
+  await button(page, 'Add a vaccine').click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByLabel('Name').fill('Febre amarela');
+  await dialog.getByLabel('Date').fill('31022020');
+  await page.keyboard.press('Escape');
+  await button(page, 'Go back').click();
+  await button(dialog, 'Save').click();
+  await expect(dialog).toContainText('Enter a real date');
+  await dialog.getByLabel('Date').fill('28022020');
+  await button(dialog, 'Save').click();
+  await expect(page.getByRole('article').last()).toContainText(
+    '28Feb2020Febre amarela',
+  );
+
+  await page.getByRole('tab', {name: 'Documents'}).click();
+  await button(page, 'View: Receita da pressão').click();
+  await expect(dialog.getByRole('img')).toHaveJSProperty('naturalWidth', 600);
+  await page.keyboard.press('Escape');
+  const reads = await maria.get(`/api/members/${maria.id}/record-reads`);
+  expect(reads.items[0]).toMatchObject({
+    subject: 'documents',
+    reader: {name: 'Ana Ribeiro'},
+  });
+
+  await button(page, 'Revoke login').click();
+  await button(dialog, 'Revoke login').click();
+  await expect(page.getByText('No login')).toBeVisible();
+  await expect(maria.get('/api/me')).rejects.toMatchObject({
+    code: 'not_signed_in',
+  });
+});
+
+test('sign-in turns members away, asks staff for their code, and shows only their pages', async ({
+  open,
+  server,
+}) => {
+  const page = await open('/console/#/record', {locale: 'pt-BR'});
+  const signIn = async (email, password) => {
+    await page.getByLabel('E-mail').fill(email);
+    await page.getByLabel('Senha').fill(password);
+    await button(page, 'Entrar').click();
+  };
+  await signIn('member@example.com', 'demo-password');
+  await expect(page.getByRole('alert')).toHaveText(
+    'Você não tem acesso a isto',
+  );
+
+  const {totp, password} = await STAFF;
+  await signIn(' Rita@Example.com ', password);
+  const code = page.getByLabel('Código do autenticador');
+  await code.fill(totp.generate({timestamp: 0}));
+  await code.press('Enter');
+  await expect(
+    page.getByText('Este código está errado ou venceu'),
+  ).toBeVisible();
+  await code.fill(totp.generate());
+  await code.press('Enter');
+  await expect(
+    page.getByRole('navigation', {name: 'Páginas'}).getByRole('link'),
+  ).toHaveText(['Conteúdo']);
+  await expect(page).toHaveURL(/#\/content$/);
+});
