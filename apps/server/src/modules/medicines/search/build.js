@@ -128,6 +128,7 @@ export const buildIndex = async (medicines) => {
     }
   });
   index.sortedWords = [...index.words.keys()].sort();
+  index.sortedLetterWords = index.sortedWords.filter((text) => !isNumber(text));
   await nextTurn();
   index.sortedSounds = [...index.wordsBySound.keys()].sort();
   return index;

@@ -5,7 +5,7 @@ import {isNumber, isTelling} from './words.js';
 // A match's cost: the lower, the higher it is shown.
 const HALF_TYPED = 12;
 const HALF_TYPED_NUMBER = 20;
-const SOUND_EDIT = 14;
+const EDIT = 14;
 const LETTER_EDIT = 10;
 const RAREST = 6;
 const MAX_NEAR_LENGTH = 40;
@@ -41,30 +41,39 @@ const mayBeMisspelt = (index, term) =>
   term.length <= MAX_NEAR_LENGTH &&
   !(index.words.get(term)?.inNames > 0);
 
-const nearMatches = (index, term) => {
-  const limits = editLimits(term);
+// By letters too, since one slip can change two sounds: "maxcef" as "macxef".
+const neighbours = (index, term, limits) => {
+  const byLetters = nearTo(index.sortedLetterWords, term, limits).map(
+    (near) => ({...near, word: index.words.get(near.text)}),
+  );
   const sound = soundOf(term);
   // "zzzzzz" sounds like "s", which is one edit from the start of every word.
   if (sound.length * 2 <= term.length) {
-    return [];
+    return byLetters;
   }
-  return nearTo(index.sortedSounds, sound, limits).flatMap(
-    ({text, edits, whole}) =>
-      index.wordsBySound.get(text).flatMap((word) => {
-        const letterEdits = editDistance(
-          term,
-          whole ? word.text : word.text.slice(0, term.length),
-        );
-        const cost =
-          edits * SOUND_EDIT +
-          letterEdits * LETTER_EDIT +
-          (whole ? 0 : HALF_TYPED) +
-          rarity(word);
-        return letterEdits > limits.letters || word.text.startsWith(term)
-          ? []
-          : {word, cost};
-      }),
+  return byLetters.concat(
+    nearTo(index.sortedSounds, sound, limits).flatMap((near) =>
+      index.wordsBySound.get(near.text).map((word) => ({...near, word})),
+    ),
   );
+};
+
+const nearMatches = (index, term) => {
+  const limits = editLimits(term);
+  const costs = new Map();
+  for (const {word, edits, whole} of neighbours(index, term, limits)) {
+    const compared = whole ? word.text : word.text.slice(0, term.length);
+    const letterEdits = editDistance(term, compared);
+    const cost =
+      edits * EDIT +
+      letterEdits * LETTER_EDIT +
+      (whole ? 0 : HALF_TYPED) +
+      rarity(word);
+    if (letterEdits <= limits.letters && !word.text.startsWith(term)) {
+      costs.set(word, Math.min(cost, costs.get(word) ?? cost));
+    }
+  }
+  return [...costs].map(([word, cost]) => ({word, cost}));
 };
 
 const withRowCount = (matches) => ({
