@@ -39,6 +39,12 @@ const launch = (adapterFor) => {
   };
 };
 
+const openCard = async ({view, fireEvent}) => {
+  await view.findByText('Hello, Maria');
+  fireEvent.press(view.getByText('Member card'));
+  await view.findByText('7001 0002 0003 0004');
+};
+
 test('Home and the card open from the cache before any response, with no heavy library', async () => {
   const first = launch((server) => server.adapter);
   first.fireEvent.changeText(
@@ -50,15 +56,22 @@ test('Home and the card open from the cache before any response, with no heavy l
     'a-password',
   );
   first.fireEvent.press(first.view.getByText('Sign in'));
-  first.fireEvent.press(await first.view.findByText('Member card'));
-  await first.view.findByText(CARD.planName);
+  await openCard(first);
   first.view.unmount();
 
-  const neverAnswers = () => () => new Promise(() => {});
-  const {view, fireEvent, evaluated} = launch(neverAnswers);
-  await view.findByText('Hello, Maria');
-  fireEvent.press(view.getByText('Member card'));
-  expect(await view.findByText('7001 0002 0003 0004')).toBeTruthy();
-  view.unmount();
-  expect([...first.evaluated, ...evaluated]).toEqual([]);
+  const neverAnswers = launch(() => () => new Promise(() => {}));
+  await openCard(neverAnswers);
+  neverAnswers.view.unmount();
+
+  const unreachable = launch(
+    () => () => Promise.reject(new Error('Network Error')),
+  );
+  await openCard(unreachable);
+  await unreachable.view.findByText('Network unavailable');
+  expect(unreachable.view.getByText(CARD.planName)).toBeTruthy();
+  unreachable.view.unmount();
+
+  expect(
+    [first, neverAnswers, unreachable].flatMap(({evaluated}) => evaluated),
+  ).toEqual([]);
 });

@@ -14,9 +14,9 @@ const VERSION = '1';
 let lastSaved = null;
 
 // What is kept is the last good answer, even while its refresh is failing.
-const asSettled = ({state: {data, dataUpdatedAt}, ...query}) => ({
+const asSettled = ({state, ...query}) => ({
   ...query,
-  state: {data, dataUpdatedAt, status: 'success', fetchStatus: 'idle'},
+  state: {...state, status: 'success', error: null, fetchFailureReason: null},
 });
 
 const persistClient = async ({buster, clientState: {queries}}) => {

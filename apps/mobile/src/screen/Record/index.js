@@ -25,7 +25,7 @@ const SECTION_ICONS = {
 };
 
 const styles = StyleSheet.create({
-  chip: {flexGrow: 1, flexBasis: '40%', minWidth: 150},
+  chip: {flexGrow: 1, minWidth: '48%'},
 });
 
 const itemsIn = (section, {contacts, entries}) =>
