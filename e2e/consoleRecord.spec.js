@@ -1,4 +1,4 @@
-import {createStaff} from '../apps/server/src/modules/accounts/staff.js';
+import {addStaff} from '../apps/server/src/modules/accounts/staff.js';
 import {expect, test} from './fixtures.js';
 import {
   button,
@@ -85,7 +85,13 @@ test('sign-in turns members away, asks staff for their code, and shows only thei
     'Você não tem acesso a isto',
   );
 
-  const {totp, password} = await STAFF;
+  // Only the demo does without the code.
+  server.context.settings.demo = false;
+  const {totp, password} = await addStaff(server.context, {
+    name: 'Rita Lopes',
+    email: 'rita@example.com',
+    role: 'editor',
+  });
   await signIn(' Rita@Example.com ', password);
   const code = page.getByLabel('Código do autenticador');
   await code.fill(totp.generate({timestamp: 0}));

@@ -7,7 +7,7 @@ export const refetch = (name) =>
   queryClient.invalidateQueries({queryKey: [name]});
 
 // Not the record or files: each read of those is logged for the member to see.
-const REFETCHED_ON_CONNECT = ['me', 'queue', 'sessions'];
+const REFETCHED_ON_CONNECT = ['me', 'queue', 'sessions', 'deletionRequests'];
 const QUEUE_EVENTS = ['message.new', 'thread.changed', 'call.changed'];
 
 // Holds the socket open, and refetches the query that an announcement names.
