@@ -1,6 +1,6 @@
 import {Button, Group, Input, Stack, TextInput} from '@mantine/core';
 import {IconX} from '@tabler/icons-react';
-import {dateOfDay, dayNumber} from '@telehealth/rules/alarms/zone';
+import {dateOfDay, dayNumber} from '@telehealth/rules/zone';
 import {
   formatCalendarDate,
   maskTypedDate,
