@@ -26,7 +26,6 @@ export default {
       remind: 'Remind me',
       facts: {
         activeIngredient: 'Active ingredient',
-        laboratory: 'Laboratory',
         presentation: 'As written in the price list',
         barcodes: 'Barcode',
       },
@@ -44,9 +43,8 @@ export default {
         searching: 'Searching…',
         results_one: '1 result',
         results_other: '{{count}} results',
-        noExact: 'No exact match for “{{text}}”',
-        nearHint:
-          'Similar names can be different medicines. Check the name and strength.',
+        noExact:
+          'No exact match. Check the name and strength: similar names can be different medicines.',
         none: 'No registered medicine matches',
         noneHint:
           'Try the active ingredient, the first letters only, or the barcode number on the box.',
@@ -107,7 +105,6 @@ export default {
       remind: 'Lembrete',
       facts: {
         activeIngredient: 'Princípio ativo',
-        laboratory: 'Laboratório',
         presentation: 'Como está na lista de preços',
         barcodes: 'Código de barras',
       },
@@ -125,9 +122,8 @@ export default {
         searching: 'Buscando…',
         results_one: '{{count}} resultado',
         results_other: '{{count}} resultados',
-        noExact: 'Nada igual a “{{text}}”',
-        nearHint:
-          'Nomes parecidos podem ser de remédios diferentes. Confira o nome e a dose.',
+        noExact:
+          'Nada igual ao que você digitou. Confira o nome e a dose: nomes parecidos podem ser outros remédios.',
         none: 'Nenhum medicamento cadastrado corresponde à busca',
         noneHint:
           'Tente o princípio ativo, só as primeiras letras ou o número do código de barras da caixa.',

@@ -26,11 +26,14 @@ const MedicineCard = ({medicine, onOpen}) => {
             {medicine.name}
           </Text>
           <Text>{presentationOf(medicine)}</Text>
-          <Text variant="caption" numberOfLines={3}>
-            {[medicine.activeIngredient, medicine.laboratory]
-              .filter(Boolean)
-              .join(' · ')}
+          <Text variant="caption" numberOfLines={2}>
+            {medicine.activeIngredient}
           </Text>
+          {medicine.laboratory ? (
+            <Text variant="caption" numberOfLines={1}>
+              {medicine.laboratory}
+            </Text>
+          ) : null}
         </View>
         <Icon name="chevron-right" color="muted" />
       </View>

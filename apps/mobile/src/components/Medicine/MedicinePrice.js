@@ -27,7 +27,7 @@ const MedicinePrice = ({medicine, variant = 'title'}) => {
         </View>
       </View>
       <Text variant="caption">
-        {[maximum, unitPriceText(medicine)].filter(Boolean).join(' · ')}
+        {[unitPriceText(medicine), maximum].filter(Boolean).join(' · ')}
       </Text>
     </View>
   );

@@ -3,9 +3,9 @@ import {LabelBand} from '../../../components/Common';
 
 const Facts = ({medicine}) => {
   const {t} = useTranslation();
-  const {activeIngredient, laboratory, presentation} = medicine;
+  const {activeIngredient, presentation} = medicine;
   const barcodes = medicine.barcodes.join(', ');
-  return Object.entries({activeIngredient, laboratory, presentation, barcodes})
+  return Object.entries({activeIngredient, presentation, barcodes})
     .filter(([, value]) => value)
     .map(([fact, value]) => (
       <LabelBand

@@ -19,6 +19,9 @@ const Offer = ({medicine}) => {
           {medicine.name}
         </Text>
         <Text variant="large">{presentationOf(medicine)}</Text>
+        {medicine.laboratory ? (
+          <Text variant="caption">{medicine.laboratory}</Text>
+        ) : null}
       </View>
       {medicine.active ? (
         <Card style={layout.tight}>

@@ -3,19 +3,19 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
-import {Notice, QueryList, Text} from '../../../components/Common';
+import {QueryList, Text} from '../../../components/Common';
 import MedicineCard from '../../../components/Medicine/MedicineCard';
 import ShowMore from '../../../components/ShowMore';
 import {medicineSearchQuery} from '../../../services/medicines';
 
-const Summary = ({text, page: {items, total}, outdated}) => {
+const Summary = ({page: {items, total}, outdated}) => {
   const {t} = useTranslation();
   return (
-    <View style={layout.stack} aria-live="polite">
+    <View style={layout.tight} aria-live="polite">
       {items[0].nearMatch && !outdated && (
-        <Notice tone="warning" title={t('medicines.search.noExact', {text})}>
-          {t('medicines.search.nearHint')}
-        </Notice>
+        <Text variant="label" color="warning">
+          {t('medicines.search.noExact')}
+        </Text>
       )}
       <View style={layout.row}>
         <Text variant="label">
@@ -63,7 +63,7 @@ const Results = ({text, onOpen}) => {
       }
       ListHeaderComponent={
         items?.length > 0 ? (
-          <Summary text={text} page={data.pages[0]} outdated={outdated} />
+          <Summary page={data.pages[0]} outdated={outdated} />
         ) : null
       }
       ListFooterComponent={outdated ? null : <ShowMore query={query} />}
