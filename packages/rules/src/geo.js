@@ -16,5 +16,5 @@ export const formatDistance = (km, language) => {
   const separator = language.startsWith('pt') ? ',' : '.';
   return metres < 1000
     ? `${metres} m`
-    : `${km.toFixed(1).replace('.', separator)} km`;
+    : `${String(Number(km.toFixed(km < 100 ? 1 : 0))).replace('.', separator)} km`;
 };

@@ -27,7 +27,7 @@ const Line = ({line, sale}) => {
       <NativeSelect
         w={72}
         flex="none"
-        aria-label={t('counter.quantity', line)}
+        aria-label={t('counter.quantity', {name: line.name})}
         data={QUANTITIES}
         value={line.quantity}
         disabled={sale.locked}
@@ -39,7 +39,7 @@ const Line = ({line, sale}) => {
       <MemberPrice {...line} />
       <IconButton
         icon={IconTrash}
-        label={t('counter.remove', line)}
+        label={t('counter.remove', {name: line.name})}
         disabled={sale.locked}
         onClick={() => sale.remove(line.id)}
       />

@@ -8,7 +8,7 @@ import {
   useCombobox,
 } from '@mantine/core';
 import {useDebouncedValue} from '@mantine/hooks';
-import {useQuery} from '@tanstack/react-query';
+import {useMutation, useQuery} from '@tanstack/react-query';
 import {MIN_QUERY_LENGTH} from '@telehealth/rules/schemas/medicines';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,6 +17,7 @@ import {QueryState} from '../components/QueryState.jsx';
 import {searchMedicines} from './api.js';
 import {MedicineLabel, MemberPrice} from './MedicineLabel.jsx';
 
+export const SCAN_KEY = ['scan'];
 const BARCODE = /^\d{8,14}$/;
 
 const Matches = ({items}) => {
@@ -59,19 +60,15 @@ export const MedicinePicker = ({field, disabled, onPick}) => {
     gcTime: 0,
   });
 
-  const scan = async (barcode) => {
-    setText('');
-    try {
-      const {items} = await searchMedicines(barcode);
-      if (items.length === 1 && !items[0].nearMatch) {
-        onPick(items[0]);
-      } else {
-        setDoubt({barcode, items});
-      }
-    } catch (problem) {
-      setDoubt({barcode, problem});
-    }
-  };
+  const scan = useMutation({
+    mutationKey: SCAN_KEY,
+    mutationFn: searchMedicines,
+    onSuccess: ({items}, barcode) =>
+      items.length === 1 && !items[0].nearMatch
+        ? onPick(items[0])
+        : setDoubt({barcode, items}),
+    onError: (problem, barcode) => setDoubt({barcode, problem}),
+  });
 
   const choose = (id) => {
     onPick(
@@ -107,7 +104,8 @@ export const MedicinePicker = ({field, disabled, onPick}) => {
                 BARCODE.test(text.trim()) &&
                 combobox.getSelectedOptionIndex() < 0
               ) {
-                scan(text.trim());
+                scan.mutate(text.trim());
+                setText('');
               }
             }}
           />
@@ -124,7 +122,7 @@ export const MedicinePicker = ({field, disabled, onPick}) => {
                 doubt.items?.length
                   ? 'counter.whichProduct'
                   : 'counter.notAdded',
-                doubt,
+                {barcode: doubt.barcode},
               )}
             </Text>
             {doubt.items ? (

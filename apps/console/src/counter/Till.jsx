@@ -1,7 +1,7 @@
 import {Alert, SimpleGrid, Stack} from '@mantine/core';
 import {useHotkeys} from '@mantine/hooks';
 import {IconCircleCheck} from '@tabler/icons-react';
-import {useMutation} from '@tanstack/react-query';
+import {useIsMutating, useMutation} from '@tanstack/react-query';
 import {formatMoney} from '@telehealth/rules/money';
 import {saleCode} from '@telehealth/rules/sales';
 import {useRef, useState} from 'react';
@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {api} from './api.js';
 import {Basket} from './Basket.jsx';
 import {CardCheck} from './CardCheck.jsx';
-import {MedicinePicker} from './MedicinePicker.jsx';
+import {MedicinePicker, SCAN_KEY} from './MedicinePicker.jsx';
 import {useSale} from './useSale.js';
 
 const Receipt = ({sale}) => {
@@ -37,7 +37,9 @@ const Customer = ({lastSale, onDone}) => {
       api.post('/api/counter/card-checks', {cardNumber}),
   });
   const cardIsValid = check.data?.standing === 'valid';
-  const ready = cardIsValid && sale.lines.length > 0;
+  // A box that was scanned a moment ago belongs in this sale.
+  const scanning = useIsMutating({mutationKey: SCAN_KEY}) > 0;
+  const ready = cardIsValid && !scanning && sale.lines.length > 0;
   const record = () =>
     ready &&
     !sale.recording.isPending &&

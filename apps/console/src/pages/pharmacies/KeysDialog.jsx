@@ -86,7 +86,7 @@ export const KeysDialog = ({pharmacy, onClose}) => {
     setIssued(issued.filter(({id}) => id !== revoking.id));
     await query.refetch();
   };
-  const title = t('pharmacies.keys.title', pharmacy);
+  const title = t('pharmacies.keys.title', {name: pharmacy.name});
   return (
     <>
       <Dialog
@@ -122,7 +122,7 @@ export const KeysDialog = ({pharmacy, onClose}) => {
       {revoking && (
         <ConfirmDialog
           danger
-          title={t('pharmacies.keys.revokeTitle', revoking)}
+          title={t('pharmacies.keys.revokeTitle', {label: revoking.label})}
           confirmLabel={t('pharmacies.keys.revokeKey')}
           onConfirm={revoke}
           onClose={() => setRevoking(null)}>

@@ -92,7 +92,7 @@ export const PharmaciesTab = () => {
           size="xl"
           title={
             pharmacy
-              ? t('pharmacies.historyOf', pharmacy)
+              ? t('pharmacies.historyOf', {name: pharmacy.name})
               : t('pharmacies.history')
           }
           onClose={close}>
@@ -102,7 +102,7 @@ export const PharmaciesTab = () => {
       {dialog === 'withdraw' && (
         <ConfirmDialog
           danger
-          title={t('pharmacies.withdrawTitle', pharmacy)}
+          title={t('pharmacies.withdrawTitle', {name: pharmacy.name})}
           confirmLabel={t('pharmacies.withdraw')}
           onConfirm={() =>
             setAccredited(pharmacy, false).then(() => query.refetch())

@@ -65,7 +65,11 @@ export const PharmacyDialog = ({pharmacy = {}, onClose}) => {
     <FormDialog
       size="xl"
       form={form}
-      title={pharmacy.id ? t('pharmacies.edit', pharmacy) : t('pharmacies.add')}
+      title={
+        pharmacy.id
+          ? t('pharmacies.edit', {name: pharmacy.name})
+          : t('pharmacies.add')
+      }
       onClose={onClose}>
       <Grid>
         {field('name', 8, {required: true, 'data-autofocus': true})}

@@ -109,12 +109,13 @@ export const WeeklyHours = ({schedule, onChange}) => {
         );
         return (
           <Group key={index} gap="sm" align="flex-start">
-            <Text w={95} pt={6}>
+            <Text w={95} pt={10}>
               {day}
             </Text>
             <NativeSelect
               size="sm"
-              miw={130}
+              w={170}
+              py={4}
               aria-label={day}
               data={kinds.map((value) => ({
                 value,

@@ -49,7 +49,7 @@ export const pharmacyColumns = (t, {open, accredit}) => [
     cell: (pharmacy) => (
       <Switch
         size="md"
-        aria-label={t('pharmacies.accredit', pharmacy)}
+        aria-label={t('pharmacies.accredit', {name: pharmacy.name})}
         checked={pharmacy.accredited}
         onChange={() =>
           pharmacy.accredited ? open('withdraw', pharmacy) : accredit(pharmacy)
@@ -64,17 +64,17 @@ export const pharmacyColumns = (t, {open, accredit}) => [
       <Group gap={0} justify="flex-end" wrap="nowrap">
         <IconButton
           icon={IconPencil}
-          label={t('pharmacies.edit', pharmacy)}
+          label={t('pharmacies.edit', {name: pharmacy.name})}
           onClick={() => open('edit', pharmacy)}
         />
         <IconButton
           icon={IconKey}
-          label={t('pharmacies.keys.title', pharmacy)}
+          label={t('pharmacies.keys.title', {name: pharmacy.name})}
           onClick={() => open('keys', pharmacy)}
         />
         <IconButton
           icon={IconHistory}
-          label={t('pharmacies.historyOf', pharmacy)}
+          label={t('pharmacies.historyOf', {name: pharmacy.name})}
           onClick={() => open('history', pharmacy)}
         />
       </Group>

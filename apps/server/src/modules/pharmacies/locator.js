@@ -7,7 +7,7 @@ import {
 } from './queries.js';
 import {withOpeningStatus} from './view.js';
 
-const LONGEST_STATE_WORDS = 4;
+const STATE_WORD_COUNTS = [1, 2, 3, 4];
 
 // A whole postcode or its first five digits, with or without "CEP".
 const typedPostcode = (text) => {
@@ -15,37 +15,39 @@ const typedPostcode = (text) => {
   return /^\d{5,8}$/.test(digits) ? digits.padEnd(8, '0') : null;
 };
 
-// What the text may mean, likeliest first: a town, a town and its state, a
-// district and its town either way round, and the start of a town's name.
-const readingsOf = (text) => {
+// Each way of reading the text's last words as a state.
+const withState = (text) => {
   const words = text.split(/[\s/-]+|(?<=,)\s*/).filter(Boolean);
-  const wholes = [{name: text}];
-  for (
-    let size = 1;
-    size <= Math.min(LONGEST_STATE_WORDS, words.length - 1);
-    size++
-  ) {
-    const state = readState(words.slice(-size).join(' '));
-    if (state) {
-      wholes.push({name: words.slice(0, -size).join(' '), state});
-    }
+  return STATE_WORD_COUNTS.map((count) => ({
+    name: words.slice(0, -count).join(' '),
+    state: readState(words.slice(-count).join(' ')),
+  })).filter(({state}) => state);
+};
+
+// A name is a town, or a district and its town either way round.
+const placesNamed = ({name, state}, ending = '') => {
+  const parts = name.split(',').filter(cityKey);
+  if (parts.length === 0 || parts.length > 2) {
+    return [];
   }
-  const districts = wholes.flatMap(({name, state}) => {
-    const parts = name.split(',').filter(cityKey);
-    return parts.length === 2
-      ? [
-          {district: parts[0], name: parts[1], state},
-          {district: parts[1], name: parts[0], state},
-        ]
-      : [];
-  });
-  const matching =
-    (ending) =>
-    ({name, ...place}) =>
-      cityKey(name) ? {...place, keyPattern: cityKey(name) + ending} : [];
+  const orders = parts.length === 1 ? [parts] : [parts.toReversed(), parts];
+  return orders.map(([town, district]) => ({
+    keyPattern: cityKey(town) + ending,
+    district,
+    state,
+  }));
+};
+
+// Likeliest first. "Aracatu BA" is not Araçatuba, yet "sao pa" is on its way to São Paulo.
+const readingsOf = (text) => {
+  const stated = withState(text);
+  // After a comma, a state is nothing else.
+  const plain = stated.some(({name}) => name.endsWith(','))
+    ? []
+    : [{name: text}];
   return [
-    ...[...wholes, ...districts].flatMap(matching('')),
-    ...wholes.flatMap(matching('%')),
+    ...[...stated, ...plain].flatMap((reading) => placesNamed(reading)),
+    ...[...plain, ...stated].flatMap((reading) => placesNamed(reading, '%')),
   ];
 };
 

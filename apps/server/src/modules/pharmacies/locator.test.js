@@ -123,7 +123,7 @@ test('a city is found however it is typed, with pharmacies that have no coordina
     ' SAO  PAULO ',
     'sao paulo - sp',
     'São Paulo/SP',
-    'sao pau',
+    'sao pa',
   ]) {
     const names = namesIn(await locate({q}));
     assert.equal(names.length, 7, q);
@@ -155,6 +155,18 @@ test('towns of one name are told apart by state, and a district narrows a city',
   ]);
   for (const q of ['Pinheiros, São Paulo', 'sao paulo, pinheiros, sp']) {
     assert.deepEqual(namesIn(await locate({q})), ['Farmácia Jequitibá']);
+  }
+});
+
+test("a state's code is not the end of another town's name", async () => {
+  await addPharmacies([
+    {city: 'Aracatu', state: 'BA'},
+    {city: 'Araçatuba', state: 'SP'},
+  ]);
+  for (const q of ['Aracatu, BA', 'aracatu ba']) {
+    assert.deepEqual((await locate({q})).towns, [
+      {city: 'Aracatu', state: 'BA', count: 1},
+    ]);
   }
 });
 

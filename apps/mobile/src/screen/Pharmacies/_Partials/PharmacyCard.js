@@ -2,13 +2,19 @@ import {formatDistance} from '@telehealth/rules/geo';
 import {readOpeningHours} from '@telehealth/rules/hours/read';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
+import {SPACE} from '../../../assets/styles/variables';
 import {Button, Card, Icon, Text, Touchable} from '../../../components/Common';
 import {dial} from '../../../utils/dial';
 import {addressOf, openDirections} from './directions';
 import OpenStatus from './OpenStatus';
 import WeeklyHours from './WeeklyHours';
+
+const styles = StyleSheet.create({
+  // Text buttons bring their own padding.
+  actions: {margin: -SPACE.sm},
+});
 
 const PharmacyCard = ({pharmacy}) => {
   const {t, i18n} = useTranslation();
@@ -42,7 +48,7 @@ const PharmacyCard = ({pharmacy}) => {
         ) : null}
       </Touchable>
       {hours || phone ? (
-        <View style={layout.wrap}>
+        <View style={[layout.wrap, styles.actions]}>
           {hours && (
             <Button
               variant="text"

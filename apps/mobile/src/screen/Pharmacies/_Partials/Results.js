@@ -41,12 +41,12 @@ const Found = ({query, position, onSearch}) => {
       : items.map((item) => ({...item, openNow: null}));
   const anyStatus = current.some(({openNow}) => openNow !== null);
   const onlyOpen = anyStatus && filters.length > 0;
-  const shown = numberForMap(
-    current.filter(({openNow}) => openNow || !onlyOpen),
-  );
+  const matching = current.filter(({openNow}) => openNow || !onlyOpen);
+  const severalTowns = towns.length > 1;
+  const shown = severalTowns ? matching : numberForMap(matching);
   return (
     <View style={layout.stack}>
-      {towns.length > 1 ? (
+      {severalTowns ? (
         <TownChoice towns={towns} onSearch={onSearch} />
       ) : (
         <PharmacyMap pharmacies={shown} position={position} />
