@@ -9,24 +9,22 @@ import {selectUnsent, syncDocuments} from '../../store/documents/sync';
 
 const RETRY_INTERVAL = 20 * SECOND;
 
-const countWaiting = (state) =>
-  selectUnsent(state).length + state.documents.deletedIds.length;
-
 // Sends what is waiting, whichever screen is open.
 const DocumentSync = () => {
-  const waiting = useSelector(countWaiting);
+  const queue = useSelector((state) => state.documents);
   const offline = useOffline();
   const inFront = useForeground();
   // Marks the list as kept offline before an upload first writes to it.
   useQuery({...documentsQuery, enabled: false});
 
   useEffect(() => {
+    const waiting = selectUnsent(queue).length + queue.deletedIds.length;
     if (waiting && inFront && !offline) {
       syncDocuments();
       const timer = setInterval(syncDocuments, RETRY_INTERVAL);
       return () => clearInterval(timer);
     }
-  }, [waiting, inFront, offline]);
+  }, [queue, inFront, offline]);
   return null;
 };
 

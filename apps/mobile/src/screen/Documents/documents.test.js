@@ -46,11 +46,13 @@ const loseTheAnswer = (request) => {
 };
 
 const press = async (name) => {
-  const buttons = await screen.findAllByRole('button', {name});
+  const buttons = await screen.findAllByLabelText(name);
   await act(async () => {
     fireEvent.press(buttons.at(-1));
   });
 };
+const openCard = async (title) =>
+  fireEvent.press(await screen.findByText(title));
 const type = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 const sync = () => act(syncDocuments);
@@ -79,7 +81,7 @@ test('an upload whose answer was lost is stored once, under its latest title', a
   server.on(UPLOAD, loseTheAnswer);
   await renderApp({route: 'Documents'});
   await add('Losartan');
-  await press(/Losartan/);
+  await openCard('Losartan');
   await press('Rename');
   type('Title', 'Losartan 50 mg');
   await press('Save');
@@ -98,7 +100,7 @@ test('deleting one that seemed unsent deletes it on the server too', async () =>
   await renderApp({route: 'Documents'});
   await add('Losartan');
   expect(stored.size).toBe(1);
-  await press(/Losartan/);
+  await openCard('Losartan');
   await press('Delete');
   await press('Delete');
   await screen.findByText('No documents yet');
@@ -115,7 +117,7 @@ test('a refused one keeps its file, says why, and holds up no other', async () =
   await add('Accepted');
   await waitFor(() => expect(stored.size).toBe(1));
 
-  await press(/Refused/);
+  await openCard('Refused');
   await press('Try again');
   await waitFor(() => expect(stored.size).toBe(2));
 });
@@ -148,7 +150,7 @@ test('a suspended member opens a document once, then shares it offline until sig
   stored.set('1', document('1'));
   server.on('GET /api/documents/1/file', pdfBytes());
   await renderApp({member: {status: 'suspended'}, route: 'Documents'});
-  await press(/Document 1/);
+  await openCard('Document 1');
   await screen.findByTestId('pdf');
   await press('Back');
 
@@ -176,7 +178,7 @@ test('200 documents mount few rows, filter by kind, and admit no more', async ()
   expect(
     (await screen.findAllByText(/^Document \d/)).length,
   ).toBeLessThanOrEqual(20);
-  fireEvent.press(screen.getByRole('radio', {name: 'Certificates'}));
+  fireEvent.press(screen.getByLabelText('Certificates'));
   expect(screen.getByText(/^Document \d/)).toHaveTextContent('Document 150');
   await press('Add document');
   await screen.findByText(/limit of 200 documents/);

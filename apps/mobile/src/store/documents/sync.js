@@ -68,14 +68,15 @@ const sendOrMarkRefused = (document) =>
     store.dispatch(pendingChanged({id: document.id, refusal: {code, details}}));
   });
 
-export const selectUnsent = ({documents}) =>
-  documents.pending.filter(({refusal}) => !refusal);
+export const selectUnsent = ({pending}) =>
+  pending.filter(({refusal}) => !refusal);
 
 // Deletions go first, since they make room under the limit.
 const sendAll = async () => {
   while (token.get()) {
-    const [deletedId] = store.getState().documents.deletedIds;
-    const [document] = selectUnsent(store.getState());
+    const queue = store.getState().documents;
+    const [deletedId] = queue.deletedIds;
+    const [document] = selectUnsent(queue);
     if (deletedId) {
       await sendDeletion(deletedId);
     } else if (document) {
