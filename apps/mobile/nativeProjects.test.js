@@ -66,14 +66,14 @@ const android = () => {
     });
   });
 
-  test("finds notifee's Maven folder and its notification icon", () => {
+  test('gives notifee its Maven folder, its icon and unrenamed classes', () => {
     expect(read('android/build.gradle')).toContain(
       "packageDir('@notifee/react-native'), 'android/libs'",
     );
     expect(
       elements(readXml(`${MAIN}/res/drawable/ic_notification.xml`), 'path'),
     ).toHaveLength(1);
-    expect(appGradle).toContain('shrinkResources = false');
+    expect(appGradle).toContain('minifyEnabled false');
   });
 
   test('keeps data out of backups and transfers', () => {
