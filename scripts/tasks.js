@@ -40,12 +40,16 @@ export const tasks = {
   },
   'test:unit': (args) => nodeTest(args, ['packages/**/*.test.js']),
   'test:server': async (args) => {
-    const everything = ['apps/server/**/*.test.js'];
+    const everything = ['apps/server/src/**/*.test.js'];
     console.log('Server tests on PostgreSQL');
     await withPostgres((env) => nodeTest(args, everything, env));
     console.log('Server tests on PGlite');
     await nodeTest(args, everything, {TEST_DATABASE_URL: ''});
   },
+  'test:system': (args) =>
+    withPostgres((env) =>
+      nodeTest(args, ['apps/server/system/*.test.js'], env),
+    ),
   'test:mobile': (args) => run('jest', args, {cwd: 'apps/mobile'}),
   'test:e2e': async (args) => {
     const CHROMIUM = process.env.CHROMIUM ?? (await requireProgram('chromium'));
@@ -59,6 +63,7 @@ export const tasks = {
       'lint',
       'test:unit',
       'test:server',
+      'test:system',
       'test:mobile',
       'test:e2e',
       'bundle',

@@ -47,7 +47,9 @@ export const startListening = async (args, options) => {
 };
 
 export const startTelehealth = (command, env) =>
-  startListening([BIN, command], {env: {...process.env, PORT: '0', ...env}});
+  startListening([BIN, ...command.split(' ')], {
+    env: {...process.env, PORT: '0', ...env},
+  });
 
 // Signed-in people, made directly and in bulk: {id, loginId, token, threadId}.
 const addMembers = async (context, count) => {
@@ -155,4 +157,11 @@ export const createInstallation = async (postgresUrl) => {
       await remove();
     },
   };
+};
+
+// An installation that ends with the node:test test `t`.
+export const installationFor = async (t) => {
+  const installation = await createInstallation();
+  t.after(installation.stop);
+  return installation;
 };

@@ -21,7 +21,7 @@ export const unpackFolder = async (file, folder, passphrase) => {
   decrypter.addPassphrase(passphrase);
   try {
     const tar = await decrypter.decrypt(Readable.toWeb(createReadStream(file)));
-    await pipeline(tar, extract({cwd: folder, strict: true}));
+    await extract({input: tar, cwd: folder, strict: true});
   } catch (error) {
     throw error.syscall
       ? error

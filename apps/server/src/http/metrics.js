@@ -95,8 +95,8 @@ export const serveMetrics = (app, context, sockets) => {
     ),
   );
   const {metricsPort, metricsHost} = context.settings;
-  app.addHook('onReady', () =>
-    once(server.listen(metricsPort, metricsHost), 'listening'),
-  );
+  app.addHook('onReady', async () => {
+    await once(server.listen(metricsPort, metricsHost), 'listening');
+  });
   app.addHook('onClose', async () => server.close().closeAllConnections());
 };
