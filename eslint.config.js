@@ -76,7 +76,13 @@ export default [
     files: ['e2e/**'],
     rules: {'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off'},
   },
-  {files: ['apps/console/**'], rules: {'react-native/no-inline-styles': 'off'}},
+  {
+    files: ['apps/console/**'],
+    rules: {
+      'react-native/no-inline-styles': 'off',
+      'react/no-unstable-nested-components': ['warn', {allowAsProps: true}],
+    },
+  },
 
   forbid(['apps/*/src/**', 'packages/client/src/**']),
   forbid(['packages/rules/src/**'], {

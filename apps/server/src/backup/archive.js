@@ -11,7 +11,7 @@ export const packFolder = async (folder, file, passphrase) => {
   encrypter.setPassphrase(passphrase);
   const tar = create({cwd: folder, portable: true, strict: true}, ['.']);
   await pipeline(
-    await encrypter.encrypt(ReadableStream.from(tar)),
+    await encrypter.encrypt(tar),
     createWriteStream(file, {mode: 0o600, flush: true}),
   );
 };
