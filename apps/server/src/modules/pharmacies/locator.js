@@ -41,13 +41,11 @@ const placesNamed = ({name, state}, ending = '') => {
 // Likeliest first. "Aracatu BA" is not Araçatuba, yet "sao pa" is on its way to São Paulo.
 const readingsOf = (text) => {
   const stated = withState(text);
-  // After a comma, a state is nothing else.
-  const plain = stated.some(({name}) => name.endsWith(','))
-    ? []
-    : [{name: text}];
   return [
-    ...[...stated, ...plain].flatMap((reading) => placesNamed(reading)),
-    ...[...plain, ...stated].flatMap((reading) => placesNamed(reading, '%')),
+    ...[...stated, {name: text}].flatMap((reading) => placesNamed(reading)),
+    ...[{name: text}, ...stated].flatMap((reading) =>
+      placesNamed(reading, '%'),
+    ),
   ];
 };
 
