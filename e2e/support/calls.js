@@ -1,12 +1,11 @@
 import {expect} from '../fixtures.js';
-import {goOnDuty, signInAtConsole} from './console.js';
+import {goOnDuty, openConsole} from './console.js';
 import {button} from './phone.js';
 
 export const MARIA = 'Maria Aparecida Souza';
 
 export const openConsoleOnDuty = async ({open, server}, role) => {
-  const page = await open('/console/');
-  await signInAtConsole(page, server.url, role);
+  const page = await openConsole({open, server}, role);
   await goOnDuty(page);
   return page;
 };

@@ -9,7 +9,7 @@ import {toastProblem} from '../utils/problems';
 // Starts a call of this kind and shows it; one already live is shown instead.
 // `prepare` resolves to how the devices start, or to nothing to back out.
 // `request` asks the server for the Call.
-export const useStartCall = (kind, {prepare, request}) => {
+export const useStartCall = (kind, {prepare, request, onStarted}) => {
   const {t} = useTranslation();
   const store = useStore();
   const {mutate, isPending} = useMutation({
@@ -23,6 +23,7 @@ export const useStartCall = (kind, {prepare, request}) => {
       const devices = await prepare();
       if (devices) {
         store.dispatch(callRequested({call: await request(), devices}));
+        onStarted?.();
         showCall();
       }
     },

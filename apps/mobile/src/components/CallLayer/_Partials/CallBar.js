@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
 import {SPACE} from '../../../assets/styles/variables';
+import {useIsBookedCall} from '../../../hook/useSessions';
 import {hangUp} from '../../../store/call/actions';
 import {showCall} from '../../../utils/careNavigation';
 import {Icon, Text, Touchable} from '../../Common';
@@ -14,16 +15,17 @@ const useStyles = makeStyles(({colors}) => ({
   summary: {paddingVertical: SPACE.sm},
 }));
 
-const summaryKey = (call, phase) => {
+const summaryKey = (phase, booked) => {
   if (phase !== 'waiting') {
     return phase === 'ringing' ? 'call.ready' : 'call.with';
   }
-  return call.booked ? 'call.waitingRoom' : 'call.inQueue';
+  return booked ? 'call.waitingRoom' : 'call.inQueue';
 };
 
 const CallBar = ({call, phase}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const booked = useIsBookedCall(call);
   const {bottom} = useSafeAreaInsets();
   return (
     <View style={[layout.row, styles.bar, {paddingBottom: bottom}]}>
@@ -36,7 +38,7 @@ const CallBar = ({call, phase}) => {
         />
         <View style={layout.fill}>
           <Text variant="strong" color="white" maxFontSizeMultiplier={1.4}>
-            {t(summaryKey(call, phase), {
+            {t(summaryKey(phase, booked), {
               name: call.staff?.name,
               position: call.queuePos,
             })}

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {refusalToJoin} from '@telehealth/rules/sessions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
@@ -11,10 +12,16 @@ import {
 } from '../../../components/Common';
 import ServiceLine from '../../../components/ServiceLine';
 import {useCareCall} from '../../../hook/useCareCall';
+import {useIsBookedCall, useSession} from '../../../hook/useSessions';
+import {serverNow} from '../../../services/clock';
 import {showCareChat} from '../../../utils/careNavigation';
+import {CARE_ROUTES} from '../../../variables/careRoutes';
 import {ROUTES} from '../../../variables/routes';
 
-const Ended = () => {
+// A session stays open after its call, in case that ended by accident.
+const Ended = ({call}) => {
+  const session = useSession(call.sessionId);
+  const canRejoin = session && !refusalToJoin(session, serverNow());
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -25,6 +32,17 @@ const Ended = () => {
         title={t('call.openRecord')}
         onPress={() => navigation.replace(ROUTES.RECORD)}
       />
+      {canRejoin ? (
+        <Button
+          variant="text"
+          title={t('session.rejoin')}
+          onPress={() =>
+            navigation.replace(CARE_ROUTES.DEVICE_CHECK, {
+              sessionId: session.id,
+            })
+          }
+        />
+      ) : null}
     </View>
   );
 };
@@ -57,7 +75,9 @@ const Unanswered = ({kind}) => {
 };
 
 // `phase` is 'ended', 'missed', or 'cancelled' by the service.
-const Over = ({call: {kind, booked}, phase}) => {
+const Over = ({call, phase}) => {
+  const {kind} = call;
+  const booked = useIsBookedCall(call);
   const {t} = useTranslation();
   const ended = phase === 'ended';
   const outcome = booked && !ended ? 'cancelled' : phase;
@@ -76,7 +96,7 @@ const Over = ({call: {kind, booked}, phase}) => {
           {t(`call.${kind}.${outcome}Hint`)}
         </Text>
       </View>
-      {ended ? <Ended /> : <Unanswered kind={kind} />}
+      {ended ? <Ended call={call} /> : <Unanswered kind={kind} />}
     </Screen>
   );
 };

@@ -11,6 +11,7 @@ import {
 } from '../../../components/Common';
 import DutyStatus from '../../../components/DutyStatus';
 import OtherHelp from '../../../components/OtherHelp';
+import {useIsBookedCall} from '../../../hook/useSessions';
 import {hangUp} from '../../../store/call/actions';
 import ChatButton from './ChatButton';
 
@@ -29,7 +30,8 @@ const useStyles = makeStyles(({colors}) => ({
 const Waiting = ({call}) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {kind, booked, queuePos: position} = call;
+  const {kind, queuePos: position} = call;
+  const booked = useIsBookedCall(call);
   const place =
     position === 1 ? t('call.youAreNext') : t('call.position', {position});
   return (

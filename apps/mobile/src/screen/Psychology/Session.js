@@ -1,0 +1,113 @@
+import {LET_DOWN_REASONS, isLiveSession} from '@telehealth/rules/sessions';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import layout from '../../assets/styles/partials/layout';
+import {
+  Button,
+  Loading,
+  Notice,
+  Screen,
+  Text,
+  useWhenActive,
+} from '../../components/Common';
+import {useSession} from '../../hook/useSessions';
+import {useTalkNow} from '../../hook/useTalkNow';
+import {serverNow} from '../../services/clock';
+import {addToCalendar} from '../../services/device/calendar';
+import {showChatOf} from '../../utils/careNavigation';
+import {toast} from '../../utils/feedback';
+import {formatDay, formatTime} from '../../utils/format';
+import {credentialsOf} from '../../utils/people';
+import {calendarEventOf} from '../../utils/sessions';
+import {CARE_ROUTES} from '../../variables/careRoutes';
+import {ROUTES} from '../../variables/routes';
+import SessionActions from './_Partials/SessionActions';
+import SessionCard from './_Partials/SessionCard';
+
+const Cancellation = ({session: {cancelReason, cancelNote}}) => {
+  const {t} = useTranslation();
+  const {start, starting} = useTalkNow();
+  const talkNow = useWhenActive()(start);
+  const letDown = LET_DOWN_REASONS.includes(cancelReason);
+  return (
+    <Notice
+      tone="warning"
+      title={t(`session.reason.${cancelReason}`)}
+      action={
+        letDown && (
+          <>
+            <Button
+              title={t('psychology.talkNow')}
+              loading={starting}
+              onPress={talkNow}
+            />
+            <Text variant="caption">{t('psychology.disclaimer')}</Text>
+          </>
+        )
+      }>
+      {cancelNote}
+    </Notice>
+  );
+};
+
+const Details = ({session, navigation}) => {
+  const {t} = useTranslation();
+  const {state, startsAt, endsAt, psychologist, threadId} = session;
+  const live = isLiveSession(session);
+  const saveDate = () =>
+    addToCalendar(
+      calendarEventOf(session, t('session.calendarTitle'), serverNow()),
+    ).catch(() => toast(t('session.noCalendar')));
+  const link = (icon, key, onPress) => (
+    <Button variant="outline" icon={icon} title={t(key)} onPress={onPress} />
+  );
+  return (
+    <>
+      <View style={layout.stack}>
+        <SessionCard plain session={session} />
+        <View>
+          <Text>
+            {t('session.span', {
+              day: formatDay(startsAt),
+              from: formatTime(startsAt),
+              to: formatTime(endsAt),
+            })}
+          </Text>
+          {psychologist && (
+            <Text color="muted">{credentialsOf(psychologist)}</Text>
+          )}
+        </View>
+      </View>
+      {state === 'cancelled' && <Cancellation session={session} />}
+      <View style={layout.stack}>
+        {live && <SessionActions full session={session} />}
+        {state === 'confirmed' &&
+          link('calendar-export', 'session.addToCalendar', saveDate)}
+        {threadId &&
+          link('chat', 'chat.psychology.title', () =>
+            showChatOf({kind: 'psychology', threadId}),
+          )}
+        {state === 'done' &&
+          link('clipboard-text', 'call.openRecord', () =>
+            navigation.navigate(ROUTES.RECORD),
+          )}
+        {!live &&
+          link('calendar-plus', 'book.title', () =>
+            navigation.navigate(CARE_ROUTES.BOOK_SESSION),
+          )}
+      </View>
+    </>
+  );
+};
+
+const Session = ({navigation, route: {params}}) => {
+  const {t} = useTranslation();
+  const session = useSession(params.id);
+  return (
+    <Screen title={t('session.title')}>
+      {session ? <Details {...{session, navigation}} /> : <Loading />}
+    </Screen>
+  );
+};
+
+export default Session;

@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import layout from '../../../assets/styles/partials/layout';
+import {Button, Text} from '../../../components/Common';
+import DutyStatus from '../../../components/DutyStatus';
+import {useTalkNow} from '../../../hook/useTalkNow';
+
+const TalkNow = () => {
+  const {t} = useTranslation();
+  const {start, starting} = useTalkNow();
+  return (
+    <View style={layout.stack}>
+      <Text role="heading" aria-level={2} variant="title">
+        {t('psychology.needToTalk')}
+      </Text>
+      <DutyStatus kind="psychology" />
+      <Button
+        icon="video"
+        title={t('psychology.talkNow')}
+        loading={starting}
+        onPress={start}
+      />
+      <Text variant="caption">{t('psychology.disclaimer')}</Text>
+    </View>
+  );
+};
+
+export default TalkNow;

@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  EmergencyNumbers,
+  ListRow,
+  MembershipInactive,
+  Screen,
+} from '../../components/Common';
+import OtherHelp from '../../components/OtherHelp';
+import {useMember} from '../../hook/useAccount';
+import {usePersonal, useSessions} from '../../hook/useSessions';
+import {CARE_ROUTES} from '../../variables/careRoutes';
+import TalkNow from './_Partials/TalkNow';
+import Upcoming from './_Partials/Upcoming';
+
+const Psychology = ({navigation}) => {
+  const {t} = useTranslation();
+  const sessions = useSessions();
+  const contact = usePersonal().data?.emergencyContact;
+  const active = (useMember()?.status ?? 'active') === 'active';
+  const row = (route, icon, key, subtitle = t(`${key}.hint`)) => (
+    <ListRow
+      icon={icon}
+      title={t(`${key}.title`)}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
+
+  // The safety plan stays within reach whatever the membership.
+  return (
+    <Screen
+      title={t('psychology.title')}
+      onRefresh={sessions.refetch}
+      footer={active && <OtherHelp />}>
+      {active ? (
+        <>
+          <TalkNow />
+          <Upcoming query={sessions} />
+        </>
+      ) : (
+        <MembershipInactive />
+      )}
+      <View>
+        {row(CARE_ROUTES.SAFETY_PLAN, 'lifebuoy', 'safetyPlan')}
+        {row(
+          CARE_ROUTES.EMERGENCY_CONTACT,
+          'account-heart',
+          'emergencyContact',
+          contact?.name,
+        )}
+        {row(CARE_ROUTES.SESSIONS, 'calendar-month', 'sessions')}
+        {row(CARE_ROUTES.DEVICE_CHECK, 'video-check', 'deviceCheck')}
+        {row(CARE_ROUTES.CONSENT, 'file-sign', 'consent')}
+      </View>
+      {active && <EmergencyNumbers />}
+    </Screen>
+  );
+};
+
+export default Psychology;
