@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import {listenTo} from '../services/socket';
-import {disclaimersForgotten, queueMoved} from '../store/call';
+import {queueMoved, signInEnded} from '../store/call';
 import {noteCall, recordDisclaimers, refreshCalls} from '../store/call/actions';
 import {useForeground} from './useForeground';
 
@@ -21,7 +21,7 @@ export const useCallUpdates = () => {
     });
     return () => {
       stop();
-      dispatch(disclaimersForgotten());
+      dispatch(signInEnded());
     };
   }, [dispatch]);
 

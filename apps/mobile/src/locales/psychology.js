@@ -3,7 +3,7 @@ export default {
     psychology: {
       title: 'Psychology',
       hint: 'Talk to someone now, or book a session',
-      next: 'Next session: {{day}}, {{time}}',
+      next: 'Next session · {{day}}, {{time}}',
       needToTalk: 'Need to talk?',
       talkNow: 'Talk now',
       disclaimer:
@@ -56,6 +56,7 @@ export default {
     },
     book: {
       title: 'Book a session',
+      short: 'Book',
       moveTitle: 'Reschedule',
       keepsOld: 'You keep your time ({{when}}) until the new one is yours.',
       withWhom: 'With whom',
@@ -138,7 +139,7 @@ export default {
     psychology: {
       title: 'Psicologia',
       hint: 'Fale com alguém agora ou agende uma sessão',
-      next: 'Próxima sessão: {{day}}, {{time}}',
+      next: 'Próxima sessão · {{day}}, {{time}}',
       needToTalk: 'Precisa conversar?',
       talkNow: 'Falar agora',
       disclaimer:
@@ -191,6 +192,7 @@ export default {
     },
     book: {
       title: 'Agendar sessão',
+      short: 'Agendar',
       moveTitle: 'Remarcar',
       keepsOld:
         'Seu horário ({{when}}) continua seu até você conseguir o novo.',

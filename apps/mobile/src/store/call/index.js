@@ -59,9 +59,7 @@ const slice = createSlice({
     disclaimerMoved: (state, {payload: {channel, step}}) => {
       state.disclaimers[channel] = step;
     },
-    disclaimersForgotten: (state) => {
-      state.disclaimers = {};
-    },
+    signInEnded: () => initialState,
   },
 });
 
@@ -86,6 +84,6 @@ export const {
   callLeft,
   speakerChosen,
   disclaimerMoved,
-  disclaimersForgotten,
+  signInEnded,
 } = slice.actions;
 export default slice.reducer;

@@ -48,6 +48,7 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   stamp: {justifyContent: 'flex-end', gap: SPACE.xs},
+  notSent: {paddingRight: SPACE.sm},
   failure: {justifyContent: 'flex-end', gap: 0},
 }));
 
@@ -70,7 +71,7 @@ const Failure = ({chat, message: {id, refusal}}) => {
         </Text>
       ) : null}
       <View style={[layout.wrap, styles.failure]}>
-        <Text variant="strong" color="danger">
+        <Text variant="label" color="danger" style={styles.notSent}>
           {t('chat.state.failed')}
         </Text>
         <Button

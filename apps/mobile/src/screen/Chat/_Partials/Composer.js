@@ -34,6 +34,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderWidth: 1.5,
     borderRadius: RADIUS.control,
     borderColor: colors.muted,
+    outlineColor: colors.accent,
     fontFamily: FONT.regular,
     fontSize: FONT_SIZE.lg,
     color: colors.text,

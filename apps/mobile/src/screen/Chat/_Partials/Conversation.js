@@ -1,11 +1,13 @@
 import {isOffline} from '@telehealth/client/api';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
+import {SPACE} from '../../../assets/styles/variables';
 import {EmptyState, QueryState, Screen} from '../../../components/Common';
+import OtherHelp from '../../../components/OtherHelp';
 import {useChat} from '../../../hook/useChat';
 import {credentialsOf} from '../../../utils/people';
 import Composer from './Composer';
@@ -14,6 +16,7 @@ import StatusLine from './StatusLine';
 
 const useStyles = makeStyles(({colors}) => ({
   ground: {flex: 1, backgroundColor: colors.surface},
+  help: {padding: SPACE.xs},
   blank: {flexGrow: 1},
 }));
 
@@ -39,6 +42,11 @@ const Conversation = ({kind, threadId}) => {
       scroll={false}
       title={owner ? owner.name : t(`chat.${kind}.title`)}
       subtitle={owner ? credentialsOf(owner) : t(`chat.${kind}.subtitle`)}>
+      {!isCare && !owner && !isOver && (
+        <View style={styles.help}>
+          <OtherHelp />
+        </View>
+      )}
       <KeyboardAvoidingView
         automaticOffset
         behavior="padding"

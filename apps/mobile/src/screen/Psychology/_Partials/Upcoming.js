@@ -16,9 +16,9 @@ const Upcoming = ({query}) => {
   const navigation = useNavigation();
   const {upcoming} = splitSessions(query.data ?? [], useNow());
   const next = upcoming.find(isLiveSession);
-  const seeAll = {
-    title: t('common.seeAll'),
-    onPress: () => navigation.navigate(CARE_ROUTES.SESSIONS),
+  const book = {
+    title: t('book.title'),
+    onPress: () => navigation.navigate(CARE_ROUTES.BOOK_SESSION),
   };
   const list = upcoming.slice(0, MOST_SHOWN).map((session) => (
     <Fragment key={session.id}>
@@ -26,21 +26,26 @@ const Upcoming = ({query}) => {
       {session === next && <SessionActions session={session} />}
     </Fragment>
   ));
+  const none = (
+    <>
+      <Text color="muted">{t('psychology.none')}</Text>
+      <Button variant="outline" icon="calendar-plus" {...book} />
+    </>
+  );
   return (
     <Section
       title={t('psychology.upcoming')}
-      action={upcoming.length > MOST_SHOWN && seeAll}>
-      <QueryState query={query}>
-        {() =>
-          list.length ? list : <Text color="muted">{t('psychology.none')}</Text>
-        }
-      </QueryState>
-      <Button
-        variant="outline"
-        icon="calendar-plus"
-        title={t('book.title')}
-        onPress={() => navigation.navigate(CARE_ROUTES.BOOK_SESSION)}
-      />
+      action={
+        list.length > 0 && {...book, title: t('book.short'), icon: 'plus'}
+      }>
+      <QueryState query={query}>{() => (list.length ? list : none)}</QueryState>
+      {upcoming.length > MOST_SHOWN && (
+        <Button
+          variant="text"
+          title={t('common.seeAll')}
+          onPress={() => navigation.navigate(CARE_ROUTES.SESSIONS)}
+        />
+      )}
     </Section>
   );
 };
