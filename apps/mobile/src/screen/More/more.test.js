@@ -1,7 +1,7 @@
 import {Problem} from '@telehealth/rules/problems';
 import {screen} from '@testing-library/react-native';
 import {expectText, fillIn, press, renderApp} from '../../../testing/render';
-import {server} from '../../../testing/server';
+import {MEMBER, server} from '../../../testing/server';
 import alarms from '../../areas/alarms';
 import documents from '../../areas/documents';
 import {ROUTES} from '../../variables/routes';
@@ -67,4 +67,37 @@ test('the invitation to confirm a recovery e-mail can be put off', async () => {
   expect(
     screen.queryByText('Confirm e-mail', {includeHiddenElements: true}),
   ).toBeNull();
+});
+
+test('a recovery e-mail counts only once its code is right', async () => {
+  server.on('POST /api/me/recovery-email', '');
+  server.on('POST /api/me/recovery-email/confirm', ({body}) =>
+    body.code === '123456' ? '' : new Problem('wrong_code'),
+  );
+  await renderApp({member: {recoveryEmail: null}});
+  await press('Confirm e-mail');
+  await fillIn({'Your password in this app': 'a-password'});
+  await press('Send code');
+  await fillIn({'6-digit code': '000000'});
+  await press('Confirm');
+  await expectText('This code is wrong or has expired');
+  await fillIn({'6-digit code': '123 456'});
+  await press('Confirm');
+  await expectText('Recovery e-mail confirmed');
+});
+
+test('deletion is requested only after a confirmation, and can be withdrawn', async () => {
+  const route = 'POST /api/me/deletion-request';
+  server.on(route, () => {
+    server.on('GET /api/me', {
+      ...MEMBER,
+      deletionRequestedAt: '2027-01-06T15:00:00Z',
+    });
+  });
+  await renderApp({route: ROUTES.MY_DATA});
+  await press('Request account deletion');
+  await expectText(/it cannot be undone/);
+  expect(server.sentTo(route)).toEqual([]);
+  await press('Send request');
+  await expectText('Withdraw the request');
 });

@@ -117,3 +117,30 @@ test('going back asks before it drops what was typed', async () => {
   await press('Discard');
   await expectText('No vaccines recorded');
 });
+
+test('My Health shows who read the record', async () => {
+  server.on(`${RECORD}-reads`, {
+    items: [
+      {
+        id: '1',
+        reader: NURSE,
+        subject: 'documents',
+        readAt: '2027-01-05T15:00:00Z',
+      },
+    ],
+  });
+  await renderApp();
+  await press('My Health', 'tab');
+  await press(/Who read my record/);
+  await expectText('Nurse · COREN-SP 1');
+  await expectText(/^Opened your documents at/);
+});
+
+test('a record that breaks its screen leaves the emergency numbers and a way back', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await openRecord({contacts: [contact('1', {addenda: null})]});
+  await expectText('SAMU 192');
+  await press('Try again');
+  await expectText('Hello, Maria');
+  logged.mockRestore();
+});

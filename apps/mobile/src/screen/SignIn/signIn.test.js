@@ -110,3 +110,20 @@ test('a version that is too old asks for an update, and still shows the card', a
   await press(/Member card/);
   await expectText('7001 0002 0003 0004');
 });
+
+test('a forgotten password is reset for the login typed on Sign-in', async () => {
+  server.on('POST /api/auth/forgot-password', '');
+  server.on('POST /api/auth/reset-password', {token: 'new-token'});
+  await renderApp({member: null});
+  await fillIn({'CPF or e-mail': '529.982.247-25'});
+  await press('Forgot password');
+  await press('Send code');
+  await fillIn({'6-digit code': '123456', 'New password': 'long enough'});
+  await press('Save password and sign in');
+  await expectText('Hello, Maria');
+  expect(server.sentTo('POST /api/auth/reset-password')[0].body).toEqual({
+    login: '52998224725',
+    code: '123456',
+    password: 'long enough',
+  });
+});
