@@ -2,7 +2,6 @@ import {CARD} from './testing/server';
 
 const HEAVY_LIBRARIES = [
   'react-native-webrtc',
-  'react-native-incall-manager',
   'react-native-pdf',
   'react-native-maps',
   'react-native-video',
