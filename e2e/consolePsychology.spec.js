@@ -99,7 +99,7 @@ test('a booked session drops, is rejoined, and ends with its summary', async ({
     joinAsMaria(),
     button(page, 'Accept call').click(),
   ]);
-  await expect(button(page, 'Hang up')).toBeVisible();
+  await expect(page.getByLabel('Your camera')).toBeVisible();
   await expect(
     page.getByRole('region', {name: 'Emergency contact'}),
   ).toContainText('Lúcia Souza');

@@ -54,7 +54,10 @@ test('a nurse finds a caller, logs the call and writes in the record', async ({
 
   await page.getByRole('tab', {name: 'Documents'}).click();
   await button(page, 'View: Receita da pressão').click();
-  await expect(dialog.getByRole('img')).toHaveJSProperty('naturalWidth', 600);
+  await expect(dialog.getByAltText('Receita')).toHaveJSProperty(
+    'naturalWidth',
+    600,
+  );
   await page.keyboard.press('Escape');
   const reads = await maria.get(`/api/members/${maria.id}/record-reads`);
   expect(reads.items[0]).toMatchObject({

@@ -3,6 +3,7 @@ import {IconChevronDown, IconLock, IconLogout} from '@tabler/icons-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../components/Dialog.jsx';
+import {useDesk} from '../desk/context.js';
 import {useMe} from '../hooks/useMe.js';
 import {signOut} from '../services/api.js';
 import {hasUnsentWork} from '../services/tabStorage.js';
@@ -10,6 +11,7 @@ import {hasUnsentWork} from '../services/tabStorage.js';
 export const AccountMenu = ({onLock}) => {
   const {t} = useTranslation();
   const me = useMe();
+  const inCall = Boolean(useDesk()?.line.call);
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -29,10 +31,11 @@ export const AccountMenu = ({onLock}) => {
           )}
           <Menu.Item
             leftSection={<IconLogout size={18} />}
+            disabled={inCall}
             onClick={() =>
               me.onDuty || hasUnsentWork() ? setAsking(true) : signOut()
             }>
-            {t('shell.signOut')}
+            {t(inCall ? 'shell.signOutAfterCall' : 'shell.signOut')}
           </Menu.Item>
         </Menu.Dropdown>
       </Menu>

@@ -4,7 +4,7 @@ import {
   MESSAGE_MAX_LENGTH,
   PHOTO_MAX_BYTES,
 } from '@telehealth/rules/schemas/care';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton.jsx';
 import {readDraft, saveDraft} from '../../services/tabStorage.js';
@@ -36,6 +36,13 @@ export const Composer = ({chat, memberName}) => {
   const problem = problemWith(text, photo);
   const ready = Boolean(text.trim() || photo) && !problem;
   const label = t('chat.messageTo', {name: memberName});
+
+  // A chat that loads late must not catch what is being typed in the notes.
+  useEffect(() => {
+    if (!document.activeElement.matches('textarea, input[type=text]')) {
+      field.current.focus();
+    }
+  }, []);
 
   const write = (typed) => {
     setText(typed);
@@ -95,7 +102,6 @@ export const Composer = ({chat, memberName}) => {
           flex={1}
           size="md"
           autosize
-          autoFocus
           maxRows={6}
           aria-label={label}
           placeholder={label}

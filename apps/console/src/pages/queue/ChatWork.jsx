@@ -1,12 +1,15 @@
 import {Button, Paper, Text} from '@mantine/core';
 import {IconLock} from '@tabler/icons-react';
+import {isLiveSession} from '@telehealth/rules/sessions';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useNavigate} from 'react-router';
+import {Link, useNavigate} from 'react-router';
 import {Empty} from '../../components/QueryState.jsx';
 import {ChatPanel} from '../../desk/chat/ChatPanel.jsx';
 import {chatDraftKey} from '../../desk/chat/Composer.jsx';
 import {useChat} from '../../desk/chat/useChat.js';
+import {useSessions} from '../../desk/session/queries.js';
+import {sessionPath} from '../../desk/session/sessions.js';
 import {summaryDraftKey, SummaryForm} from '../../desk/SummaryForm.jsx';
 import {useTakeWork} from '../../desk/useTakeWork.js';
 import {useStore} from '../../hooks/useStore.js';
@@ -39,6 +42,10 @@ const ReadableChat = ({item}) => {
   const navigate = useNavigate();
   const {work: thread, waiting} = item;
   const chat = useChat(thread.id);
+  // A live session's chat ends with the session.
+  const session = useSessions().data?.find(
+    (each) => each.threadId === thread.id && isLiveSession(each),
+  );
   const hasUnsent = useStore(chat).unsent.length > 0;
   const draftKey = summaryDraftKey(thread.memberId, 'chat');
   // 'drafted' shows an earlier draft without taking the focus from the reply.
@@ -67,19 +74,26 @@ const ReadableChat = ({item}) => {
     <Work
       item={item}
       actions={
-        !waiting && (
-          <>
-            <HandOverMenu thread={thread} disabled={hasUnsent} />
-            <Button
-              variant="outline"
-              aria-expanded={Boolean(closing)}
-              onClick={() => setClosing(!closing && 'asked')}>
-              {t('chat.close')}
-            </Button>
-          </>
+        session ? (
+          <Button component={Link} to={sessionPath(session)} variant="outline">
+            {t('chat.toSession')}
+          </Button>
+        ) : (
+          !waiting && (
+            <>
+              <HandOverMenu thread={thread} disabled={hasUnsent} />
+              <Button
+                variant="outline"
+                aria-expanded={Boolean(closing)}
+                onClick={() => setClosing(!closing && 'asked')}>
+                {t('chat.close')}
+              </Button>
+            </>
+          )
         )
       }
       aside={
+        !session &&
         !waiting &&
         closing && (
           <Paper bg="var(--wash)" p="sm">

@@ -18,6 +18,7 @@ import {LATE_AFTER_MS} from '../../desk/queueItems.js';
 import {useStore} from '../../hooks/useStore.js';
 import {readDraft} from '../../services/tabStorage.js';
 import {NextSessions} from './NextSessions.jsx';
+import {Undelivered} from './Undelivered.jsx';
 
 const ICONS = {
   chat: IconMessage,
@@ -95,6 +96,7 @@ export const QueueList = ({items: all, onTakeNext, taking}) => {
           {t('queue.takeNext')}
         </Button>
       </Group>
+      <Undelivered />
       {sections.length === 0 && (
         <Text c="dimmed" p="md">
           {t('queue.empty')}

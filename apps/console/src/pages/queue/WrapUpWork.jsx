@@ -14,7 +14,9 @@ export const WrapUpWork = ({item}) => {
     <Work item={item}>
       <Stack p="lg">
         <Text>{t(sessionId ? 'session.wrapUpHelp' : 'queue.wrapUpHelp')}</Text>
+        {/* The member may hang up while private notes are being typed. */}
         <SummaryForm
+          autoFocus={!sessionId}
           draftKey={summaryDraftKey(memberId, channel)}
           submitLabel={t('queue.sign')}
           submit={(notes) => api.post(`/api/contacts/${id}/summary`, notes)}
