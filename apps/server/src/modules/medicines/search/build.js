@@ -8,6 +8,7 @@ import {
   fieldsByWord,
 } from './fields.js';
 import {soundOf} from './spelling.js';
+import {createTrie} from './trie.js';
 import {codeKey, isNumber, isTelling, wordsOf} from './words.js';
 
 const SLICE_MS = 5;
@@ -36,10 +37,18 @@ const inSlices = async (items, work) => {
 const addWords = (index, row, fields) => {
   for (const [text, field] of fields) {
     if (!index.words.has(text)) {
-      index.words.set(text, {id: index.words.size, text, rows: [], inNames: 0});
+      index.words.set(text, {
+        id: index.words.size,
+        text,
+        rows: [],
+        detailRows: [],
+        inNames: 0,
+      });
     }
     const word = index.words.get(text);
-    word.rows.push(row * FIELD_SLOTS + field);
+    (field === FIELDS.detail ? word.detailRows : word.rows).push(
+      row * FIELD_SLOTS + field,
+    );
     word.inNames += field <= FIELDS.ingredient ? 1 : 0;
     index.rowWords.push(word.id * FIELD_SLOTS + field);
   }
@@ -61,11 +70,10 @@ const addRow = (index, medicine, analyse) => {
     }),
   );
   // Plain products come before combinations and line extensions.
-  index.extras.push(
+  index.extras[row] =
     Math.min(name.filter(isTelling).length, 3) +
-      Math.min(analyse.ingredients(medicine.activeIngredient).length, 2),
-  );
-  index.active.push(medicine.active);
+    Math.min(analyse.ingredients(medicine.activeIngredient).length, 2);
+  index.active[row] = medicine.active;
   index.rowsById.set(medicine.id, row);
   const codes = [...medicine.barcodes, medicine.ggrem].filter(Boolean);
   new Set(codes.map(codeKey)).forEach((code) =>
@@ -103,8 +111,8 @@ const inDisplayOrder = async (medicines, analyse) => {
 export const buildIndex = async (medicines) => {
   const index = {
     medicines: [],
-    active: [],
-    extras: [],
+    active: new Uint8Array(medicines.length),
+    extras: new Uint8Array(medicines.length),
     words: new Map(),
     rowWords: [],
     rowStarts: [0],
@@ -112,6 +120,9 @@ export const buildIndex = async (medicines) => {
     rowsByCode: new Map(),
     rowsByEquivalence: new Map(),
     wordsBySound: new Map(),
+    numbers: createTrie(),
+    spellings: createTrie(),
+    sounds: createTrie(),
   };
   const analyse = {
     name: once(fold),
@@ -127,9 +138,9 @@ export const buildIndex = async (medicines) => {
       addTo(index.wordsBySound, soundOf(word.text), word);
     }
   });
-  index.sortedWords = [...index.words.keys()].sort();
-  index.sortedLetterWords = index.sortedWords.filter((text) => !isNumber(text));
-  await nextTurn();
-  index.sortedSounds = [...index.wordsBySound.keys()].sort();
+  await inSlices([...index.words.keys()].sort(), (text) =>
+    (isNumber(text) ? index.numbers : index.spellings).add(text),
+  );
+  await inSlices([...index.wordsBySound.keys()].sort(), index.sounds.add);
   return index;
 };

@@ -32,11 +32,13 @@ function* attempts(index, terms, match) {
   if (second && !isNumber(first) && !isNumber(second)) {
     yield {terms: [first + second, ...rest].map(match.exact), near: true};
   }
+  yield {terms: terms.map(match.close), near: true};
   yield {terms: terms.map(match.near), near: true};
   // A strength that isn't made, or a prescription's "tomar 1 ao dia".
   const shorter = [...terms];
   while (shorter.pop() && shorter.some(mayNameAMedicine(index))) {
     yield {terms: shorter.map(match.exact), near: true};
+    yield {terms: shorter.map(match.close), near: true};
     yield {terms: shorter.map(match.near), near: true};
   }
 }

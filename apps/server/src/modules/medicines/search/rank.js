@@ -4,67 +4,90 @@ import {FIELDS, FIELD_SLOTS} from './fields.js';
 const FIELD_COSTS = [0, 3, 6, 0, 16];
 const NONE = 0xffff;
 
-// Finds the rows that hold a match for every term, with a cost for each. Its
-// working arrays are reused, as a search runs to its end without yielding.
-export const createRanker = (index) => {
-  const {rowWords, rowStarts, extras, active} = index;
-  const rowCosts = new Uint16Array(active.length).fill(NONE);
-  const named = new Uint8Array(active.length);
-  const wordCosts = new Uint16Array(index.words.size).fill(NONE);
+// Finds the rows that hold a match for every term, with a cost for each. Two
+// letters can match a tenth of the catalogue, so it works in plain loops over
+// arrays that are allocated once; a search runs to its end without yielding.
+export const createRanker = ({words, rowWords, rowStarts, extras, active}) => {
+  const size = active.length;
+  const candidates = new Uint32Array(size);
+  const results = new Float64Array(size);
+  const rowCosts = new Uint16Array(size).fill(NONE);
+  const named = new Uint8Array(size);
+  const wordCosts = new Uint16Array(words.size).fill(NONE);
+  let count = 0;
 
-  const gather = ({matches}) => {
-    const rows = [];
-    for (const {word, cost} of matches) {
-      for (const entry of word.rows) {
-        const field = entry % FIELD_SLOTS;
-        const row = (entry - field) / FIELD_SLOTS;
-        if (rowCosts[row] === NONE) {
-          rows.push(row);
-          named[row] = 0;
-        }
-        rowCosts[row] = Math.min(rowCosts[row], cost + FIELD_COSTS[field]);
+  const gather = (entries, cost) => {
+    for (let at = 0; at < entries.length; at++) {
+      const row = Math.floor(entries[at] / FIELD_SLOTS);
+      const field = entries[at] % FIELD_SLOTS;
+      if (rowCosts[row] === NONE) {
+        candidates[count++] = row;
+      }
+      rowCosts[row] = Math.min(rowCosts[row], cost + FIELD_COSTS[field]);
+      if (field !== FIELDS.detail) {
+        named[row] = 1;
+      }
+    }
+  };
+
+  // Adds a further term's cost to a row, which becomes NONE if it lacks the term.
+  const addCost = (row) => {
+    let best = NONE;
+    for (let at = rowStarts[row]; at < rowStarts[row + 1]; at++) {
+      const cost = wordCosts[Math.floor(rowWords[at] / FIELD_SLOTS)];
+      if (cost !== NONE) {
+        const field = rowWords[at] % FIELD_SLOTS;
+        best = Math.min(best, cost + FIELD_COSTS[field]);
         if (field !== FIELDS.detail) {
           named[row] = 1;
         }
       }
     }
-    return rows;
+    rowCosts[row] = Math.min(NONE, rowCosts[row] + best);
   };
 
-  const narrow = (rows, {matches}) => {
+  const narrow = ({matches}) => {
     matches.forEach(({word, cost}) => (wordCosts[word.id] = cost));
-    const kept = rows.filter((row) => {
-      let best = NONE;
-      for (let at = rowStarts[row]; at < rowStarts[row + 1]; at++) {
-        const field = rowWords[at] % FIELD_SLOTS;
-        const cost = wordCosts[(rowWords[at] - field) / FIELD_SLOTS];
-        if (cost !== NONE) {
-          best = Math.min(best, cost + FIELD_COSTS[field]);
-          if (field !== FIELDS.detail) {
-            named[row] = 1;
-          }
-        }
+    for (let at = 0; at < count; at++) {
+      if (rowCosts[candidates[at]] !== NONE) {
+        addCost(candidates[at]);
       }
-      rowCosts[row] = Math.min(NONE, rowCosts[row] + best);
-      return best !== NONE;
-    });
+    }
     matches.forEach(({word}) => (wordCosts[word.id] = NONE));
-    return kept;
+  };
+
+  const collect = ({isShown, anyField}) => {
+    let kept = 0;
+    for (let at = 0; at < count; at++) {
+      const row = candidates[at];
+      if (
+        rowCosts[row] !== NONE &&
+        (anyField || named[row]) &&
+        isShown(active[row])
+      ) {
+        results[kept++] = (rowCosts[row] + extras[row]) * size + row;
+      }
+      rowCosts[row] = NONE;
+      named[row] = 0;
+    }
+    count = 0;
+    return results.subarray(0, kept);
   };
 
   // Each result is cost × rows + row, so that numeric order is display order.
-  return (terms, {isShown, anyField}) => {
+  // The next search overwrites them.
+  return (terms, options) => {
     const [rarest, ...others] = terms.toSorted(
       (a, b) => a.rowCount - b.rowCount,
     );
-    const results = [];
-    for (const row of others.reduce(narrow, gather(rarest))) {
-      if ((anyField || named[row]) && isShown(active[row])) {
-        results.push((rowCosts[row] + extras[row]) * active.length + row);
+    for (const {word, cost} of rarest.matches) {
+      gather(word.rows, cost);
+      if (options.anyField || others.length > 0) {
+        gather(word.detailRows, cost);
       }
-      rowCosts[row] = NONE;
     }
-    return results;
+    others.forEach(narrow);
+    return collect(options);
   };
 };
 
@@ -76,7 +99,8 @@ export const least = (numbers, count) => {
     return [...Float64Array.from(numbers).sort().subarray(0, count)];
   }
   const best = [];
-  for (const number of numbers) {
+  for (let next = 0; next < numbers.length; next++) {
+    const number = numbers[next];
     if (best.length < count || number < best[count - 1]) {
       let at = Math.min(best.length, count - 1);
       for (; at > 0 && best[at - 1] > number; at--) {

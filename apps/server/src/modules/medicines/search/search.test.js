@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import {createSearchIndex} from './index.js';
 import {least} from './rank.js';
 import {editDistance, nearTo} from './spelling.js';
+import {createTrie, startingWith} from './trie.js';
 
 const medicine = (name, activeIngredient, strength, more) => ({
   id: `${name} ${strength}`,
@@ -144,7 +145,7 @@ test('a search leaves nothing behind for the next', async () => {
   );
 });
 
-test('skipping hopeless beginnings finds what comparing every word finds', async () => {
+test('the trie finds what comparing every word finds', async () => {
   const word = fc.stringMatching(/^[abc]{1,7}$/);
   const limits = {whole: 2, start: 1};
   await fc.assert(
@@ -155,8 +156,14 @@ test('skipping hopeless beginnings finds what comparing every word finds', async
           (_, at) => editDistance(typed, text.slice(0, at + 1)) <= limits.start,
         );
       const sorted = words.toSorted();
+      const trie = createTrie();
+      sorted.forEach(trie.add);
       assert.deepEqual(
-        nearTo(sorted, typed, limits).map(({text}) => text),
+        startingWith(trie, typed),
+        sorted.filter((text) => text.startsWith(typed)),
+      );
+      assert.deepEqual(
+        nearTo(trie, typed, limits).map(({text}) => text),
         sorted.filter(isNear),
       );
     }),

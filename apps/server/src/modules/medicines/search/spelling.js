@@ -16,103 +16,74 @@ const SOUNDS = [
 export const soundOf = (word) =>
   SOUNDS.reduce((text, [letters, sound]) => text.replace(letters, sound), word);
 
-// Adds the row for letter `depth` of `word` to a table of edit distances from
-// `typed`, in which swapping two neighbours is one edit. Returns its least.
-const fillRow = (table, typed, word, depth) => {
-  const above = table[depth];
-  const row = (table[depth + 1] ??= new Uint8Array(typed.length + 1));
-  let least = (row[0] = depth + 1);
-  for (let at = 0; at < typed.length; at++) {
-    let edits = Math.min(
-      above[at] + (typed[at] === word[depth] ? 0 : 1),
-      above[at + 1] + 1,
-      row[at] + 1,
-    );
-    if (
-      at > 0 &&
-      depth > 0 &&
-      typed[at] === word[depth - 1] &&
-      typed[at - 1] === word[depth]
-    ) {
-      edits = Math.min(edits, table[depth - 1][at - 1] + 1);
-    }
-    row[at + 1] = edits;
-    least = Math.min(least, edits);
+// Edit distances from `typed` to each beginning of a word, a row for each of
+// its letters. Swapping two neighbours is one edit.
+const createTable = (typed, maxDepth) => {
+  const wanted = typed.split('').map((letter) => letter.charCodeAt(0));
+  const width = wanted.length + 1;
+  const cells = new Uint8Array(width * (maxDepth + 1));
+  const letters = new Uint16Array(maxDepth + 1);
+  for (let at = 0; at < width; at++) {
+    cells[at] = at;
   }
-  return least;
+  return {
+    editsAt: (depth) => cells[depth * width + wanted.length],
+    // Fills the row for the word's letter number `depth`, and gives its least.
+    fill: (depth, letter) => {
+      const row = depth * width;
+      const above = row - width;
+      letters[depth] = letter;
+      let least = (cells[row] = depth);
+      for (let at = 1; at < width; at++) {
+        let edits = Math.min(
+          cells[above + at - 1] + (wanted[at - 1] === letter ? 0 : 1),
+          cells[above + at] + 1,
+          cells[row + at - 1] + 1,
+        );
+        if (
+          at > 1 &&
+          wanted[at - 2] === letter &&
+          wanted[at - 1] === letters[depth - 1]
+        ) {
+          edits = Math.min(edits, cells[above - width + at - 2] + 1);
+        }
+        cells[row + at] = edits;
+        least = Math.min(least, edits);
+      }
+      return least;
+    },
+  };
 };
-
-const newTable = (typed) => [
-  Uint8Array.from({length: typed.length + 1}, (_, at) => at),
-];
 
 export const editDistance = (typed, word) => {
-  const table = newTable(typed);
-  for (let depth = 0; depth < word.length; depth++) {
-    fillRow(table, typed, word, depth);
+  const table = createTable(typed, word.length);
+  for (let depth = 1; depth <= word.length; depth++) {
+    table.fill(depth, word.charCodeAt(depth - 1));
   }
-  return table[word.length][typed.length];
+  return table.editsAt(word.length);
 };
 
-// The first position in `sorted`, from `low`, whose text is not before `text`.
-const positionOf = (sorted, text, low = 0) => {
-  let high = sorted.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (sorted[middle] < text) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-};
-
-const endOfPrefix = (sorted, prefix, low) =>
-  positionOf(sorted, `${prefix}\uffff`, low);
-
-export const startingWith = (sorted, prefix) => {
-  const start = positionOf(sorted, prefix);
-  return sorted.slice(start, endOfPrefix(sorted, prefix, start));
-};
-
-// The texts in `sorted` within `limits.whole` edits of `typed`, or that begin
-// within `limits.start` edits of it. Neighbours share the table's rows for
-// their common beginning, and a hopeless beginning is skipped as a block.
-export const nearTo = (sorted, typed, limits) => {
-  const table = newTable(typed);
+// The trie's words that are within `limits.whole` edits of
+// `typed`, or that begin within `limits.start` edits of it.
+export const nearTo = ({letters, depths, ends, texts}, typed, limits) => {
+  const table = createTable(typed, typed.length + limits.whole + 1);
   const editsToStart = [Infinity];
   const found = [];
-  let previous = '';
-  for (let at = 0; at < sorted.length;) {
-    const text = sorted[at];
-    let depth = 0;
-    while (depth < previous.length && text[depth] === previous[depth]) {
-      depth++;
-    }
-    let hopeless = false;
-    for (; depth < text.length && !hopeless; depth++) {
-      hopeless = fillRow(table, typed, text, depth) > limits.whole;
-      editsToStart[depth + 1] = Math.min(
-        editsToStart[depth],
-        table[depth + 1][typed.length],
-      );
-    }
-    previous = text.slice(0, depth);
-    const end = hopeless ? endOfPrefix(sorted, previous, at) : at + 1;
-    const whole = table[depth][typed.length];
-    if (whole <= limits.whole) {
-      found.push({text, edits: whole, whole: true});
-    } else if (editsToStart[depth] <= limits.start) {
-      for (; at < end; at++) {
-        found.push({
-          text: sorted[at],
-          edits: editsToStart[depth],
-          whole: false,
-        });
+  for (let node = 0; node < letters.length;) {
+    const depth = depths[node];
+    const hopeless = table.fill(depth, letters[node]) > limits.whole;
+    const edits = table.editsAt(depth);
+    const toStart = Math.min(editsToStart[depth - 1], edits);
+    editsToStart[depth] = toStart;
+    const next = hopeless ? ends[node] : node + 1;
+    if (edits <= limits.whole && texts[node]) {
+      found.push({text: texts[node], edits, whole: true});
+    } else if (toStart <= limits.start) {
+      for (const text of texts.slice(node, next).filter(Boolean)) {
+        found.push({text, edits: toStart, whole: false});
       }
     }
-    at = end;
+    node = next;
   }
   return found;
 };

@@ -1,5 +1,6 @@
 import {LRUCache} from 'lru-cache';
-import {editDistance, nearTo, soundOf, startingWith} from './spelling.js';
+import {editDistance, nearTo, soundOf} from './spelling.js';
+import {startingWith} from './trie.js';
 import {isNumber, isTelling} from './words.js';
 
 // A match's cost: the lower, the higher it is shown.
@@ -17,22 +18,24 @@ const rarity = ({text, inNames}) =>
     : RAREST;
 
 // Short words have too many neighbours to guess at.
-const editLimits = ({length}) => ({
-  whole: [4, 7, 11].filter((least) => length >= least).length,
-  start: [6, 10].filter((least) => length >= least).length,
+const editLimits = ({length}, most) => ({
+  whole: Math.min(most, [4, 7, 11].filter((least) => length >= least).length),
+  start: Math.min(most, [6, 10].filter((least) => length >= least).length),
   letters: Math.floor(length / 3) + 1,
 });
 
 const exactMatches = (index, term) =>
-  startingWith(index.sortedWords, term).map((text) => {
-    const word = index.words.get(text);
-    const halfTyped = isNumber(term)
-      ? HALF_TYPED_NUMBER
-      : HALF_TYPED + rarity(word);
-    // Two or three letters are more often a beginning than a word.
-    const whole = isNumber(term) || term.length > 3 ? 0 : HALF_TYPED;
-    return {word, cost: text === term ? whole : halfTyped};
-  });
+  startingWith(isNumber(term) ? index.numbers : index.spellings, term).map(
+    (text) => {
+      const word = index.words.get(text);
+      const halfTyped = isNumber(term)
+        ? HALF_TYPED_NUMBER
+        : HALF_TYPED + rarity(word);
+      // Two or three letters are more often a beginning than a word.
+      const whole = isNumber(term) || term.length > 3 ? 0 : HALF_TYPED;
+      return {word, cost: text === term ? whole : halfTyped};
+    },
+  );
 
 // A real name is never taken for a misspelling: prednisona is not prednisolona.
 const mayBeMisspelt = (index, term) =>
@@ -43,23 +46,24 @@ const mayBeMisspelt = (index, term) =>
 
 // By letters too, since one slip can change two sounds: "maxcef" as "macxef".
 const neighbours = (index, term, limits) => {
-  const byLetters = nearTo(index.sortedLetterWords, term, limits).map(
-    (near) => ({...near, word: index.words.get(near.text)}),
-  );
+  const byLetters = nearTo(index.spellings, term, limits).map((near) => ({
+    ...near,
+    word: index.words.get(near.text),
+  }));
   const sound = soundOf(term);
   // "zzzzzz" sounds like "s", which is one edit from the start of every word.
   if (sound.length * 2 <= term.length) {
     return byLetters;
   }
   return byLetters.concat(
-    nearTo(index.sortedSounds, sound, limits).flatMap((near) =>
+    nearTo(index.sounds, sound, limits).flatMap((near) =>
       index.wordsBySound.get(near.text).map((word) => ({...near, word})),
     ),
   );
 };
 
-const nearMatches = (index, term) => {
-  const limits = editLimits(term);
+const nearMatches = (index, term, mostEdits) => {
+  const limits = editLimits(term, mostEdits);
   const costs = new Map();
   for (const {word, edits, whole} of neighbours(index, term, limits)) {
     const compared = whole ? word.text : word.text.slice(0, term.length);
@@ -78,7 +82,10 @@ const nearMatches = (index, term) => {
 
 const withRowCount = (matches) => ({
   matches,
-  rowCount: matches.reduce((sum, {word}) => sum + word.rows.length, 0),
+  rowCount: matches.reduce(
+    (sum, {word}) => sum + word.rows.length + word.detailRows.length,
+    0,
+  ),
 });
 
 // Finds the index's words that a typed word may stand for. Only this step is
@@ -91,11 +98,14 @@ export const createTermMatcher = (index) => {
     });
     return (term) => cache.memo(term);
   };
+  const within = (edits) =>
+    remembered((term) => [
+      ...exactMatches(index, term),
+      ...(mayBeMisspelt(index, term) ? nearMatches(index, term, edits) : []),
+    ]);
   return {
     exact: remembered((term) => exactMatches(index, term)),
-    near: remembered((term) => [
-      ...exactMatches(index, term),
-      ...(mayBeMisspelt(index, term) ? nearMatches(index, term) : []),
-    ]),
+    close: within(1),
+    near: within(3),
   };
 };
