@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {SECOND} from '@telehealth/rules/dates';
+import {MINUTE, SECOND} from '@telehealth/rules/dates';
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
 import {useForeground} from '../../hook/useForeground';
@@ -7,7 +7,19 @@ import {useOffline} from '../../hook/useOffline';
 import {documentsQuery} from '../../services/documents';
 import {selectUnsent, syncDocuments} from '../../store/documents/sync';
 
-const RETRY_INTERVAL = 20 * SECOND;
+const FIRST_RETRY = 2 * SECOND;
+const LONGEST_RETRY = 2 * MINUTE;
+
+// Returns the function that stops the retries.
+const keepSyncing = () => {
+  let timer;
+  const attempt = (wait) => {
+    syncDocuments();
+    timer = setTimeout(() => attempt(Math.min(2 * wait, LONGEST_RETRY)), wait);
+  };
+  attempt(FIRST_RETRY);
+  return () => clearTimeout(timer);
+};
 
 // Sends what is waiting, whichever screen is open.
 const DocumentSync = () => {
@@ -19,11 +31,7 @@ const DocumentSync = () => {
 
   useEffect(() => {
     const waiting = selectUnsent(queue).length + queue.deletedIds.length;
-    if (waiting && inFront && !offline) {
-      syncDocuments();
-      const timer = setInterval(syncDocuments, RETRY_INTERVAL);
-      return () => clearInterval(timer);
-    }
+    return waiting && inFront && !offline ? keepSyncing() : undefined;
   }, [queue, inFront, offline]);
   return null;
 };
