@@ -117,7 +117,7 @@ test('a nurse keeps several chats apart, through a reload and an outage', async 
   ).not.toContain('sigiloso');
 });
 
-test('a chat is handed over, and a missed call is returned by phone', async ({
+test('a chat is handed over and comes back from a colleague who drops, and a missed call is returned by phone', async ({
   open,
   server,
 }) => {
@@ -129,7 +129,24 @@ test('a chat is handed over, and a missed call is returned by phone', async ({
   await nurse.getByRole('menuitem', {name: 'Paulo Menezes'}).click();
   await queueRow(doctor, 'My chats', 'Beatriz').click();
   await expect(messageLog(doctor)).toContainText('dor de garganta');
-  await closeChat(doctor, 'Orientada');
+
+  await doctor.context().setOffline(true);
+  await reply(doctor, 'Tem febre agora?');
+  await expect(queueRow(doctor, 'My chats', 'Beatriz')).toContainText(
+    'not sent',
+  );
+  await expect(async () => {
+    await server.advance(MINUTE);
+    await expect(queueRow(nurse, 'Waiting for chat', 'Beatriz')).toBeVisible({
+      timeout: 1000,
+    });
+  }).toPass();
+  await takeChat(nurse, 'Beatriz Araújo Campos');
+  await doctor.context().setOffline(false);
+  await expect(doctor.getByRole('alert', {name: /was not sent/})).toContainText(
+    'Tem febre agora?',
+  );
+  await closeChat(nurse, 'Orientada');
 
   await queueRow(nurse, 'To call back', 'Antônio').click();
   await signSummary(nurse, 'Retornei a ligação');

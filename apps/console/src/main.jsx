@@ -1,4 +1,4 @@
-import {App} from './app/App.jsx';
 import {mount} from './app/mount.jsx';
+import {App} from './app/App.jsx';
 
 mount(<App />);

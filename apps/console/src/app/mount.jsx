@@ -3,6 +3,7 @@ import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
 import './styles.css';
 import '../desk/desk.css';
+import './zod.js';
 import './i18n.js';
 import {MantineProvider} from '@mantine/core';
 import {Notifications} from '@mantine/notifications';

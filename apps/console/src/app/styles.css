@@ -27,6 +27,23 @@ body {
   font-size: var(--mantine-font-size-xl);
 }
 
+.mantine-Modal-body .form-buttons {
+  position: sticky;
+  bottom: 0;
+  z-index: 2;
+  margin-block: -10px;
+  padding-block: 10px;
+  background: var(--ground);
+}
+
+.mantine-Modal-content {
+  scroll-padding-block: 4rem;
+}
+
+.mantine-Checkbox-input:not(:checked) {
+  border-color: var(--muted);
+}
+
 .mantine-Badge-root {
   flex-shrink: 0;
 }

@@ -29,7 +29,7 @@ export const Form = ({
         {children}
         <ProblemAlert problem={form.problem} />
         {submitLabel && (
-          <Group justify="flex-end" gap="sm">
+          <Group justify="flex-end" gap="sm" className="form-buttons">
             {onCancel && (
               <Button variant="default" onClick={onCancel}>
                 {cancelLabel ?? t('common.cancel')}

@@ -12,6 +12,14 @@ export const CallStage = () => {
   const media = useStore(line.connection);
   const notice = callNotice(line, media);
   const picture = remotePicture(media);
+  // A refusal usually takes the camera along with the microphone.
+  const reopenDevices = async () => {
+    await line.connection.start();
+    const {microphone, cameraFailed} = line.connection.getState();
+    if (microphone && cameraFailed) {
+      await line.connection.setCameraOff(false);
+    }
+  };
   return (
     <section className="call-stage" aria-label={t('call.title')}>
       {picture ? (
@@ -55,9 +63,7 @@ export const CallStage = () => {
           </Button>
         )}
         {notice === 'no_microphone' && (
-          <Button onClick={() => line.connection.start()}>
-            {t('common.retry')}
-          </Button>
+          <Button onClick={reopenDevices}>{t('common.retry')}</Button>
         )}
       </Stack>
       <Box pos="absolute" bottom={10} left={0} right={0}>

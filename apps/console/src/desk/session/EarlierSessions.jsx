@@ -2,14 +2,14 @@ import {Accordion, Group, Stack, Text} from '@mantine/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QueryState} from '../../components/QueryState.jsx';
-import {formatDateTime} from '../../utils/format.js';
+import {formatDate, formatDateTime} from '../../utils/format.js';
 import {ContactCard} from '../member/ContactCard.jsx';
 import {useRecord} from '../member/queries.js';
 import {PrivateNotes} from './PrivateNotes.jsx';
 import {SessionState} from './SessionState.jsx';
 
 // A session's summary, if it has one, and its author's notes.
-export const SessionWriting = ({session, minRows}) => (
+export const SessionWriting = ({session, ...notesProps}) => (
   <Stack>
     <QueryState query={useRecord(session.memberId)}>
       {({contacts}) =>
@@ -20,7 +20,7 @@ export const SessionWriting = ({session, minRows}) => (
           ))
       }
     </QueryState>
-    <PrivateNotes sessionId={session.id} minRows={minRows} />
+    <PrivateNotes sessionId={session.id} {...notesProps} />
   </Stack>
 );
 
@@ -53,7 +53,13 @@ export const EarlierSessions = ({sessions, before}) => {
           </Accordion.Control>
           <Accordion.Panel>
             {session.id === openId && (
-              <SessionWriting session={session} minRows={2} />
+              <SessionWriting
+                session={session}
+                minRows={2}
+                label={t('session.notesOf', {
+                  date: formatDate(session.startsAt),
+                })}
+              />
             )}
           </Accordion.Panel>
         </Accordion.Item>

@@ -23,7 +23,7 @@ const openNotes = async (sessionId) => {
   });
 };
 
-const Editor = ({saver, minRows}) => {
+const Editor = ({saver, ...props}) => {
   const {t} = useTranslation();
   const {text, unsaved, problem} = useStore(saver);
   const keepBoth = useAction(saver.keepBoth);
@@ -32,10 +32,11 @@ const Editor = ({saver, minRows}) => {
       <Textarea
         label={t('session.notes')}
         autosize
-        minRows={minRows}
+        minRows={8}
         maxLength={notesInput.shape.text.maxLength}
         value={text}
         onChange={(event) => saver.type(event.target.value)}
+        {...props}
       />
       <Group justify="space-between" gap="xs">
         <Text size="xs" c="dimmed">
@@ -63,13 +64,13 @@ const Editor = ({saver, minRows}) => {
 };
 
 // The saver is cached, so it goes on saving after its editor has closed.
-export const PrivateNotes = ({sessionId, minRows = 8}) => (
+export const PrivateNotes = ({sessionId, ...props}) => (
   <QueryState
     query={useQuery({
       queryKey: ['notes', sessionId],
       queryFn: () => openNotes(sessionId),
       staleTime: Infinity,
     })}>
-    {(saver) => <Editor saver={saver} minRows={minRows} />}
+    {(saver) => <Editor saver={saver} {...props} />}
   </QueryState>
 );
