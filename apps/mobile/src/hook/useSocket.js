@@ -8,7 +8,14 @@ import {useObservable} from './useObservable';
 import {useSignal} from './useSignal';
 
 // The query keys that announcements keep fresh.
-const ANNOUNCED = ['me', 'availability', 'record', 'sessions', 'thread'];
+const ANNOUNCED = [
+  'me',
+  'availability',
+  'record',
+  'purchases',
+  'sessions',
+  'thread',
+];
 
 const refresh = (what) => queryClient.invalidateQueries({queryKey: [what]});
 

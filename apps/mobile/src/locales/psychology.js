@@ -46,6 +46,7 @@ export default {
       rejoin: 'Rejoin the session',
       cancelTitle: 'Cancel the session?',
       cancelThis: 'Cancel this session',
+      cancelSeries: 'Cancel all weekly sessions',
       endSeries: 'End the weekly series',
       endSeriesKeepsThis: 'This session stays. The later ones are cancelled.',
       keep: 'Keep it',
@@ -91,14 +92,6 @@ export default {
       title: 'Consent',
       hint: 'How online sessions work',
       version: 'Version {{version}}',
-      remote:
-        'Sessions are by video, sound or chat, with a registered psychologist. They are never recorded.',
-      confidential:
-        'Only you and your psychologist read the chat and the summary. Your employer and your plan do not.',
-      record:
-        'Nurses and doctors here see only that a session took place, and a safety note if your psychologist shares one.',
-      risk: 'If your life or someone else’s is at risk, the psychologist may call your emergency contact or the emergency services.',
-      withdraw: 'You can end a session, or stop altogether, at any time.',
       guardian: 'Guardian’s full name',
       guardianHint: 'Under 18, a parent or guardian must read this and agree.',
       agree: 'I agree',
@@ -108,13 +101,6 @@ export default {
     safetyPlan: {
       title: 'My safety plan',
       hint: 'For hard moments. Works offline.',
-      warningSigns: 'My warning signs',
-      coping: 'What I can do by myself',
-      distractions: 'People and places that distract me',
-      peopleToCall: 'People I can ask for help',
-      professionals: 'Professionals I can reach',
-      saferHome: 'Making my home safer',
-      reasonsToLive: 'My reasons to live',
       written: 'Written with {{name}} on {{date}}',
       call: 'Call {{name}}',
       none: 'You have no safety plan yet',
@@ -182,6 +168,7 @@ export default {
       rejoin: 'Voltar à sessão',
       cancelTitle: 'Cancelar a sessão?',
       cancelThis: 'Cancelar esta sessão',
+      cancelSeries: 'Cancelar todas as semanais',
       endSeries: 'Encerrar a série semanal',
       endSeriesKeepsThis: 'Esta sessão continua. As seguintes são canceladas.',
       keep: 'Manter',
@@ -228,15 +215,6 @@ export default {
       title: 'Consentimento',
       hint: 'Como funcionam as sessões on-line',
       version: 'Versão {{version}}',
-      remote:
-        'As sessões são por vídeo, áudio ou chat, com psicólogo registrado no CRP. Nunca são gravadas.',
-      confidential:
-        'Só você e seu psicólogo leem o chat e o resumo. Sua empresa e seu plano não têm acesso.',
-      record:
-        'Enfermeiros e médicos do serviço veem só que houve uma sessão, e uma nota de segurança se o psicólogo compartilhar.',
-      risk: 'Se a sua vida ou a de outra pessoa estiver em risco, o psicólogo pode acionar seu contato ou os serviços de emergência.',
-      withdraw:
-        'Você pode encerrar uma sessão, ou parar de vez, quando quiser.',
       guardian: 'Nome completo do responsável',
       guardianHint:
         'Para menores de 18 anos, um responsável deve ler e aceitar.',
@@ -247,13 +225,6 @@ export default {
     safetyPlan: {
       title: 'Meu plano de segurança',
       hint: 'Para momentos difíceis. Abre sem internet.',
-      warningSigns: 'Meus sinais de alerta',
-      coping: 'O que posso fazer por conta própria',
-      distractions: 'Pessoas e lugares que me distraem',
-      peopleToCall: 'A quem posso pedir ajuda',
-      professionals: 'Profissionais que posso procurar',
-      saferHome: 'Como deixar minha casa mais segura',
-      reasonsToLive: 'Meus motivos para viver',
       written: 'Escrito com {{name}} em {{date}}',
       call: 'Ligar para {{name}}',
       none: 'Você ainda não tem um plano de segurança',

@@ -1,7 +1,7 @@
 import {FakePeerConnection} from '@telehealth/client/testing/fakeRtc';
 import {Platform, View} from 'react-native';
 import {deviceState} from '../deviceState';
-import {statusOf} from './react-native-permissions';
+import {requestMultiple} from './react-native-permissions';
 
 // `capturing` holds the tracks whose device is open.
 export const webrtc = deviceState('webrtc', {
@@ -40,6 +40,8 @@ export class RTCPeerConnection extends FakePeerConnection {
     webrtc.connections.push(this);
   }
 
+  getStats = async () => new Map();
+
   // The library's senders have no setStreams.
   addTransceiver(kind) {
     const transceiver = super.addTransceiver(kind);
@@ -51,9 +53,9 @@ export class RTCPeerConnection extends FakePeerConnection {
 export const mediaDevices = {
   getUserMedia: async (constraints) => {
     const [kind] = Object.keys(constraints);
-    if (
-      statusOf(`${Platform.OS}.permission.${PERMISSIONS[kind]}`) !== 'granted'
-    ) {
+    // The library asks for the permission itself.
+    const permission = `${Platform.OS}.permission.${PERMISSIONS[kind]}`;
+    if ((await requestMultiple([permission]))[permission] !== 'granted') {
       throw {name: 'SecurityError', message: 'Permission denied.'};
     }
     const track = {

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import layout from '../../assets/styles/partials/layout';
 import {Screen} from '../../components/Common';
+import ZoomablePhoto from '../../components/ZoomablePhoto';
 import MessagePicture from './_Partials/MessagePicture';
 
 const Photo = ({route: {params}}) => {
@@ -10,7 +11,7 @@ const Photo = ({route: {params}}) => {
       <MessagePicture
         {...params}
         label={t('chat.photo')}
-        contentFit="contain"
+        as={ZoomablePhoto}
         style={layout.fill}
       />
     </Screen>

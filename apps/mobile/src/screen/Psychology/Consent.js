@@ -1,11 +1,9 @@
+import {psychologyTexts} from '@telehealth/rules/psychologyTexts';
 import {consentInput} from '@telehealth/rules/schemas/psychology';
 import {CONSENT_VERSION} from '@telehealth/rules/sessions';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import layout from '../../assets/styles/partials/layout';
 import {
   Field,
-  Icon,
   Notice,
   Screen,
   SubmitButton,
@@ -17,17 +15,8 @@ import {usePersonal} from '../../hook/useSessions';
 import {giveConsent} from '../../services/sessions';
 import {formatDate} from '../../utils/format';
 
-// Changing their wording needs a new CONSENT_VERSION.
-const CLAUSES = {
-  remote: 'video-outline',
-  confidential: 'lock-outline',
-  record: 'clipboard-text-outline',
-  risk: 'lifebuoy',
-  withdraw: 'hand-back-right-outline',
-};
-
 const Consent = () => {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const memberId = useMember()?.id;
   const {consent, consentRequired, needsGuardian} = usePersonal().data ?? {};
   const form = useSchemaForm({
@@ -47,11 +36,8 @@ const Consent = () => {
           })}
         </Notice>
       ) : null}
-      {Object.entries(CLAUSES).map(([clause, icon]) => (
-        <View key={clause} style={layout.row}>
-          <Icon name={icon} />
-          <Text style={layout.fill}>{t(`consent.${clause}`)}</Text>
-        </View>
+      {psychologyTexts(i18n.language).consent.map((clause) => (
+        <Text key={clause}>{clause}</Text>
       ))}
       {consentRequired && needsGuardian && (
         <Field

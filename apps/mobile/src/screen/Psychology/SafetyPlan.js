@@ -1,3 +1,4 @@
+import {psychologyTexts} from '@telehealth/rules/psychologyTexts';
 import {SAFETY_PLAN_PARTS} from '@telehealth/rules/schemas/psychology';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -17,13 +18,14 @@ import {dial} from '../../utils/dial';
 import {formatDate} from '../../utils/format';
 
 const Plan = ({plan}) => {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
+  const titles = psychologyTexts(i18n.language).safetyPlan;
   return (
     <View style={layout.stack}>
       {SAFETY_PLAN_PARTS.filter((part) => plan[part]).map((part, index) => (
         <Card key={part} style={layout.tight}>
           <Text role="heading" aria-level={2} variant="strong" color="heading">
-            {`${index + 1}. ${t(`safetyPlan.${part}`)}`}
+            {`${index + 1}. ${titles[part]}`}
           </Text>
           <Text variant="large" selectable dataDetectorType="phoneNumber">
             {plan[part]}

@@ -58,7 +58,7 @@ const Failure = ({chat, message: {id, refusal}}) => {
   const discard = async () => {
     const agreed = await confirm({
       title: t('chat.discardTitle'),
-      confirmLabel: t('common.delete'),
+      confirmLabel: t('chat.discard'),
       danger: true,
     });
     return agreed && chat.discard(id);

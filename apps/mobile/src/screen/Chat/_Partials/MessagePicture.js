@@ -9,7 +9,7 @@ import {Picture} from '../../../services/device/Picture';
 
 // A sent photo by its `imageUrl`, or an unsent one by its `file`. One that
 // could not be fetched is tried again when the network changes.
-const MessagePicture = ({imageUrl, style, ...props}) => {
+const MessagePicture = ({imageUrl, style, as: Viewer = Picture, ...props}) => {
   const {t} = useTranslation();
   const offline = useOffline();
   const [failedWhileOffline, setFailedWhileOffline] = useState(null);
@@ -21,7 +21,7 @@ const MessagePicture = ({imageUrl, style, ...props}) => {
       </Text>
     </View>
   ) : (
-    <Picture
+    <Viewer
       uri={imageUrl && api.absoluteUrl(imageUrl)}
       headers={imageUrl && api.authHeaders()}
       onError={() => setFailedWhileOffline(offline)}

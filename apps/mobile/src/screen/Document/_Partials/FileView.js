@@ -2,7 +2,7 @@ import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import layout from '../../../assets/styles/partials/layout';
 import {EmptyState} from '../../../components/Common';
-import ZoomablePhoto from './ZoomablePhoto';
+import ZoomablePhoto from '../../../components/ZoomablePhoto';
 
 const FileView = ({uri, mime, title}) => {
   const {t} = useTranslation();

@@ -27,7 +27,7 @@ const askWhatToCancel = (t, {startsAt, seriesId}, tooLate) =>
     cancelLabel: t('session.keep'),
     choices: [
       !tooLate && {label: t('session.cancelThis'), value: 'one'},
-      seriesId && {label: t('session.endSeries'), value: 'series'},
+      seriesId && {label: t('session.cancelSeries'), value: 'series'},
     ]
       .filter(Boolean)
       .map((choice) => ({...choice, variant: 'danger'})),

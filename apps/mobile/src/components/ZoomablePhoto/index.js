@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import layout from '../../../assets/styles/partials/layout';
-import {makeStyles} from '../../../assets/styles/theme';
-import {RADIUS, SPACE} from '../../../assets/styles/variables';
-import {IconButton} from '../../../components/Common';
-import {Picture} from '../../../services/device/Picture';
+import layout from '../../assets/styles/partials/layout';
+import {makeStyles} from '../../assets/styles/theme';
+import {RADIUS, SPACE} from '../../assets/styles/variables';
+import {IconButton} from '../Common';
+import {Picture} from '../../services/device/Picture';
 
 const MAX_ZOOM = 4;
 
@@ -21,7 +21,7 @@ const useStyles = makeStyles(({colors}) => ({
 }));
 
 // Buttons rather than a pinch, which unsteady hands find hard.
-const ZoomablePhoto = ({uri, label, onError}) => {
+const ZoomablePhoto = (picture) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const [frame, setFrame] = useState({width: 0, height: 0});
@@ -34,12 +34,10 @@ const ZoomablePhoto = ({uri, label, onError}) => {
       <ScrollView>
         <ScrollView horizontal>
           <Picture
-            uri={uri}
-            label={label}
+            {...picture}
             contentFit="contain"
             contentPosition="top"
             style={size}
-            onError={onError}
           />
         </ScrollView>
       </ScrollView>
