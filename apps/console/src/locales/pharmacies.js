@@ -1,3 +1,5 @@
+import imports from './imports.js';
+
 export default {
   en: {
     search: 'Name, address, city or CNPJ',
@@ -23,21 +25,7 @@ export default {
       'Without coordinates, members find it only by city or postcode.',
     fromPostcode: 'From the postcode',
     fromState: 'From the state',
-    fields: {
-      name: 'Name',
-      cnpj: 'CNPJ',
-      address: 'Address',
-      neighborhood: 'Neighbourhood',
-      city: 'City',
-      state: 'State',
-      postcode: 'Postcode',
-      phone: 'Phone',
-      lat: 'Latitude',
-      lng: 'Longitude',
-      timeZone: 'Time zone',
-      openingHours: 'Opening hours',
-      accredited: 'Accredited',
-    },
+    fields: imports.en.fields,
     actions: {
       keyIssued: 'Issued the counter key “{{label}}”',
       keyRevoked: 'Revoked the counter key “{{label}}”',
@@ -113,21 +101,7 @@ export default {
       'Sem coordenadas, os associados só a encontram por cidade ou CEP.',
     fromPostcode: 'Pelo CEP',
     fromState: 'Pela UF',
-    fields: {
-      name: 'Nome',
-      cnpj: 'CNPJ',
-      address: 'Endereço',
-      neighborhood: 'Bairro',
-      city: 'Cidade',
-      state: 'UF',
-      postcode: 'CEP',
-      phone: 'Telefone',
-      lat: 'Latitude',
-      lng: 'Longitude',
-      timeZone: 'Fuso horário',
-      openingHours: 'Horário de funcionamento',
-      accredited: 'Credenciada',
-    },
+    fields: imports.pt.fields,
     actions: {
       keyIssued: 'Emitiu a chave de balcão “{{label}}”',
       keyRevoked: 'Revogou a chave de balcão “{{label}}”',
