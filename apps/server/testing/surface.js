@@ -62,7 +62,7 @@ const goodValues = (ids) => ({
     gapMinutes: 0,
     daysOff: [],
   },
-  items: [{medicineId: ids.medicines, quantity: 1}],
+  items: [{medicineId: ids.medicines, quantity: 1, discountedPriceCents: 1}],
   id: randomUUID(),
   memberId: ids.members,
   threadId: ids.threads,
@@ -174,15 +174,16 @@ export const tokenFor = async (server, who) =>
       : (await server.as(who)).token;
 
 export const call = async (server, token, {method, path, query, body}) => {
+  const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(
     `${server.url}${path}?${new URLSearchParams(query)}`,
     {
       method,
       headers: {
         ...(token && {authorization: `Bearer ${token}`}),
-        ...(body !== undefined && {'content-type': 'application/json'}),
+        ...(isJson && {'content-type': 'application/json'}),
       },
-      body: JSON.stringify(body),
+      body: isJson ? JSON.stringify(body) : body,
     },
   );
   const text = await response.text();
