@@ -125,6 +125,7 @@ export const answerWithoutBook = async (press, message) => {
       id: doseNotificationId('snooze', press),
       at: press.at + SNOOZE_FOR,
       repeat: undefined,
+      body: message.bodyOnceSnoozed,
     });
   }
 };

@@ -24,13 +24,16 @@ const nameOf = (book, alarmId) =>
     ? alarmById(book, alarmId).title
     : say('numbered', {number: alarmNumber(book, alarmId)});
 
-const aboutDose = ({kind, doses: [{alarmId, wall}]}, book) => ({
-  title: `${nameOf(book, alarmId)} · ${timeOf(wall)}`,
-  body: [say(kind), book.showTitles && alarmById(book, alarmId).note]
-    .filter(Boolean)
-    .join(' '),
-  buttons: buttons(),
-});
+const aboutDose = ({kind, doses: [{alarmId, wall}]}, book) => {
+  const note = book.showTitles && alarmById(book, alarmId).note;
+  const bodyFor = (ring) => [say(ring), note].filter(Boolean).join(' ');
+  return {
+    title: `${nameOf(book, alarmId)} · ${timeOf(wall)}`,
+    body: bodyFor(kind),
+    bodyOnceSnoozed: bodyFor('snooze'),
+    buttons: buttons(),
+  };
+};
 
 const aboutSeveral = ({kind, doses}) => ({
   title: say('several', {count: doses.length, time: timeOf(doses[0].wall)}),
