@@ -8,11 +8,14 @@ import {openCatalogue} from './catalogue.js';
 import {cheaperEquivalents} from './equivalents.js';
 import {findMedicine} from './queries.js';
 import {eraseSaved, listSaved, removeSaved, saveMedicine} from './saved.js';
+import {sendPage} from './sendPage.js';
 
 export default async (app, {context}) => {
   const catalogue = openCatalogue(context);
   app.addHook('onClose', catalogue.close);
   const byId = {params: idParams};
+  const search = async (reply, query) =>
+    sendPage(reply, (await catalogue.current()).search(query));
 
   context.reactions.on('member.exporting', async (reading, actor) => ({
     savedMedicines: (await listSaved(reading, actor)).items,
@@ -24,7 +27,7 @@ export default async (app, {context}) => {
     allow('priceReader', 'Search by name, ingredient, strength or barcode', {
       querystring: medicineSearchSchema,
     }),
-    async ({query}) => (await catalogue.current()).search(query),
+    ({query}, reply) => search(reply, query),
   );
 
   app.get(
@@ -32,8 +35,7 @@ export default async (app, {context}) => {
     allow('admin', 'Search or list the catalogue, inactive medicines too', {
       querystring: catalogueSearchSchema,
     }),
-    async ({query}) =>
-      (await catalogue.current()).search({...query, anyField: true}),
+    ({query}, reply) => search(reply, {...query, anyField: true}),
   );
 
   app.get(

@@ -84,9 +84,8 @@ export const createSearchIndex = async (medicines) => {
       const {results, near} = find(q, {isShown: SHOWN[status], anyField});
       const end = offset + limit;
       return {
-        items: least(results, end)
-          .slice(offset)
-          .map((result) => ({...medicineAt(result), nearMatch: near})),
+        items: least(results, end).slice(offset).map(medicineAt),
+        nearMatch: near,
         total: results.length,
         nextOffset: end < results.length ? end : null,
       };

@@ -41,10 +41,10 @@ const index = await createSearchIndex([
   generic('RANITIDINA', '150 MG', {active: false}),
 ]);
 
-const found = (q, options) =>
-  index
-    .search({q, ...options})
-    .items.map(({id, nearMatch}) => (nearMatch ? `~${id}` : id));
+const found = (q, options) => {
+  const {items, nearMatch} = index.search({q, ...options});
+  return items.map(({id}) => (nearMatch ? `~${id}` : id));
+};
 
 const BEST_MATCHES = {
   'dipirona 500': 'DIPIRONA SÓDICA 500 MG',

@@ -16,12 +16,15 @@ const SOUNDS = [
 export const soundOf = (word) =>
   SOUNDS.reduce((text, [letters, sound]) => text.replace(letters, sound), word);
 
+const FAR = 100;
+
 // Edit distances from `typed` to each beginning of a word, a row for each of
-// its letters. Swapping two neighbours is one edit.
-const createTable = (typed, maxDepth) => {
+// its letters. Swapping two neighbours is one edit. Only cells within
+// `most` of the diagonal can hold `most` or fewer, so the rest stay FAR.
+const createTable = (typed, maxDepth, most) => {
   const wanted = typed.split('').map((letter) => letter.charCodeAt(0));
   const width = wanted.length + 1;
-  const cells = new Uint8Array(width * (maxDepth + 1));
+  const cells = new Uint8Array(width * (maxDepth + 1)).fill(FAR);
   const letters = new Uint16Array(maxDepth + 1);
   for (let at = 0; at < width; at++) {
     cells[at] = at;
@@ -34,7 +37,8 @@ const createTable = (typed, maxDepth) => {
       const above = row - width;
       letters[depth] = letter;
       let least = (cells[row] = depth);
-      for (let at = 1; at < width; at++) {
+      const last = Math.min(wanted.length, depth + most);
+      for (let at = Math.max(1, depth - most); at <= last; at++) {
         let edits = Math.min(
           cells[above + at - 1] + (wanted[at - 1] === letter ? 0 : 1),
           cells[above + at] + 1,
@@ -56,7 +60,7 @@ const createTable = (typed, maxDepth) => {
 };
 
 export const editDistance = (typed, word) => {
-  const table = createTable(typed, word.length);
+  const table = createTable(typed, word.length, FAR);
   for (let depth = 1; depth <= word.length; depth++) {
     table.fill(depth, word.charCodeAt(depth - 1));
   }
@@ -66,7 +70,11 @@ export const editDistance = (typed, word) => {
 // The trie's words that are within `limits.whole` edits of
 // `typed`, or that begin within `limits.start` edits of it.
 export const nearTo = ({letters, depths, ends, texts}, typed, limits) => {
-  const table = createTable(typed, typed.length + limits.whole + 1);
+  const table = createTable(
+    typed,
+    typed.length + limits.whole + 1,
+    limits.whole,
+  );
   const editsToStart = [Infinity];
   const found = [];
   for (let node = 0; node < letters.length;) {
