@@ -1,11 +1,13 @@
 import {ThemeProvider} from '@rneui/themed';
 import {QueryClientProvider} from '@tanstack/react-query';
+import {I18nextProvider} from 'react-i18next';
 import {useColorScheme} from 'react-native';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {THEMES} from './src/assets/styles/theme';
 import AppFrame from './src/components/AppFrame';
+import i18n from './src/locales';
 import Shell from './src/Shell';
 import {queryClient} from './src/services/queries';
 import {store} from './src/store';
@@ -14,11 +16,13 @@ const App = ({children = <Shell />}) => (
   <Provider store={store}>
     <QueryClientProvider client={queryClient}>
       <ThemeProvider theme={THEMES[useColorScheme()] ?? THEMES.light}>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <AppFrame>{children}</AppFrame>
-          </KeyboardProvider>
-        </SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <AppFrame>{children}</AppFrame>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </I18nextProvider>
       </ThemeProvider>
     </QueryClientProvider>
   </Provider>

@@ -1,10 +1,14 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
+import {enableScreens} from 'react-native-screens';
 import layout from '../../assets/styles/partials/layout';
 import {useColors} from '../../assets/styles/theme';
 import {useSignedIn} from '../../hook/useAccount';
 import {useOutdated} from '../../hook/useOutdated';
 import {navigationRef, openWaitingScreen} from '../../utils/navigation';
+
+// Already so on phones. In a browser it takes covered screens out of the tab order.
+enableScreens();
 
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: layout.fill};

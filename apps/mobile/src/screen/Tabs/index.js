@@ -6,7 +6,7 @@ const TABS = [
   {name: ROUTES.HOME, icon: 'home', load: () => require('../Home').default},
   {
     name: ROUTES.CARE,
-    icon: 'chat-plus',
+    icon: 'message-plus',
     load: () => require('../Care').default,
   },
   {

@@ -25,9 +25,10 @@ const useStyles = makeStyles(({colors}) => ({
 const CareAction = ({tile, icon, label, hint, badge, onPress}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const shown = tile || !hint ? label : `${label}, ${hint}`;
   const control = {
-    'aria-label': badge > 0 ? t('common.unread', {label, count: badge}) : label,
-    accessibilityHint: hint,
+    'aria-label':
+      badge > 0 ? t('common.unread', {label: shown, count: badge}) : shown,
     onPress,
   };
   return tile ? (

@@ -40,6 +40,7 @@ const Header = ({title, subtitle, tab, onBack, actions = []}) => {
           <View style={[layout.fill, tab && styles.tabTitle]}>
             <Text
               role="heading"
+              aria-level={1}
               variant={tab ? 'display' : 'heading'}
               color="onBrand"
               center={!tab}

@@ -10,6 +10,7 @@ const styles = StyleSheet.create({content: {flexGrow: 1}});
 // place of its rows. `empty` is an EmptyState's props; the rest go to FlatList.
 const QueryList = ({query, items = query.data?.items, empty, ...props}) => (
   <FlatList
+    tabIndex={0}
     data={items}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={[styles.content, layout.padded, layout.stack]}

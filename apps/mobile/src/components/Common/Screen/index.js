@@ -42,6 +42,7 @@ const Screen = ({
       {header ?? <Header {...headerProps} />}
       {scroll ? (
         <KeyboardAwareScrollView
+          tabIndex={0}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...refresh} />}

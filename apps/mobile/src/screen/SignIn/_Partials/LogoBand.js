@@ -17,10 +17,11 @@ const LogoBand = () => {
   return (
     <>
       <View style={[layout.row, layout.padded, styles.band, {paddingTop}]}>
-        <Icon name="chat-plus" color="onBrand" size={52} />
+        <Icon name="message-plus" color="onBrand" size={52} />
         <View style={layout.fill}>
           <Text
             role="heading"
+            aria-level={1}
             variant="display"
             color="onBrand"
             maxFontSizeMultiplier={1.2}>
