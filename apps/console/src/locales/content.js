@@ -90,10 +90,10 @@ export default {
       exercise: 'Exercícios',
     },
     authorRoles: {
-      doctor: 'Equipe médica',
-      nurse: 'Enfermagem',
+      doctor: 'Médico(a)',
+      nurse: 'Enfermeiro(a)',
       nutritionist: 'Nutricionista',
-      physical_educator: 'Educação física',
+      physical_educator: 'Educador(a) físico(a)',
     },
     mediaTypes: {
       none: 'Só texto',

@@ -23,6 +23,16 @@ const SHOWN = [
   'problem',
 ];
 
+// Into one buffer, since joining pieces would hold the file three times over.
+const readWhole = async (files, id) => {
+  const bytes = Buffer.allocUnsafeSlow(await files.sizeOf(id));
+  let at = 0;
+  for await (const chunk of files.stream(id)) {
+    at += chunk.copy(bytes, at);
+  }
+  return bytes;
+};
+
 // The console's imports. The file and the state are stored, so that any server
 // process can take the next step. Each step has a new `revision`, and a process
 // that is still working on an older one gives up.
@@ -63,7 +73,7 @@ export const createJobs = (context) => {
         ...job,
         actor,
         skipBadRows,
-        bytes: await files.read(job.fileId),
+        bytes: await readWhole(files, job.fileId),
         apply: job.state === 'applying',
         maxErrors: MAX_ERRORS,
         signal: stop.signal,

@@ -2,10 +2,7 @@ import {on} from 'node:events';
 import {Worker} from 'node:worker_threads';
 import {Problem} from '@telehealth/rules/problems';
 
-const HEAP_LIMITS = {
-  maxOldGenerationSizeMb: 1200,
-  maxYoungGenerationSizeMb: 24,
-};
+const HEAP_LIMITS = {maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12};
 
 // Reads a file in a thread of its own, which takes over `bytes`. `open` gives
 // {layout, total, problem}; `batches` then gives the rows, one batch ahead.

@@ -87,12 +87,12 @@ export const medicines = {
       // The factory's price and the government's ceiling are well below the consumer's.
       refusalOf: (heading) =>
         /^(pf|pmvg|precofabrica)/.test(heading) && 'import_not_consumer_price',
-      read: (cell, {heading}) =>
+      read: (cell, _, heading) =>
         /cents|centavos/.test(heading) ? readCents(cell) : readReais(cell),
     },
     ggrem: {
       headings: ['Código GGREM', 'Cód. GGREM', 'GGREM code'],
-      read: (cell) => readCode(cell).replace(/[\s.,]/g, ''),
+      read: readCode,
     },
     laboratory: {headings: ['Laboratório', 'Fabricante']},
     barcodes: {

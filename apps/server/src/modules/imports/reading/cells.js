@@ -1,7 +1,7 @@
 import {DAY, isCalendarDate, readCalendarDate} from '@telehealth/rules/dates';
 import {readMoney} from '@telehealth/rules/money';
 import {fieldProblemCode} from '@telehealth/rules/problems';
-import {fold} from '@telehealth/rules/text';
+import {digitsOf, fold} from '@telehealth/rules/text';
 
 // A cell is a string, or from a workbook also a number or a Date. Each reader
 // gives a value or throws a RowFault; none guesses.
@@ -73,26 +73,36 @@ export const readText = (cell) => {
   return text[0] === "'" && FORMULA.test(text) ? text.slice(1) : text;
 };
 
-// A number that names something. Spreadsheets keep only 15 digits of one.
-export const readCode = (cell) => {
-  const text = readText(cell).normalize('NFKC');
-  if (
-    (typeof cell === 'number' && cell >= 1e15) ||
-    /^\d[.,]\d+E\+?\d+$|^\dE\+\d+$/i.test(text)
-  ) {
+// "9.43E+00" is written out, provided that it still has its first `decimals`.
+const readNumeral = (cell, decimals = 0) => {
+  if (typeof cell === 'number') {
+    return String(Number(cell.toPrecision(15)));
+  }
+  const text = readText(cell).normalize('NFKC').replace(/^'/, '');
+  const [, units, fraction, exponent] =
+    /^(\d)(?:[.,]|(?=E\+))(\d*)E\+?(\d+)$/i.exec(text) ?? [];
+  if (!units) {
+    return text;
+  }
+  if (fraction.length < Number(exponent) + decimals) {
     throw new RowFault('cell_lost_digits');
   }
-  return text.replace(/^'/, '').replace(/^(\d+)[.,]0{1,2}$/, '$1');
+  return String(Number(`${units}.${fraction}E${exponent}`));
 };
 
-const readNumeral = (cell) =>
-  typeof cell === 'number'
-    ? String(Number(cell.toPrecision(15)))
-    : readText(cell).normalize('NFKC').replace(/^'/, '');
+// A number that names something. Spreadsheets keep only 15 digits of one.
+export const readCode = (cell) => {
+  if (typeof cell === 'number' && cell >= 1e15) {
+    throw new RowFault('cell_lost_digits');
+  }
+  return readNumeral(cell)
+    .replace(/^(\d+)[.,]0{1,2}$/, '$1')
+    .replace(/^\d{1,3}([., ])\d{3}(\1\d{3}){2,}$/, digitsOf);
+};
 
 // The price list marks some prices with an asterisk.
 export const readReais = (cell) => {
-  const text = readNumeral(cell)
+  const text = readNumeral(cell, 2)
     .replace(/^R\$|^BRL|R\$$|BRL$|\(?\*+\)?$/gi, '')
     .replace(/(?<=\d) (?=\d{3}\b)/g, '')
     .replace(/([.,]\d\d)0{2,}$/, '$1')

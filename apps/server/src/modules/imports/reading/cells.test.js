@@ -36,12 +36,14 @@ reads('prices are read in either style, and never guessed', readReais, [
     9.430000000000001,
     ' R$ 9,43 ',
     '9,43*',
+    '9.43E+00',
     '9.4300',
   ],
   [123450, '1.234,50', '1,234.50', '1 234,5', 'R$\u00a01.234,50', 1234.5],
   ['cell_ambiguous_amount', '1.234', '1,234'],
   ['cell_became_date', new Date('2025-04-30'), '30/04/2025', '12/mai'],
   ['price_invalid', '-3,00', 'about 9', '1.23.4', 1.234, 'NaN'],
+  ['cell_lost_digits', '1,18E+03'],
   ['cell_error', '#DIV/0!', '#N/D'],
 ]);
 
@@ -94,6 +96,7 @@ reads('a code that a spreadsheet rounded is refused', readCode, [
     '="505113100020405"',
     '505113100020405.0',
   ],
+  ['7897337705905', '7.897.337.705.905', '7,897337705905E+12'],
   ['cell_lost_digits', '5,05113E+14', 7000123456780000],
 ]);
 

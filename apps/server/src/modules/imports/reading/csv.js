@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import {Problem} from '@telehealth/rules/problems';
 import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
@@ -6,8 +7,9 @@ import Papa from 'papaparse';
 const SEPARATORS = [';', ',', '\t', '|'];
 // What Excel writes in Brazil.
 const ENCODINGS = ['cp1252', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le'];
+const CHUNK_BYTES = 1024 * 1024;
 
-const decode = (bytes) => {
+const encodingOf = (bytes) => {
   const {encoding} = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: bytes.length,
@@ -16,35 +18,58 @@ const decode = (bytes) => {
     throw new Problem('import_unreadable');
   }
   // iconv drops a byte-order mark by itself, and has no name for one.
-  return iconv.decode(bytes, encoding.replace(/-sig$/i, ''));
+  return encoding.replace(/-sig$/i, '');
 };
+
+// The text in pieces, with every line ending as \n.
+const piecesOf = function* (bytes, encoding) {
+  const decoder = iconv.getDecoder(encoding);
+  let endedInReturn = false;
+  for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+    const text = decoder.write(bytes.subarray(at, at + CHUNK_BYTES));
+    yield text
+      .slice(endedInReturn && text[0] === '\n' ? 1 : 0)
+      .replace(/\r\n?/g, '\n');
+    endedInReturn = text.endsWith('\r');
+  }
+  yield decoder.end() ?? '';
+};
+
+const scan = (bytes, encoding, delimiter, onRow) =>
+  new Promise((resolve, reject) => {
+    const source = Readable.from(piecesOf(bytes, encoding));
+    let number = 0;
+    Papa.parse(source, {
+      delimiter,
+      newline: '\n',
+      step: ({data: cells, errors, meta}, parser) => {
+        // A stray quote is harmless unless it swallowed the next lines.
+        const broken =
+          errors.length > 0 && cells.some((cell) => cell.includes('\n'));
+        if (
+          onRow(
+            {number: ++number, cells, broken},
+            meta.cursor / bytes.length,
+          ) === false
+        ) {
+          source.destroy();
+          parser.abort();
+        }
+      },
+      complete: resolve,
+      error: reject,
+    });
+  });
 
 // The file as read with each separator. Title rows mislead a guess from the
 // first lines, so the caller takes the table in which it finds its headings.
 export const openCsv = (bytes) => {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  const encoding = encodingOf(bytes);
   return SEPARATORS.map((delimiter) => ({
     isText: true,
-    scan: (onRow) => {
-      let number = 0;
-      Papa.parse(text, {
-        delimiter,
-        newline: '\n',
-        // Its fast mode would split the whole text before the first row.
-        fastMode: false,
-        step: ({data, errors, meta}, parser) => {
-          const row = {
-            number: ++number,
-            cells: data,
-            // A stray quote is harmless unless it swallowed the next lines.
-            broken:
-              errors.length > 0 && data.some((cell) => cell.includes('\n')),
-          };
-          if (onRow(row, meta.cursor / text.length) === false) {
-            parser.abort();
-          }
-        },
-      });
-    },
+    scan: (onRow) => scan(bytes, encoding, delimiter, onRow),
+    // With the wrong separator, one quoted cell can run to the end of the file.
+    scanStart: (onRow) =>
+      scan(bytes.subarray(0, CHUNK_BYTES), encoding, delimiter, onRow),
   }));
 };

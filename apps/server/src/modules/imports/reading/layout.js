@@ -38,7 +38,7 @@ const keysOf = (cells) =>
 const findHeadings = async (table, kind) => {
   const rankers = Object.entries(kind.columns).map(rankerOf);
   const rows = [];
-  await table.scan((row) => {
+  await (table.scanStart ?? table.scan)((row) => {
     const filled = filledCount(row.cells);
     if (filled > 0) {
       const keys = keysOf(row.cells);

@@ -1,3 +1,4 @@
+import {deserialize, serialize} from 'node:v8';
 import {Problem} from '@telehealth/rules/problems';
 import {MAX_IMPORT_ROWS} from '@telehealth/rules/schemas/imports';
 import {fileTypeFromBuffer} from 'file-type';
@@ -13,6 +14,7 @@ import {openCsv} from './csv.js';
 import {findLayout, headingKey} from './layout.js';
 import {openXlsx} from './xlsx.js';
 
+const PACKED_ROWS = 1000;
 const BINARY_FORMATS =
   /^(image|video)\/|pdf|cfb|zip|opendocument|officedocument/;
 
@@ -30,14 +32,38 @@ const openTables = async (bytes) => {
   return openCsv(bytes);
 };
 
-// The rows under the headings, with only the cells of `fields`.
+// A lone sentence, or a row of totals.
+const isNote = (cells) => {
+  const at = cells.findIndex((cell) => !isBlank(cell));
+  const text = excerpt(cells[at]);
+  return (
+    /^total( geral)?:?$/i.test(text) ||
+    (/\p{L}.* /u.test(text) && cells.slice(at + 1).every(isBlank))
+  );
+};
+
+const unpack = function* (packs) {
+  while (packs.length > 0) {
+    yield* deserialize(packs.shift());
+  }
+};
+
+// The rows under the headings, with only the cells of `fields`. They wait
+// packed as bytes, which takes a fraction of the memory.
 const collectRows = async ({table, header}, fields, onProgress) => {
   const lastNeeded = Math.max(
     ...fields.filter(({required}) => required).map(({index}) => index),
   );
+  const dateFields = fields.filter(({read}) => read === readDate);
   const isRepeatedHeader = (cells) =>
     fields.every(({index}) => cells[index] === header.cells[index]);
+  const packs = [];
   const rows = [];
+  let count = 0;
+  // Footnotes under the table are not rows of it.
+  let total = 0;
+  let hasMonthFirstDates = false;
+
   await table.scan(({number, cells, broken}, progress) => {
     if (
       number <= header.number ||
@@ -49,31 +75,34 @@ const collectRows = async ({table, header}, fields, onProgress) => {
     if (broken) {
       throw new Problem('import_broken_quotes', {details: {row: number}});
     }
-    if (rows.length === MAX_IMPORT_ROWS) {
+    if (++count > MAX_IMPORT_ROWS) {
       throw new Problem('import_too_many_rows');
     }
-    const [first, ...others] = cells.filter((cell) => !isBlank(cell));
-    rows.push({
-      number,
-      cells: fields.map(({index}) => cells[index]),
-      isNote:
-        others.length === 0 &&
-        typeof first === 'string' &&
-        /\p{L}.* /u.test(first),
-      // In a text file, a separator too many or too few moves every later cell.
-      isMisaligned:
-        table.isText &&
-        (cells.length <= lastNeeded ||
-          !cells.slice(header.cells.length).every(isBlank)),
-    });
-    onProgress(progress);
+    total = isNote(cells) ? total : count;
+    hasMonthFirstDates ||= dateFields.some(({index}) =>
+      onlyMonthFirst(cells[index]),
+    );
+    // In a text file, a separator too many or too few moves every later cell.
+    const isMisaligned =
+      table.isText &&
+      (cells.length <= lastNeeded ||
+        !cells.slice(header.cells.length).every(isBlank));
+    if (
+      rows.push([
+        number,
+        fields.map(({index}) => cells[index]),
+        isMisaligned,
+      ]) === PACKED_ROWS
+    ) {
+      packs.push(serialize(rows.splice(0)));
+      onProgress(progress);
+    }
   });
-  // Footnotes under the table are not rows of it.
-  rows.length = rows.findLastIndex(({isNote}) => !isNote) + 1;
-  if (rows.length === 0) {
+  if (total === 0) {
     throw new Problem('import_empty');
   }
-  return rows;
+  packs.push(serialize(rows));
+  return {rows: unpack(packs).take(total), total, hasMonthFirstDates};
 };
 
 const readValues = (cells, fields, file) => {
@@ -84,7 +113,7 @@ const readValues = (cells, fields, file) => {
   ] of fields.entries()) {
     try {
       if (!isBlank(cells[at])) {
-        values[field] = read(cells[at], {...file, heading});
+        values[field] = read(cells[at], file, heading);
       } else if (required || neverBlank) {
         throw new RowFault('cell_empty');
       }
@@ -119,7 +148,7 @@ const entriesOf = function* (rows, fields, kind, file) {
     claims.forEach(([name, value]) => firstRows[name].set(value, number));
   };
 
-  for (const {number, cells, isMisaligned} of rows) {
+  for (const [number, cells, isMisaligned] of rows) {
     try {
       if (isMisaligned) {
         throw new RowFault('row_misaligned');
@@ -167,14 +196,14 @@ export const readRecords = async (
     index: layout.headings.indexOf(heading),
     headingKey: headingKey(heading),
   }));
-  const rows = await collectRows(found, fields, onProgress);
-  file.hasMonthFirstDates = fields.some(
-    ({read}, at) =>
-      read === readDate && rows.some(({cells}) => onlyMonthFirst(cells[at])),
+  const {rows, total, hasMonthFirstDates} = await collectRows(
+    found,
+    fields,
+    onProgress,
   );
   return {
     layout,
-    total: rows.length,
-    entries: entriesOf(rows, fields, kind, file),
+    total,
+    entries: entriesOf(rows, fields, kind, {...file, hasMonthFirstDates}),
   };
 };

@@ -64,6 +64,7 @@ const PRICE_LIST = [
     '',
     '',
   ],
+  ['Total', '', '', '', '', '', '27,08'],
   ['(*) Preços com isenção de ICMS'],
 ];
 const PMC_18 = {columns: {maxPriceCents: 'pmc 18%'}};
@@ -264,6 +265,21 @@ test('one month-first date puts the file’s other dates in doubt', async () => 
     [2, 'birthDate', 'cell_month_first'],
     [3, 'cardValidUntil', 'cell_month_first'],
   ]);
+});
+
+test('rows and letters stay whole across the pieces of a large file', async () => {
+  // Each shift puts another byte of the row at the first piece's end.
+  for (let shift = 0; shift < 7; shift++) {
+    const filler = 'x'.repeat(1024 * 1024 - 38 + shift);
+    const {given, faults} = await read(
+      'members',
+      `cpf,note,name\r\n52998224725,${filler},ão ãã\r\n1,,b`,
+    );
+    assert.deepEqual(
+      [given[0].name, faults],
+      ['ão ãã', [[3, 'cpf', 'cpf_invalid']]],
+    );
+  }
 });
 
 test('a file that cannot be read through is refused whole', async () => {
