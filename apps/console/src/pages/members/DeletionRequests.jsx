@@ -9,6 +9,38 @@ import {formatDateTime} from '../../utils/format.js';
 import {notifyDone} from '../../utils/notify.js';
 import {refreshMembers} from './queries.js';
 
+const columnsFor = (t, onChoose) => [
+  {title: t('members.fields.name'), cell: ({name}) => <b>{name}</b>},
+  {title: t('members.fields.cpf'), cell: ({cpf}) => formatCpf(cpf)},
+  {title: t('members.fields.phone'), cell: ({phone}) => phone},
+  {
+    title: t('members.deletions.requestedAt'),
+    cell: ({requestedAt}) => formatDateTime(requestedAt),
+  },
+  {
+    title: t('members.deletions.identity'),
+    miw: 160,
+    cell: ({identityConfirmed}) => (
+      <Badge color={identityConfirmed ? 'green' : 'yellow'}>
+        {t(
+          identityConfirmed
+            ? 'members.deletions.confirmed'
+            : 'members.deletions.unconfirmed',
+        )}
+      </Badge>
+    ),
+  },
+  {
+    title: t('common.actions'),
+    w: 170,
+    cell: (item) => (
+      <Button variant="outline" color="red" onClick={() => onChoose(item)}>
+        {t('members.deletions.carryOut')}
+      </Button>
+    ),
+  },
+];
+
 export const DeletionRequests = ({query}) => {
   const {t} = useTranslation();
   const [request, setRequest] = useState(null);
@@ -17,43 +49,12 @@ export const DeletionRequests = ({query}) => {
     notifyDone(t('members.deletions.done'));
     await refreshMembers();
   };
-  const columns = [
-    {title: t('members.fields.name'), cell: ({name}) => <b>{name}</b>},
-    {title: t('members.fields.cpf'), cell: ({cpf}) => formatCpf(cpf)},
-    {title: t('members.fields.phone'), cell: ({phone}) => phone},
-    {
-      title: t('members.deletions.requestedAt'),
-      cell: ({requestedAt}) => formatDateTime(requestedAt),
-    },
-    {
-      title: t('members.deletions.identity'),
-      miw: 160,
-      cell: ({identityConfirmed}) => (
-        <Badge color={identityConfirmed ? 'green' : 'yellow'}>
-          {t(
-            identityConfirmed
-              ? 'members.deletions.confirmed'
-              : 'members.deletions.unconfirmed',
-          )}
-        </Badge>
-      ),
-    },
-    {
-      title: t('common.actions'),
-      w: 170,
-      cell: (item) => (
-        <Button variant="outline" color="red" onClick={() => setRequest(item)}>
-          {t('members.deletions.carryOut')}
-        </Button>
-      ),
-    },
-  ];
   return (
     <>
       <PagedTable
         query={query}
         label={t('members.deletions.title')}
-        columns={columns}
+        columns={columnsFor(t, setRequest)}
         empty={t('members.deletions.none')}
       />
       {request && (
