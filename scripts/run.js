@@ -1,6 +1,6 @@
-import {onModernNode} from './modernNode.js';
+import {launch} from './launcher.js';
 
-await onModernNode(async () => {
+await launch(async () => {
   const {tasks} = await import('./tasks.js');
   const {installPackages} = await import('./install.js');
   const [name, ...args] = process.argv.slice(2);

@@ -4,10 +4,11 @@ import path from 'node:path';
 
 export const root = path.dirname(import.meta.dirname);
 
-export const run = async (command, args, {cwd = '.', env} = {}) => {
+// A `quiet` command's output is shown only if it fails.
+export const run = async (command, args, {cwd = '.', env, quiet} = {}) => {
   const child = spawn(command, args, {
     cwd: path.resolve(root, cwd),
-    stdio: 'inherit',
+    stdio: quiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
     env: {
       ...process.env,
       PATH:
@@ -19,11 +20,17 @@ export const run = async (command, args, {cwd = '.', env} = {}) => {
       ...env,
     },
   });
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) {
+    stream?.on('data', (chunk) => output.push(chunk));
+  }
   const stop = (signal) => child.kill(signal);
   process.on('SIGTERM', stop).on('SIGINT', stop);
-  const [code] = await once(child, 'exit');
+  const [code] = await once(child, 'close');
   process.off('SIGTERM', stop).off('SIGINT', stop);
   if (code !== 0) {
-    throw new Error(`Failed: ${command} ${args.join(' ')}`);
+    throw new Error(
+      `${Buffer.concat(output)}Failed: ${command} ${args.join(' ')}`,
+    );
   }
 };

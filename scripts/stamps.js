@@ -9,12 +9,16 @@ import {
 import path from 'node:path';
 import {root} from './shell.js';
 
-const filesUnder = (entry) =>
+export const filesUnder = (entry) =>
   statSync(entry).isDirectory()
     ? readdirSync(entry)
         .sort()
         .flatMap((name) => filesUnder(path.join(entry, name)))
     : [entry];
+
+const stampOf = (folder) => path.join(root, folder, '.inputs');
+
+export const isMade = (folder) => existsSync(stampOf(folder));
 
 // Runs `make` unless `folder` was last made from these same inputs.
 export const remakeIfChanged = async (folder, inputs, make) => {
@@ -27,8 +31,8 @@ export const remakeIfChanged = async (folder, inputs, make) => {
     }
   }
   const digest = hash.digest('hex');
-  const stamp = path.join(root, folder, '.inputs');
-  if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== digest) {
+  const stamp = stampOf(folder);
+  if (!isMade(folder) || readFileSync(stamp, 'utf8') !== digest) {
     await make();
     writeFileSync(stamp, digest);
   }

@@ -1,12 +1,7 @@
-import {buildConsole, buildPreview} from './build.js';
+import {build} from './build.js';
 import {requireProgram} from './install.js';
 import {startPostgres} from './postgres.js';
 import {run} from './shell.js';
-
-const build = async () => {
-  await buildConsole();
-  await buildPreview();
-};
 
 // Uses the PostgreSQL in TEST_DATABASE_URL, or starts one for the job.
 const withPostgres = async (job) => {
@@ -46,10 +41,13 @@ export const tasks = {
     console.log('Server tests on PGlite');
     await nodeTest(args, everything, {TEST_DATABASE_URL: ''});
   },
-  'test:system': (args) =>
-    withPostgres((env) =>
+  'test:system': async (args) => {
+    await build();
+    await withPostgres((env) =>
       nodeTest(args, ['apps/server/system/*.test.js'], env),
-    ),
+    );
+  },
+  'test:package': (args) => nodeTest(args, ['scripts/*.test.js']),
   'test:mobile': (args) => run('jest', args, {cwd: 'apps/mobile'}),
   'test:e2e': async (args) => {
     const CHROMIUM = process.env.CHROMIUM ?? (await requireProgram('chromium'));

@@ -4,6 +4,13 @@ import fastifyStatic from '@fastify/static';
 const apps = path.resolve(import.meta.dirname, '../../..');
 const consoleFolder = path.join(apps, 'console/dist');
 
+// The build leaves a .br and a .gz file beside each large one.
+const BUILT_PAGES = {
+  preCompressed: true,
+  redirect: true,
+  suppressWarning: true,
+};
+
 const link = (href, title, text) =>
   `<a href="${href}"><b>${title}</b>${text}</a>`;
 
@@ -28,10 +35,9 @@ export const servePages = async (app, {demo}) => {
     reply.type('text/html').send(frontPage(demo)),
   );
   await app.register(fastifyStatic, {
+    ...BUILT_PAGES,
     root: consoleFolder,
     prefix: '/console',
-    redirect: true,
-    suppressWarning: true,
   });
   app.get('/counter', {schema: {hide: true}}, (_, reply) =>
     reply.redirect('/counter/'),
@@ -41,11 +47,10 @@ export const servePages = async (app, {demo}) => {
   );
   if (demo) {
     await app.register(fastifyStatic, {
+      ...BUILT_PAGES,
       root: path.join(apps, 'mobile/dist'),
       prefix: '/app',
-      redirect: true,
       decorateReply: false,
-      suppressWarning: true,
     });
   }
 };

@@ -3,6 +3,8 @@ import {existsSync} from 'node:fs';
 import {homedir} from 'node:os';
 import path from 'node:path';
 
+const PARENT_CHECK_MS = 200;
+
 const [major, minor] = process.versions.node.split('.').map(Number);
 const isModern = major > 22 || (major === 22 && minor >= 13);
 const prefix = path.join(homedir(), '.cache', 'telehealth', 'node24');
@@ -22,8 +24,23 @@ const installNode = () => {
   }
 };
 
+// npm hands a signal only to the shell that it runs us in, which dies without
+// passing it on. So losing that parent counts as being told to stop.
+const stopWithParent = () => {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid !== parent) {
+      clearInterval(watch);
+      process.kill(process.pid, 'SIGTERM');
+    }
+  }, PARENT_CHECK_MS).unref();
+};
+
 // Runs `main` here if this Node is new enough, else the same command on Node 24.
-export const onModernNode = async (main) => {
+export const launch = async (main) => {
+  if (process.env.npm_command) {
+    stopWithParent();
+  }
   if (isModern) {
     return main();
   }
