@@ -21,7 +21,7 @@ const LanguageSwitch = () => {
 
 export const TopBar = ({children, end}) => (
   <header className="top-bar">
-    <Text fw={800} size="lg">
+    <Text fw={800} size="lg" visibleFrom={children ? 'lg' : undefined}>
       Telehealth Guidance
     </Text>
     {children}
