@@ -6,8 +6,8 @@ import {createDeadlines} from './platform/deadlines.js';
 import {createFileStore, filesFolder} from './platform/fileStore.js';
 import {createLog} from './platform/log.js';
 import {createMailer} from './platform/mailer.js';
-import {createReactions} from './platform/reactions.js';
 import {createSecrets} from './platform/secrets.js';
+import {careReactions} from './reactions.js';
 import {createHub} from './socket/hub.js';
 
 // Everything a service function needs, passed to it as its first argument.
@@ -36,7 +36,7 @@ export const openContext = async (settings, parts = {}) => {
     files: createFileStore(filesFolder(settings), secrets),
     hub: createHub(bus),
     actors: createActors({db, bus, clock}),
-    reactions: createReactions(),
+    reactions: careReactions(),
     close: async () => {
       await deadlines.stop();
       await bus.close();

@@ -10,6 +10,7 @@ import {
   startTelehealth,
   telehealth,
 } from '../testing/processes.js';
+import {psychologySetUp} from '../testing/sessions.js';
 
 const refusal = (args, env) =>
   telehealth(args, env).then(assert.fail, ({stderr}) => stderr);
@@ -100,6 +101,18 @@ test('staff sign in with a password and a code that works once, until removed', 
   const socket = await nurse.connect();
   await telehealth(['staff', 'remove', 'night@example.com'], env);
   assert.equal(await socket.closed, 4401);
+});
+
+test('`staff remove` cancels the psychologist’s sessions, though it runs outside any server', async (t) => {
+  const {server, psychologist, bookConfirmed, stateOf} =
+    await psychologySetUp(t);
+  const session = await bookConfirmed();
+  const {databaseUrl, dataDir} = server.context.settings;
+  await telehealth(['staff', 'remove', psychologist.email], {
+    DATABASE_URL: databaseUrl,
+    DATA_DIR: dataDir,
+  });
+  assert.equal(await stateOf(session), 'cancelled: psychologist_absent');
 });
 
 test('a real server sets security headers, trusts only its proxy, reports metrics and drains', async (t) => {

@@ -54,6 +54,6 @@ export const removeStaff = atomic(async (context, email) => {
     .where('id', '=', staff.id)
     .execute();
   await revokeLogin(context, {staffId: staff.id});
-  await setDuty(context, staff, false);
   await reactions.run('staff.removed', context, staff);
+  await setDuty(context, staff, false);
 });

@@ -31,6 +31,15 @@ export const findLiveCall = (db, memberId, kind) =>
     .where('state', 'in', LIVE_CALL_STATES)
     .executeTakeFirst();
 
+// The call that the professional named in `filter` is ringing or is in.
+export const findCallWith = (db, filter) =>
+  db
+    .selectFrom('callRequests')
+    .select('id')
+    .where((eb) => eb.and(filter))
+    .where('state', 'in', ['ringing', 'in_call'])
+    .executeTakeFirst();
+
 export const showCall = ({
   loginId,
   staffId,

@@ -16,9 +16,11 @@ import {notFound, refuseOn} from '../../database/errors.js';
 import {atomic} from '../../database/transaction.js';
 import {to} from '../../socket/hub.js';
 import {markSeen} from '../desk/presence.js';
+import {selectPending} from '../record/contacts.js';
 import {iceServers} from './iceServers.js';
 import {announceCall, moveCall, stopCall} from './moves.js';
 import {
+  findCallWith,
   findLiveCall,
   loadCall,
   selectPlacedCalls,
@@ -119,12 +121,7 @@ export const acceptCall = atomic(async (context, actor, id) => {
   if (call.state !== 'waiting' || call.missAt <= clock.now()) {
     throw new Problem('call_taken');
   }
-  const pending = await db
-    .selectFrom('contacts')
-    .select('sessionId')
-    .where('staffId', '=', actor.id)
-    .where('summary', 'is', null)
-    .execute();
+  const pending = await selectPending(db, actor.id).execute();
   // A dropped session can be taken up again before its own summary.
   if (
     pending.some(({sessionId}) => !sessionId || sessionId !== call.sessionId)
@@ -171,6 +168,21 @@ export const hangUp = atomic(async (context, actor, id) => {
       : await stopCall(context, call);
   return showCall(moved ?? call);
 });
+
+// For someone who has left the service: hangs up, and passes their call-backs to everyone.
+export const stopCallsOf = async (context, staff) => {
+  const {db} = context;
+  const live = await findCallWith(db, {staffId: staff.id});
+  if (live) {
+    await hangUp(context, staff, live.id);
+  }
+  await db
+    .updateTable('callRequests')
+    .set({reservedFor: null})
+    .where((eb) => eb.and({reservedFor: staff.id, state: 'missed'}))
+    .where('calledBackAt', 'is', null)
+    .execute();
+};
 
 const callInProgress = async (db, actor, id, problemCode) => {
   const call = await db

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {MINUTE} from '@telehealth/rules/dates';
 import sharp from 'sharp';
+import {NOTE, act, connectCall} from '../../../testing/calls.js';
 import {standInFor} from '../../../testing/standIn.js';
 
 const openChat = async (t) => {
@@ -215,4 +216,34 @@ test('a suspension stops an open chat at once, but its history stays readable', 
   });
   await phone.next('stale', ({what}) => what === 'me');
   assert.equal((await member.get(`${path}/messages`)).items.length, 1);
+});
+
+test('the professional of a call opens its chat, which closes with the call if no one wrote', async (t) => {
+  const {server, member, nurse, phone, desk, threadId, path} =
+    await openChat(t);
+  const standing = async () => {
+    const {status, owner} = await member.get(path);
+    return [status, owner?.id];
+  };
+  await nurse.post(`${path}/claim`);
+  await nurse.post(`${path}/close`, {...NOTE, lastSeq: 1});
+  await assert.rejects(nurse.post(`${path}/claim`), {code: 'chat_closed'});
+  await server.advance(MINUTE);
+
+  const call = await member.post('/api/calls', {kind: 'care'});
+  await act(nurse, call, 'accept');
+  await assert.rejects((await server.as('nurse2')).post(`${path}/claim`), {
+    code: 'chat_closed',
+  });
+  await nurse.post(`${path}/claim`);
+  assert.deepEqual(await standing(), ['open', nurse.id]);
+  await act(nurse, call, 'hang-up');
+  assert.deepEqual(await standing(), ['closed', undefined]);
+
+  await connectCall(member, nurse, call);
+  await nurse.post(`${path}/claim`);
+  await desk.say(threadId, 'I cannot hear you');
+  assert.equal((await phone.next('message.new')).text, 'I cannot hear you');
+  await act(member, call, 'hang-up');
+  assert.deepEqual(await standing(), ['open', nurse.id]);
 });

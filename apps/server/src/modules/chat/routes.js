@@ -91,7 +91,9 @@ export default async (app, {context}) => {
 
   app.post(
     '/api/threads/:id/claim',
-    allow('clinical', 'Take a waiting chat', {params}),
+    allow('clinical', 'Take a waiting chat, or open the one of my call', {
+      params,
+    }),
     on(claimThread),
   );
   app.post(

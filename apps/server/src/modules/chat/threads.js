@@ -9,9 +9,11 @@ import {notFound} from '../../database/errors.js';
 import {personIn} from '../../database/people.js';
 import {atomic} from '../../database/transaction.js';
 import {to} from '../../socket/hub.js';
+import {findCallWith} from '../calls/queries.js';
 import {announceQueue} from '../desk/announce.js';
 import {markSeen, selectOnDuty} from '../desk/presence.js';
 import {recordContact, showContact} from '../record/contacts.js';
+import {refuseSealed} from '../record/readLog.js';
 
 export const selectThreads = (db) =>
   db
@@ -60,36 +62,71 @@ export const changeThread = async (context, id, changes, formerOwnerId) => {
   return showThread(await announceThread(context, id, formerOwnerId));
 };
 
-const lockOpenThread = async (db, actor, id) => {
-  const thread = await db
+export const lockThread = (db, id, kind) =>
+  db
     .selectFrom('threads')
     .selectAll()
-    .where('id', '=', id)
-    .where('kind', '=', kindAnsweredBy(actor.role))
+    .where((eb) => eb.and({id, kind}))
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
+
+const lockOwnThread = async (db, actor, id) => {
+  const thread = await lockThread(db, id, kindAnsweredBy(actor.role));
   if (thread.status === 'closed') {
     throw new Problem('chat_closed');
   }
-  return thread;
-};
-
-const lockOwnThread = async (db, actor, id) => {
-  const thread = await lockOpenThread(db, actor, id);
   if (thread.ownerId !== actor.id) {
     throw new Problem('chat_not_yours');
   }
   return thread;
 };
 
+// The professional of a care call may open its chat, so as to write first.
+const openForCall = async (context, actor, {id, kind, memberId}) => {
+  const filter = {staffId: actor.id, threadId: id};
+  if (kind !== 'care' || !(await findCallWith(context.db, filter))) {
+    throw new Problem('chat_closed');
+  }
+  await refuseSealed(context, memberId);
+  return {status: 'open', openedAt: context.clock.now()};
+};
+
 export const claimThread = atomic(async (context, actor, id) => {
-  const {ownerId} = await lockOpenThread(context.db, actor, id);
-  if (ownerId && ownerId !== actor.id) {
+  const thread = await lockThread(context.db, id, kindAnsweredBy(actor.role));
+  const opening =
+    thread.status === 'closed' && (await openForCall(context, actor, thread));
+  if (thread.ownerId && thread.ownerId !== actor.id) {
     throw new Problem('chat_taken');
   }
   await markSeen(context, [actor.id]);
-  return changeThread(context, id, {ownerId: actor.id});
+  return changeThread(context, id, {...opening, ownerId: actor.id});
 });
+
+// A chat opened for a call and never used needs no summary of its own.
+export const closeUnusedChat = async (context, {kind, threadId}, moveName) => {
+  if (kind !== 'care' || !threadId || ['accept', 'join'].includes(moveName)) {
+    return;
+  }
+  const {db} = context;
+  const {status, ownerId, openedAt} = await lockThread(db, threadId, kind);
+  const unused =
+    status === 'open' &&
+    !(await db
+      .selectFrom('messages')
+      .select('seq')
+      .where('threadId', '=', threadId)
+      .where('sentAt', '>=', openedAt)
+      .limit(1)
+      .executeTakeFirst());
+  if (unused) {
+    await changeThread(
+      context,
+      threadId,
+      {status: 'closed', ownerId: null},
+      ownerId,
+    );
+  }
+};
 
 export const handOverThread = atomic(async (context, actor, id, {staffId}) => {
   const thread = await lockOwnThread(context.db, actor, id);
@@ -133,13 +170,21 @@ export const closeThread = atomic(
   },
 );
 
-// Returns to the Queue the open care chats of these staff (ids, or a query for them).
+// A psychology chat leaves its psychologist only after its session, and only if
+// the member's words would otherwise go unread or it could never be closed.
+const STRANDED = sql`(
+  exists (select from sessions where thread_id = threads.id and state in ('cancelled', 'no_show'))
+  and (staff_read_seq < last_seq
+    or exists (select from staff where id = threads.owner_id and removed_at is not null)))`;
+
+// Returns to the Queue the open chats of these staff (ids, or a query for them).
 export const releaseThreads = async (context, staffIds) => {
   const owned = await context.db
     .selectFrom('threads')
     .select(['id', 'ownerId'])
-    .where((eb) => eb.and({status: 'open', kind: 'care'}))
+    .where('status', '=', 'open')
     .where('ownerId', 'in', staffIds)
+    .where((eb) => eb('kind', '=', 'care').or(STRANDED))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

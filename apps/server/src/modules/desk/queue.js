@@ -2,7 +2,7 @@ import {ROLES_BY_KIND, kindAnsweredBy} from '@telehealth/rules/access';
 import {memberIn} from '../../database/people.js';
 import {selectCalls, showCall} from '../calls/queries.js';
 import {selectThreads, showThread} from '../chat/threads.js';
-import {selectContacts, showContact} from '../record/contacts.js';
+import {selectPending, showContact} from '../record/contacts.js';
 import {announceQueue} from './announce.js';
 import {selectOnDuty} from './presence.js';
 
@@ -34,10 +34,8 @@ export const readQueue = async (context, actor) => {
         .where('state', '=', 'missed')
         .where('calledBackAt', 'is', null)
         .where(freeOrMine('reservedFor')),
-      selectContacts(db)
+      selectPending(db, actor.id)
         .select(memberIn('contacts.memberId').as('member'))
-        .where('staffId', '=', actor.id)
-        .where('summary', 'is', null)
         .orderBy('startedAt'),
       selectOnDuty(context, kind).where('id', '!=', actor.id).orderBy('name'),
     ].map((query) => query.execute()),

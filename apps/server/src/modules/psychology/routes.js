@@ -12,13 +12,7 @@ import {
 import {watchSessionDeadlines} from './deadlines.js';
 import {readNotes, saveNotes} from './notes.js';
 import {latestItems, readPersonal, savePersonal} from './personal.js';
-import {
-  endSession,
-  finishWithSummary,
-  followCall,
-  joinSession,
-  keepChatWithSession,
-} from './room.js';
+import {endSession, joinSession} from './room.js';
 import {
   listPsychologists,
   listSlots,
@@ -162,12 +156,6 @@ export default async (app, {context}) => {
   );
 
   const {reactions} = context;
-  reactions.on('call.moved', followCall);
-  reactions.on('contact.signed', finishWithSummary);
-  reactions.on('thread.leaving', keepChatWithSession);
-  reactions.on('staff.removed', (tx, {id}) =>
-    cancelAllOf(tx, {psychologistId: id}, 'psychologist_absent'),
-  );
   reactions.on('member.erased', (tx, memberId) =>
     cancelAllOf(tx, {memberId}, 'member'),
   );

@@ -7,7 +7,7 @@ import {memberIn, personIn} from '../../database/people.js';
 import {atomic} from '../../database/transaction.js';
 import {to} from '../../socket/hub.js';
 import {stopCall} from '../calls/moves.js';
-import {changeThread, loadThread} from '../chat/threads.js';
+import {changeThread, lockThread} from '../chat/threads.js';
 
 const LISTED_SESSIONS = 500;
 
@@ -97,13 +97,11 @@ const windUp = async (context, session) => {
     await stopCall(context, call);
   }
   if (session.threadId) {
-    await context.db
-      .selectFrom('threads')
-      .select('id')
-      .where('id', '=', session.threadId)
-      .forNoKeyUpdate()
-      .execute();
-    const {lastSeq} = await loadThread(context.db, session.threadId);
+    const {lastSeq} = await lockThread(
+      context.db,
+      session.threadId,
+      'psychology',
+    );
     if (session.state === 'done' || lastSeq === 0) {
       await changeThread(context, session.threadId, {status: 'closed'});
     }

@@ -25,6 +25,11 @@ export const selectContacts = (db) =>
     .selectAll('contacts')
     .select([personIn('contacts.staffId').as('staff'), ADDENDA.as('addenda')]);
 
+export const selectPending = (db, staffId) =>
+  selectContacts(db)
+    .where('staffId', '=', staffId)
+    .where('summary', 'is', null);
+
 export const showContact = (actor, contact) => {
   const {loginId, signedAt, ...shown} = contact;
   return mayReadContactNotes(actor, contact)
@@ -125,7 +130,11 @@ export const signContact = atomic(
       .executeTakeFirstOrThrow(notFound);
     if (mine.signedAt) {
       // The same words again are a retry whose answer was lost.
-      if (mine.summary === summary && mine.guidance === guidance) {
+      if (
+        mine.summary === summary &&
+        mine.guidance === guidance &&
+        mine.safetyNote === safetyNote
+      ) {
         return showContact(actor, mine);
       }
       throw new Problem('summary_signed');
@@ -139,6 +148,21 @@ export const signContact = atomic(
     return showContact(actor, await announceContact(context, id));
   },
 );
+
+const NEVER_WRITTEN = {
+  summary:
+    'Aviso do sistema: o profissional deixou o serviço sem escrever este resumo.\n' +
+    'System notice: the professional left the service without writing this summary.',
+  guidance: '',
+  safetyNote: '',
+};
+
+// No one else was there, so no one else can write what someone who has left still owed.
+export const closeUnsignedContacts = async (context, staff) => {
+  for (const {id} of await selectPending(context.db, staff.id).execute()) {
+    await signContact(context, staff, id, NEVER_WRITTEN);
+  }
+};
 
 export const addAddendum = atomic(async (context, actor, id, {text}) => {
   const {db, clock} = context;
