@@ -114,4 +114,12 @@ test('"Talk now" reaches a psychologist in two taps', async ({
   await openRow(phone, 'My sessions');
   await phone.getByRole('radio', {name: 'Past'}).click();
   await expect(button(phone, /Marcos Vieira.*Done/)).toBeVisible();
+
+  await test.step('the safety plan opens from a cold start, offline', async () => {
+    await phone.route('**/api/**', (route) => route.abort());
+    await phone.reload();
+    await openRow(phone, 'Psychology');
+    await openRow(phone, 'My safety plan');
+    await expect(shownText(phone, 'Meus netos.')).toBeVisible();
+  });
 });

@@ -31,8 +31,6 @@ export const createCallConnection = ({
   muted,
   cameraOff,
   audioOnly = false,
-  waitsForPeer = false,
-  onJoined,
 }) => {
   const media = createLocalMedia(rtc, {
     muted,
@@ -97,9 +95,7 @@ export const createCallConnection = ({
       failTimer = roundTimer = null;
       return update({status: 'connected'});
     }
-    if (link || !waitsForPeer) {
-      failTimer ??= setTimeout(update, FAIL_AFTER_MS, {status: 'failed'});
-    }
+    failTimer ??= setTimeout(update, FAIL_AFTER_MS, {status: 'failed'});
     if (link && state().status !== 'failed') {
       update({status: everConnected ? 'reconnecting' : 'connecting'});
     }
@@ -191,7 +187,6 @@ export const createCallConnection = ({
       const call = await api.post(`/api/calls/${callId}/join`);
       if (!isClosed()) {
         iceServers = call.iceServers;
-        onJoined?.(call);
         tellStatus(true);
       }
     } catch (problem) {

@@ -153,14 +153,13 @@ test('a link that stays down fails after the time-out, and can still recover', a
   room.assertBoth('connected');
 });
 
-test('only a waiting room waits without limit', async (t) => {
+test('a side that never hears from the other fails too', async (t) => {
   const room = createRoom(t);
   room.delay = () => null;
-  room.enter('member', {waitsForPeer: true});
-  room.enter('staff');
+  await room.connect();
+  room.assertBoth('waiting');
   await room.pass(FAIL_AFTER_MS);
-  assert.equal(room.member.getState().status, 'waiting');
-  assert.equal(room.staff.getState().status, 'failed');
+  room.assertBoth('failed');
 });
 
 test('mute keeps the track, camera off frees the device, and the peer is told', async (t) => {

@@ -176,6 +176,18 @@ test('a message being sent when the app is killed is "not sent", then goes', asy
   assert.deepEqual(chat.disk.items, []);
 });
 
+test('a send that fails after sign-out does not write itself back', async (t) => {
+  const {socket, chat, pass} = await setUp(t);
+  const failure = Promise.withResolvers();
+  socket.script['message.send'] = () => failure.promise;
+  chat.send({text: 'Private'});
+  chat.kill();
+  chat.disk.items = [];
+  failure.reject(new Problem('network_unavailable'));
+  await pass();
+  assert.deepEqual(chat.disk.items, []);
+});
+
 test('a refused message says why and holds up no other', async (t) => {
   const {server, chat, pass} = await setUp(t);
   const {upload} = server.api;

@@ -3,7 +3,7 @@ export default {
     psychology: {
       title: 'Psychology',
       hint: 'Talk to someone now, or book a session',
-      next: 'Next session · {{day}}, {{time}}',
+      next: 'Next session · {{when}}',
       needToTalk: 'Need to talk?',
       talkNow: 'Talk now',
       disclaimer:
@@ -125,7 +125,7 @@ export default {
     psychology: {
       title: 'Psicologia',
       hint: 'Fale com alguém agora ou agende uma sessão',
-      next: 'Próxima sessão · {{day}}, {{time}}',
+      next: 'Próxima sessão · {{when}}',
       needToTalk: 'Precisa conversar?',
       talkNow: 'Falar agora',
       disclaimer:

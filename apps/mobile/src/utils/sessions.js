@@ -1,8 +1,12 @@
 import {HOUR} from '@telehealth/rules/dates';
 import {JOIN_EARLY_MS, isLiveSession} from '@telehealth/rules/sessions';
+import {formatDay, formatTime} from './format';
 
 // The first comes while the session can still be cancelled, the second as Join opens.
 const REMINDER_LEADS = [3 * HOUR, JOIN_EARLY_MS];
+
+export const describeStart = ({startsAt}) =>
+  `${formatDay(startsAt)}, ${formatTime(startsAt)}`;
 
 // `sessions` are oldest first. One cancelled for a date still ahead stays among
 // the upcoming, unless the member did it, so that it can't go unnoticed.

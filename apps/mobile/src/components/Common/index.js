@@ -16,7 +16,11 @@ export {default as Input} from './Input';
 export {default as LabelBand} from './LabelBand';
 export {default as ListRow} from './ListRow';
 export {default as Loading} from './Loading';
-export {default as MembershipGate, useWhenActive} from './MembershipGate';
+export {
+  default as MembershipGate,
+  useInactive,
+  useWhenActive,
+} from './MembershipGate';
 export {default as MembershipInactive} from './MembershipInactive';
 export {default as Notice} from './Notice';
 export {default as OfflineStrip} from './OfflineStrip';

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import layout from '../../assets/styles/partials/layout';
 import {useSessions} from '../../hook/useSessions';
-import {formatDay, formatTime} from '../../utils/format';
 import {openScreen} from '../../utils/navigation';
+import {describeStart} from '../../utils/sessions';
 import {ROUTES} from '../../variables/routes';
 import {Card, Icon, ListRow, Text} from '../Common';
 
@@ -19,8 +19,7 @@ const useHint = () => {
   );
   return next
     ? t('psychology.next', {
-        day: formatDay(next.startsAt),
-        time: formatTime(next.startsAt),
+        when: describeStart(next),
       })
     : t('psychology.hint');
 };

@@ -5,9 +5,9 @@ import {
   ListRow,
   MembershipInactive,
   Screen,
+  useInactive,
 } from '../../components/Common';
 import OtherHelp from '../../components/OtherHelp';
-import {useMember} from '../../hook/useAccount';
 import {usePersonal, useSessions} from '../../hook/useSessions';
 import {CARE_ROUTES} from '../../variables/careRoutes';
 import TalkNow from './_Partials/TalkNow';
@@ -17,7 +17,7 @@ const Psychology = ({navigation}) => {
   const {t} = useTranslation();
   const sessions = useSessions();
   const contact = usePersonal().data?.emergencyContact;
-  const active = (useMember()?.status ?? 'active') === 'active';
+  const active = !useInactive();
   const row = (route, icon, key, subtitle = t(`${key}.hint`)) => (
     <ListRow
       icon={icon}

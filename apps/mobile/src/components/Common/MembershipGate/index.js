@@ -5,7 +5,7 @@ import EmergencyNumbers from '../EmergencyNumbers';
 import MembershipInactive from '../MembershipInactive';
 import Screen from '../../Common/Screen';
 
-const useInactive = () => (useMember()?.status ?? 'active') !== 'active';
+export const useInactive = () => (useMember()?.status ?? 'active') !== 'active';
 
 // Wraps an action, so that an inactive member is told why it is blocked.
 export const useWhenActive = () => {

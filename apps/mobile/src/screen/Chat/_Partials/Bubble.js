@@ -39,9 +39,8 @@ const useStyles = makeStyles(({colors}) => ({
     borderBottomRightRadius: RADIUS.pill,
     backgroundColor: colors.brand,
   },
+  withPhoto: {width: 240},
   photo: {
-    width: 220,
-    maxWidth: '100%',
     height: 165,
     marginVertical: 3,
     borderRadius: RADIUS.card,
@@ -94,7 +93,8 @@ const Bubble = ({chat, message, own, opensTurn}) => {
   const softInk = own ? 'onBrand' : 'muted';
   return (
     <View testID="message" style={[styles.row, own && styles.ownRow]}>
-      <View style={[styles.bubble, own && styles.own]}>
+      <View
+        style={[styles.bubble, own && styles.own, picture && styles.withPhoto]}>
         {!own && opensTurn && (
           <Text variant="label" color="accent">
             {`${message.senderName} · ${t(`roles.${message.senderRole}`)}`}

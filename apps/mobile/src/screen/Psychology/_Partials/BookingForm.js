@@ -15,21 +15,19 @@ import i18n from '../../../locales';
 import {requestNotificationPermission} from '../../../services/device/notifications';
 import {bookSession, moveSession, slotsQuery} from '../../../services/sessions';
 import {ask} from '../../../utils/feedback';
-import {formatDate, formatDay, formatTime} from '../../../utils/format';
+import {formatDate} from '../../../utils/format';
 import {problemMessage} from '../../../utils/problems';
+import {describeStart} from '../../../utils/sessions';
 import {ROUTES} from '../../../variables/routes';
 import PsychologistPicker from './PsychologistPicker';
 import SlotPicker from './SlotPicker';
-
-const describe = ({startsAt}) =>
-  `${formatDay(startsAt)}, ${formatTime(startsAt)}`;
 
 const announceRequest = async (session) => {
   const dates = (session.skipped ?? []).map(formatDate).join(', ');
   await ask({
     title: i18n.t('book.requested'),
     message: [
-      `${describe(session)} · ${session.psychologist.name}`,
+      `${describeStart(session)} · ${session.psychologist.name}`,
       i18n.t('book.requestedHint'),
       dates && i18n.t('book.skipped', {dates}),
     ]
@@ -73,7 +71,7 @@ const BookingForm = ({title, psychologists, moving}) => {
       )}
       {slot && (
         <Text variant="strong" center>
-          {describe(slot)}
+          {describeStart(slot)}
         </Text>
       )}
       <Button
@@ -88,7 +86,7 @@ const BookingForm = ({title, psychologists, moving}) => {
   return (
     <Screen title={title} footer={footer}>
       {moving && (
-        <Notice>{t('book.keepsOld', {when: describe(moving)})}</Notice>
+        <Notice>{t('book.keepsOld', {when: describeStart(moving)})}</Notice>
       )}
       <PsychologistPicker
         psychologists={psychologists}

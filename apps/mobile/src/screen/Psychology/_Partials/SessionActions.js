@@ -12,8 +12,8 @@ import {cancelSession} from '../../../services/sessions';
 import {selectCall, selectIsLive} from '../../../store/call';
 import {showCall} from '../../../utils/careNavigation';
 import {ask, toast} from '../../../utils/feedback';
-import {formatDay, formatTime} from '../../../utils/format';
 import {problemMessage, toastProblem} from '../../../utils/problems';
+import {describeStart} from '../../../utils/sessions';
 import {CARE_ROUTES} from '../../../variables/careRoutes';
 
 const styles = StyleSheet.create({share: {flexGrow: 1}});
@@ -23,7 +23,7 @@ const askWhatToCancel = (t, {startsAt, seriesId}, tooLate) =>
     title: t(tooLate ? 'session.endSeries' : 'session.cancelTitle'),
     message: tooLate
       ? t('session.endSeriesKeepsThis')
-      : `${formatDay(startsAt)}, ${formatTime(startsAt)}`,
+      : describeStart({startsAt}),
     cancelLabel: t('session.keep'),
     choices: [
       !tooLate && {label: t('session.cancelThis'), value: 'one'},
