@@ -12,14 +12,16 @@ import Shell from './src/Shell';
 import {queryClient} from './src/services/queries';
 import {store} from './src/store';
 
-const App = ({children = <Shell />}) => (
+const App = () => (
   <Provider store={store}>
     <QueryClientProvider client={queryClient}>
       <ThemeProvider theme={THEMES[useColorScheme()] ?? THEMES.light}>
         <I18nextProvider i18n={i18n}>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <AppFrame>{children}</AppFrame>
+              <AppFrame>
+                <Shell />
+              </AppFrame>
             </KeyboardProvider>
           </SafeAreaProvider>
         </I18nextProvider>

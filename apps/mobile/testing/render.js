@@ -74,6 +74,3 @@ export const renderApp = async ({member = {}, route, params} = {}) => {
   }
   return screen;
 };
-
-// One element inside the app's providers, with no navigation.
-export const renderPart = (element) => render(<App>{element}</App>);

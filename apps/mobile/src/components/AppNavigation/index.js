@@ -1,6 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {enableScreens} from 'react-native-screens';
+import {enableScreens, screensEnabled} from 'react-native-screens';
 import layout from '../../assets/styles/partials/layout';
 import {useColors} from '../../assets/styles/theme';
 import {useSignedIn} from '../../hook/useAccount';
@@ -8,7 +8,9 @@ import {useOutdated} from '../../hook/useOutdated';
 import {navigationRef, openWaitingScreen} from '../../utils/navigation';
 
 // Already so on phones. In a browser it takes covered screens out of the tab order.
-enableScreens();
+if (!screensEnabled()) {
+  enableScreens();
+}
 
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: layout.fill};
