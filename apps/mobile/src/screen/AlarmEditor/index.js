@@ -14,7 +14,6 @@ import uuid from 'react-native-uuid';
 import {
   Button,
   Field,
-  FormError,
   Notice,
   Screen,
   SubmitButton,
@@ -108,7 +107,6 @@ const AlarmEditor = ({route: {params}}) => {
       title={t(original ? 'alarmEditor.editTitle' : 'alarmEditor.newTitle')}
       footer={
         <>
-          <FormError form={form} />
           {Object.keys(errors).some((name) => name !== 'root') && (
             <Text variant="label" color="danger" center>
               {t('alarmEditor.checkFields')}

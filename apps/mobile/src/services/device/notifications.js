@@ -12,7 +12,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import {PLATFORM_LIMITS} from '@telehealth/rules/alarms/planner';
-import {HOUR, MINUTE} from '@telehealth/rules/dates';
+import {HOUR, MINUTE, SECOND} from '@telehealth/rules/dates';
 import {instantOf, wallAt} from '@telehealth/rules/zone';
 import {Linking, Platform} from 'react-native';
 
@@ -22,7 +22,7 @@ import {Linking, Platform} from 'react-native';
 const isAndroid = Platform.OS === 'android';
 const SMALL_ICON = 'ic_notification';
 const DOSE_CATEGORY = 'dose';
-const SHORTEST_LEAD = 2000;
+const SHORTEST_LEAD = 2 * SECOND;
 const REPEATS = {daily: RepeatFrequency.DAILY, weekly: RepeatFrequency.WEEKLY};
 
 export const notificationLimits = PLATFORM_LIMITS[Platform.OS];
@@ -85,14 +85,17 @@ export const canRingOnTime = async () =>
   (await notifee.getNotificationSettings()).android.alarm !==
   AndroidNotificationSetting.DISABLED;
 
-// iOS keeps a clock reading, not an instant. In the hour that repeats when clocks
-// go back it would ring an hour early, so the trigger waits for that hour's end.
 const timestampFor = ({at, zone}) => {
+  // iOS keeps a clock reading, not an instant. In the hour that repeats when
+  // clocks go back it would ring an hour early, so it waits for that hour's end.
   const firstReading = isAndroid ? at : instantOf(wallAt(at, zone), zone);
-  return firstReading < at - MINUTE && firstReading > Date.now()
-    ? (Math.floor(at / HOUR) + 1) * HOUR
-    : // notifee throws at a time that passed while we were planning.
-      Math.max(at, Date.now() + SHORTEST_LEAD);
+  if (firstReading < at - MINUTE && firstReading > Date.now()) {
+    return (Math.floor(at / HOUR) + 1) * HOUR;
+  }
+  // notifee throws at a time that passed while we were planning. iOS drops the
+  // milliseconds, and a ring that came early would be planned a second time.
+  const ahead = Math.max(at, Date.now() + SHORTEST_LEAD);
+  return Math.ceil(ahead / SECOND) * SECOND;
 };
 
 // Replaces a pending notification with the same id.

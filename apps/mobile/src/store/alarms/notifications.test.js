@@ -72,6 +72,15 @@ test('with the keychain locked, Snooze and Done work, and are logged once it ope
   expect(app.currentBook().alarms[0].stock.left).toBe(9);
 });
 
+test('a snooze pressed in mid-second rings once, with the app in front', async () => {
+  await addAlarms({});
+  system.inFront = true;
+  await runUntil(at('08:00') + 700);
+  await press('Snooze 10 min');
+  await runUntil(at('08:30'));
+  expect(rungAt()).toEqual([at('08:00'), at('08:10:01')]);
+});
+
 test('a press on a full disk is kept until it can be saved', async () => {
   await addAlarms({});
   await runUntil(at('08:00'));

@@ -21,7 +21,7 @@ const LIVES = LAST_SEED
       (_, index) => FIRST_SEED + index,
     ).map((seed) => ({
       seed,
-      alarmCount: 30 - ((seed * 7) % 30),
+      alarmCount: 30 - (((seed - 1) * 7) % 30),
       days: 90,
     }))
   : [

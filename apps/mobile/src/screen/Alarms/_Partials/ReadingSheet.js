@@ -1,12 +1,6 @@
 import {pressureReading} from '@telehealth/rules/schemas/alarms';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  Field,
-  FormError,
-  Sheet,
-  SubmitButton,
-} from '../../../components/Common';
+import {Button, Field, Sheet, SubmitButton} from '../../../components/Common';
 import {useSchemaForm} from '../../../hook/useSchemaForm';
 import {doseAnswered} from '../../../store/alarms';
 import {changeAlarms} from '../../../store/alarms/actions';
@@ -43,7 +37,6 @@ const ReadingSheet = ({dose: {alarmId, slot, reading: earlier}, onClose}) => {
           last={!FIELDS[index + 1]}
         />
       ))}
-      <FormError form={form} />
       <SubmitButton form={form} title={t('alarmReading.save')} />
       <Button variant="text" title={t('alarmReading.skip')} onPress={onClose} />
     </Sheet>
