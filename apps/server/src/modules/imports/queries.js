@@ -54,5 +54,5 @@ export const lockForImport = (trx, table) =>
   );
 
 // Only the owner of a table may do this; for anyone else it is a warning.
-export const refreshStatistics = (db, table) =>
-  sql`analyze ${sql.table(table)}`.execute(db);
+export const refreshStatistics = (db, tables) =>
+  sql`analyze ${sql.join(tables.map((table) => sql.table(table)))}`.execute(db);

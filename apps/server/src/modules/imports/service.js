@@ -1,6 +1,7 @@
 import {setImmediate as breathe} from 'node:timers/promises';
 import {serviceDate} from '@telehealth/rules/dates';
 import {Problem} from '@telehealth/rules/problems';
+import {inTransaction} from '../../database/transaction.js';
 import {changedFields, recordChange} from '../history/service.js';
 import {KINDS} from './kinds/index.js';
 import {
@@ -85,7 +86,8 @@ const write = async (
   const {result} = run.report;
   const isStopped = () => result.errorCount > 0 && !skipBadRows;
   const changedIds = [];
-  await context.db.transaction().execute(async (db) => {
+  const work = async (tx) => {
+    const {db} = tx;
     await lockForImport(db, table);
     await walk(db, run, async ({inserts, updates}) => {
       if (!isStopped()) {
@@ -99,19 +101,19 @@ const write = async (
     }
     const {created, updated} = result;
     if (created + updated > 0) {
-      await recordChange({...context, db}, actor, {
+      await recordChange(tx, actor, {
         subject: run.kind.subject,
         label: filename,
         action: 'imported',
         details: {created, updated},
       });
-      await refreshStatistics(db, table);
+      await refreshStatistics(db, [table, ...(run.kind.derivedTables ?? [])]);
+      await run.kind.applied?.(tx, changedIds);
     }
     await beforeCommit?.(db, result);
-  });
-  if (result.created + result.updated > 0) {
-    await run.kind.applied?.(context, changedIds);
-  }
+  };
+  // No retries: the reader gives each row only once.
+  await inTransaction(context, work, 0);
 };
 
 // Previews a file, or with `apply` writes all of it or nothing. `finished` gives

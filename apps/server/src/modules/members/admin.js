@@ -2,6 +2,7 @@ import {serviceDate} from '@telehealth/rules/dates';
 import {Problem, invalidInput} from '@telehealth/rules/problems';
 import {MEMBERS_PER_PAGE, isBirthDate} from '@telehealth/rules/schemas/members';
 import {notFound, refuseOn} from '../../database/errors.js';
+import {inTransaction} from '../../database/transaction.js';
 import {changedFields, recordChange} from '../history/service.js';
 import {hasUsedService, lockedFieldIn} from './identity.js';
 import {searchMembers, selectMembers} from './lookup.js';
@@ -59,66 +60,61 @@ export const listMembers = async (context, {q, status, offset}) => {
 
 export const createMember = async (context, actor, member) => {
   checkBirthDate(context, member);
-  return context.db
-    .transaction()
-    .execute(async (db) => {
-      const {id} = await db
-        .insertInto('members')
-        .values(member)
-        .returning('id')
-        .executeTakeFirst();
-      await recordChange({...context, db}, actor, {
-        subject: 'member',
-        subjectId: id,
-        label: member.name,
-        action: 'created',
-      });
-      return readForEditing({db}, id);
-    })
-    .catch(refuseTaken);
+  return inTransaction(context, async (tx) => {
+    const {db} = tx;
+    const {id} = await db
+      .insertInto('members')
+      .values(member)
+      .returning('id')
+      .executeTakeFirst();
+    await recordChange(tx, actor, {
+      subject: 'member',
+      subjectId: id,
+      label: member.name,
+      action: 'created',
+    });
+    return readForEditing({db}, id);
+  }).catch(refuseTaken);
 };
 
 export const editMember = async (context, actor, id, changes) => {
   checkBirthDate(context, changes);
-  const member = await context.db
-    .transaction()
-    .execute(async (db) => {
-      // Waits for a first access that is under way, and holds off the next.
+  return inTransaction(context, async (tx) => {
+    const {db} = tx;
+    // Waits for a first access that is under way, and holds off the next.
+    await db
+      .selectFrom('members')
+      .select('id')
+      .where('id', '=', id)
+      .forUpdate()
+      .execute();
+    const before = await readForEditing({db}, id);
+    if (before.erasedAt) {
+      throw new Problem('member_erased');
+    }
+    const locked = lockedFieldIn(changes, before);
+    if (locked) {
+      throw new Problem('identity_locked', {
+        fields: {[locked]: 'identity_locked'},
+      });
+    }
+    const fields = changedFields(before, changes);
+    const after = {...before, ...changes};
+    if (Object.keys(fields).length > 0) {
       await db
-        .selectFrom('members')
-        .select('id')
+        .updateTable('members')
+        .set(changes)
         .where('id', '=', id)
-        .forUpdate()
         .execute();
-      const before = await readForEditing({db}, id);
-      if (before.erasedAt) {
-        throw new Problem('member_erased');
-      }
-      const locked = lockedFieldIn(changes, before);
-      if (locked) {
-        throw new Problem('identity_locked', {
-          fields: {[locked]: 'identity_locked'},
-        });
-      }
-      const fields = changedFields(before, changes);
-      const after = {...before, ...changes};
-      if (Object.keys(fields).length > 0) {
-        await db
-          .updateTable('members')
-          .set(changes)
-          .where('id', '=', id)
-          .execute();
-        await recordChange({...context, db}, actor, {
-          subject: 'member',
-          subjectId: id,
-          label: after.name,
-          action: 'edited',
-          details: {fields},
-        });
-      }
-      return after;
-    })
-    .catch(refuseTaken);
-  context.actors.changed([id]);
-  return member;
+      await recordChange(tx, actor, {
+        subject: 'member',
+        subjectId: id,
+        label: after.name,
+        action: 'edited',
+        details: {fields},
+      });
+    }
+    tx.actors.changed([id]);
+    return after;
+  }).catch(refuseTaken);
 };

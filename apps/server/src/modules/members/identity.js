@@ -1,6 +1,4 @@
-import {setImmediate as breathe} from 'node:timers/promises';
-
-const IDS_PER_EVENT = 2000;
+const IDS_PER_QUERY = 2000;
 // Whatever else is kept of a member comes through one of these.
 const TRACES = ['logins', 'contacts', 'recordEntries'];
 
@@ -24,9 +22,10 @@ export const lockedFieldIn = (changes, member) =>
     (field) => changes[field] && changes[field] !== member[field],
   );
 
-// Call after the commit. Only members with a login have an app to tell.
+// Only members with a login have an app to tell.
 export const membersChanged = async ({db, actors}, ids) => {
-  for (let at = 0; at < ids.length; at += IDS_PER_EVENT) {
+  const signedUp = [];
+  for (let at = 0; at < ids.length; at += IDS_PER_QUERY) {
     const logins = await db
       .selectFrom('logins')
       .select('memberId')
@@ -34,14 +33,12 @@ export const membersChanged = async ({db, actors}, ids) => {
         eb(
           'memberId',
           '=',
-          eb.fn.any(eb.val(ids.slice(at, at + IDS_PER_EVENT))),
+          eb.fn.any(eb.val(ids.slice(at, at + IDS_PER_QUERY))),
         ),
       )
       .where('revokedAt', 'is', null)
       .execute();
-    if (logins.length > 0) {
-      actors.changed(logins.map(({memberId}) => memberId));
-    }
-    await breathe();
+    signedUp.push(...logins.map(({memberId}) => memberId));
   }
+  actors.changed(signedUp);
 };

@@ -39,28 +39,33 @@ const rarestOf = async (db, words) => {
   return rows[0].typed;
 };
 
+// `coalesce` hides the patterns from the planner, which would expect almost no
+// matches and so gather and sort every entry of the word. LIKE is the quick sieve.
+const hasAll = (words) =>
+  sql`coalesce(search_name like all(${words.map((word) => `%${word}%`)}::text[])
+    and search_name ~ all(${words.map((word) => `\\m${word}`)}::text[]), false)`;
+
 // Walks the index of the rarest word, and checks the others on the way.
 const byWords = async (db, words, {status, limit}) =>
   db
     .selectFrom('memberWords')
-    .select('memberId as id')
+    .select(['memberId as id', 'searchName'])
     .where(startsWith('word', await rarestOf(db, words)))
-    .where((eb) =>
-      eb.and(
-        words.map((word) => eb('searchName', '~', `(^|[^a-z0-9])${word}`)),
-      ),
-    )
+    .where(hasAll(words))
     .$if(Boolean(status), (query) =>
       query.where(
-        sql`(select status from members where id = member_id)`,
-        '=',
-        status,
+        'memberId',
+        'in',
+        db.selectFrom('members').select('id').where('status', '=', status),
       ),
     )
     .orderBy('word')
-    .orderBy('searchName')
+    .orderBy('memberId')
     .limit(limit * 2)
-    .execute();
+    .execute()
+    .then((found) =>
+      found.sort((a, b) => a.searchName.localeCompare(b.searchName)),
+    );
 
 // An exact identifier first, then names that start as typed, then any other
 // name with a word starting with each typed word.

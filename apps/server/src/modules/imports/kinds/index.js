@@ -8,5 +8,5 @@ import {pharmacies} from './pharmacies.js';
 //   unique    what no two rows of a file may share
 //   find      the stored row for each record of a batch
 //   settle    what the record sets on its stored row; may throw a RowFault
-//   applied   called after the commit, with the ids of the changed rows
+//   applied   announces the import, given the ids of the changed rows
 export const KINDS = {members, medicines, pharmacies};

@@ -46,6 +46,7 @@ const withoutLeadingZeros = (code) => code.replace(/^0+/, '');
 
 export const members = {
   subject: 'member',
+  derivedTables: ['memberWords'],
   unique: ['key', 'cardNumber'],
   exportOnly: (query) => query.where('erasedAt', 'is', null),
   // Only the CPF is needed, so that a file may change just the status.
