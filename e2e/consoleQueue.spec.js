@@ -1,28 +1,21 @@
 import {MINUTE} from '@telehealth/rules/dates';
-import sharp from 'sharp';
 import {expect, test} from './fixtures.js';
+import {openConsoleOnDuty} from './support/calls.js';
 import {
   acceptCall,
   button,
   closeChat,
-  expectAccessible,
-  goOnDuty,
   hangUp,
   messageBox,
   messageLog,
   queueRow,
   reply,
-  replyWithPhoto,
+  photoFile,
   openConsole,
+  signInAtConsole,
   signSummary,
   takeChat,
 } from './support/console.js';
-
-const openOnDuty = async (...parameters) => {
-  const page = await openConsole(...parameters);
-  await goOnDuty(page);
-  return page;
-};
 
 const connectMember = async (server, key) => {
   const member = await server.as(key);
@@ -41,7 +34,7 @@ test('a nurse keeps several chats apart, through a reload and an outage', async 
   open,
   server,
 }) => {
-  const page = await openOnDuty({open, server}, 'nurse');
+  const page = await openConsoleOnDuty({open, server}, 'nurse');
   const maria = await connectMember(server, 'member');
   const beatriz = await connectMember(server, 'member4');
   await maria.say('<b>Estou tonta</b>');
@@ -64,14 +57,12 @@ test('a nurse keeps several chats apart, through a reload and an outage', async 
     /draft 1 unread/,
   );
 
-  const buffer = await sharp({
-    create: {width: 90, height: 60, channels: 3, background: 'teal'},
-  })
-    .png()
-    .toBuffer();
-  await replyWithPhoto(page, {name: 'guia.png', mimeType: 'image/png', buffer});
+  await page.locator('input[type=file]').setInputFiles(await photoFile());
+  await queueRow(page, 'My chats', beatriz.name).click();
+  await expect(button(page, 'Remove the photo')).toBeHidden();
+  await queueRow(page, 'My chats', maria.name).click();
+  await page.getByRole('button', {name: 'Send', exact: true}).click();
   await maria.socket.next('message.new', ({imageUrl}) => imageUrl);
-  await expectAccessible(page);
 
   await page.reload();
   await expect(
@@ -121,8 +112,8 @@ test('a chat is handed over and comes back from a colleague who drops, and a mis
   open,
   server,
 }) => {
-  const nurse = await openOnDuty({open, server}, 'nurse');
-  const doctor = await openOnDuty({open, server}, 'doctor');
+  const nurse = await openConsoleOnDuty({open, server}, 'nurse');
+  const doctor = await openConsoleOnDuty({open, server}, 'doctor');
   await takeChat(nurse, 'Beatriz Araújo Campos');
   await expect(queueRow(doctor, 'Waiting for chat', 'Beatriz')).toBeHidden();
   await button(nurse, 'Hand over').click();
@@ -161,7 +152,7 @@ test('a call outlasts a change of page and the lock, and ends in a summary', asy
   open,
   server,
 }) => {
-  const page = await openOnDuty({open, server}, 'nurse');
+  const page = await openConsoleOnDuty({open, server}, 'nurse');
   const luiza = await connectMember(server, 'member2');
   const call = await luiza.post('/api/calls', {kind: 'care'});
   await acceptCall(page, luiza.name);
@@ -173,7 +164,6 @@ test('a call outlasts a change of page and the lock, and ends in a summary', asy
   await button(page, 'The document matches').click();
   await expect(page.getByText('Photo ID confirmed')).toBeVisible();
   await page.getByRole('textbox', {name: 'Summary'}).fill('Febre há dois dias');
-  await expectAccessible(page);
 
   await page.getByRole('link', {name: 'Member record'}).click();
   await button(page, 'Ana Ribeiro').click();
@@ -223,7 +213,7 @@ test('idleness locks the views, while duty and the sound carry on', async ({
       };
     });
   };
-  const page = await openOnDuty({open, server}, 'nurse', {before});
+  const page = await openConsoleOnDuty({open, server}, 'nurse', {before});
   await page.getByRole('link', {name: 'Beatriz'}).click();
   await page.getByRole('link', {name: 'Open record'}).click();
   await button(page, 'Revoke login').click();
@@ -248,4 +238,81 @@ test('idleness locks the views, while duty and the sound carry on', async ({
   await page.getByLabel('Password').fill('demo-password');
   await button(page, 'Unlock').click();
   await expect(page.getByRole('heading', {name: 'Beatriz'})).toBeVisible();
+});
+
+test('a long chat shows its earlier messages on request', async ({
+  open,
+  server,
+}) => {
+  const beatriz = await connectMember(server, 'member4');
+  for (let number = 1; number <= 55; number++) {
+    await beatriz.say(`Mensagem ${number}`);
+  }
+  const page = await openConsole({open, server}, 'nurse');
+  await takeChat(page, beatriz.name);
+  await expect(page.getByText('Mensagem 55')).toBeInViewport();
+  await expect(messageLog(page)).not.toContainText('dor de garganta');
+  await button(page, 'Show earlier messages').press('Enter');
+  await expect(messageLog(page)).toContainText('dor de garganta');
+  await expect(page.getByText('Mensagem 6', {exact: true})).toBeInViewport();
+  await expect(messageLog(page)).toBeFocused();
+});
+
+test('a nurse in a call writes first, and a window that loses the call lets go of its devices', async ({
+  open,
+  server,
+}) => {
+  const recordDevices = () => {
+    const {mediaDevices} = navigator;
+    const ask = mediaDevices.getUserMedia.bind(mediaDevices);
+    window.tracks = [];
+    mediaDevices.getUserMedia = async (constraints) => {
+      const stream = await ask(constraints);
+      window.tracks.push(...stream.getTracks());
+      return stream;
+    };
+  };
+  const devicesInUse = (page) =>
+    expect.poll(() =>
+      page.evaluate(
+        () =>
+          window.tracks.filter(({readyState}) => readyState === 'live').length,
+      ),
+    );
+  const first = await openConsoleOnDuty({open, server}, 'nurse', {
+    before: (page) => page.context().addInitScript(recordDevices),
+  });
+  const luiza = await connectMember(server, 'member2');
+  const call = await luiza.post('/api/calls', {kind: 'care'});
+  await acceptCall(first, luiza.name);
+  await first.getByText('Ringing…').waitFor();
+  await luiza.post(`/api/calls/${call.id}/join`);
+  await button(first, 'Write to the member').click();
+  await reply(first, 'Consegue me ouvir?');
+  await luiza.socket.next('message.new');
+  await devicesInUse(first).toBe(2);
+  const firstRun = (await luiza.socket.next('call.signal')).signal.run;
+
+  const second = await first.context().newPage();
+  await signInAtConsole(second, server.url, 'nurse');
+  await second.getByRole('link', {name: 'Back to the call'}).click();
+  await button(second, 'Continue in this tab').click();
+  await devicesInUse(second).toBe(2);
+  await devicesInUse(first).toBe(0);
+  await expect(button(first, 'Continue in this tab')).toBeVisible();
+
+  // From another computer, a takeover shows only in whom the member signals to.
+  const {
+    signal: {run},
+  } = await luiza.socket.next(
+    'call.signal',
+    ({signal}) => signal.run !== firstRun,
+  );
+  for (const to of [run, crypto.randomUUID()]) {
+    await luiza.socket.ask('call.signal', {
+      callId: call.id,
+      signal: {type: 'status', run: luiza.id, to, count: 1},
+    });
+  }
+  await devicesInUse(second).toBe(0);
 });

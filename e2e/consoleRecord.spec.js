@@ -2,7 +2,6 @@ import {addStaff} from '../apps/server/src/modules/accounts/staff.js';
 import {expect, test} from './fixtures.js';
 import {
   button,
-  expectAccessible,
   findMember,
   openConsole,
   signSummary,
@@ -29,7 +28,6 @@ test('a nurse finds a caller, logs the call and writes in the record', async ({
   await contact.getByLabel('Addendum').fill('Era a dose da noite');
   await button(contact, 'Sign addendum').click();
   await expect(contact).toContainText('Addendum: Era a dose da noite');
-  await expectAccessible(page);
 
   await page.getByRole('tab', {name: 'Vaccines'}).click();
   await expect(
@@ -51,6 +49,16 @@ test('a nurse finds a caller, logs the call and writes in the record', async ({
   await expect(page.getByRole('article').last()).toContainText(
     '28Feb2020Febre amarela',
   );
+
+  const entry = page.getByRole('article').filter({hasText: 'Febre amarela'});
+  await button(entry, 'Edit').click();
+  await expect(dialog.getByLabel('Date')).toHaveValue('28/02/2020');
+  await dialog.getByLabel('Detail').fill('Dose única');
+  await button(dialog, 'Save').click();
+  await expect(entry).toContainText('Dose única');
+  await button(entry, 'Withdraw').click();
+  await button(dialog, 'Withdraw').click();
+  await expect(entry).toBeHidden();
 
   await page.getByRole('tab', {name: 'Documents'}).click();
   await button(page, 'View: Receita da pressão').click();

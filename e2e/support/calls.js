@@ -4,8 +4,8 @@ import {button} from './phone.js';
 
 export const MARIA = 'Maria Aparecida Souza';
 
-export const openConsoleOnDuty = async ({open, server}, role) => {
-  const page = await openConsole({open, server}, role);
+export const openConsoleOnDuty = async (...parameters) => {
+  const page = await openConsole(...parameters);
   await goOnDuty(page);
   return page;
 };

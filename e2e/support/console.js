@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-import {expect} from '@playwright/test';
+import sharp from 'sharp';
 
 export const signInAtConsole = async (page, baseUrl, role) => {
   await page.goto(`${baseUrl}/console/`);
@@ -34,6 +33,16 @@ export const reply = async (page, text) => {
   await messageBox(page).fill(text);
   await messageBox(page).press('Enter');
 };
+
+export const photoFile = async () => ({
+  name: 'guia.png',
+  mimeType: 'image/png',
+  buffer: await sharp({
+    create: {width: 90, height: 60, channels: 3, background: 'teal'},
+  })
+    .png()
+    .toBuffer(),
+});
 
 // `file` is whatever Playwright's setInputFiles takes.
 export const replyWithPhoto = async (page, file) => {
@@ -95,6 +104,3 @@ export const openConsole = async ({open, server}, role, options) => {
 };
 
 export const button = (page, name) => page.getByRole('button', {name});
-
-export const expectAccessible = async (page) =>
-  expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);

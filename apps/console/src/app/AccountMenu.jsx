@@ -6,12 +6,14 @@ import {ConfirmDialog} from '../components/Dialog.jsx';
 import {useDesk} from '../desk/context.js';
 import {useMe} from '../hooks/useMe.js';
 import {signOut} from '../services/api.js';
-import {hasUnsentWork} from '../services/tabStorage.js';
+import {hasDrafts} from '../services/tabStorage.js';
 
 export const AccountMenu = ({onLock}) => {
   const {t} = useTranslation();
   const me = useMe();
-  const inCall = Boolean(useDesk()?.line.call);
+  const desk = useDesk();
+  const inCall = Boolean(desk?.line.call);
+  const hasUnsent = () => hasDrafts() || desk?.hasUnsentPhoto();
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -33,7 +35,7 @@ export const AccountMenu = ({onLock}) => {
             leftSection={<IconLogout size={18} />}
             disabled={inCall}
             onClick={() =>
-              me.onDuty || hasUnsentWork() ? setAsking(true) : signOut()
+              me.onDuty || hasUnsent() ? setAsking(true) : signOut()
             }>
             {t(inCall ? 'shell.signOutAfterCall' : 'shell.signOut')}
           </Menu.Item>
@@ -47,7 +49,7 @@ export const AccountMenu = ({onLock}) => {
           onConfirm={signOut}
           onClose={() => setAsking(false)}>
           {me.onDuty && t('shell.signOutOnDuty')}{' '}
-          {hasUnsentWork() && t('shell.signOutUnsent')}
+          {hasUnsent() && t('shell.signOutUnsent')}
         </ConfirmDialog>
       )}
     </>

@@ -2,7 +2,7 @@ import '@fontsource-variable/nunito';
 import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
 import './styles.css';
-import '../desk/desk.css';
+import './panes.css';
 import './zod.js';
 import './i18n.js';
 import {MantineProvider} from '@mantine/core';

@@ -1,11 +1,10 @@
 import {Button, Group, Modal, Stack, Text} from '@mantine/core';
 import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
-import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useFocusReturn} from '../hooks/useFocusReturn.js';
+import {useLeaving} from '../hooks/useLeaving.js';
 import {Form} from './Form.jsx';
 import {ProblemAlert} from './ProblemAlert.jsx';
-import {useFocusReturn} from '../hooks/useFocusReturn.js';
 
 // Dialogs are open while mounted: {editing && <Dialog … />}.
 export const Dialog = (props) => {
@@ -59,6 +58,20 @@ export const ConfirmDialog = ({
   );
 };
 
+export const DiscardDialog = ({onDiscard, onClose}) => {
+  const {t} = useTranslation();
+  return (
+    <ConfirmDialog
+      danger
+      title={t('common.discardTitle')}
+      confirmLabel={t('common.discard')}
+      onConfirm={onDiscard}
+      onClose={onClose}>
+      {t('common.discardText')}
+    </ConfirmDialog>
+  );
+};
+
 // A <Form> in a dialog that asks before dropping what was typed.
 export const FormDialog = ({
   form,
@@ -69,16 +82,14 @@ export const FormDialog = ({
   ...props
 }) => {
   const {t} = useTranslation();
-  const {isDirty} = useFormState({control: form.control});
-  const [asking, setAsking] = useState(false);
-  const leave = isDirty ? () => setAsking(true) : onClose;
+  const {leave, question} = useLeaving(form, onClose);
   return (
     <>
       <Dialog
         size="lg"
         onClose={leave}
-        closeOnEscape={!asking}
-        trapFocus={!asking}
+        closeOnEscape={!question}
+        trapFocus={!question}
         {...props}>
         <Form
           form={form}
@@ -88,16 +99,7 @@ export const FormDialog = ({
           {children}
         </Form>
       </Dialog>
-      {asking && (
-        <ConfirmDialog
-          danger
-          title={t('common.discardTitle')}
-          confirmLabel={t('common.discard')}
-          onConfirm={onClose}
-          onClose={() => setAsking(false)}>
-          {t('common.discardText')}
-        </ConfirmDialog>
-      )}
+      {question && <DiscardDialog {...question} />}
     </>
   );
 };

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useObjectUrl} from '../hooks/useObjectUrl.js';
 import {Dialog} from './Dialog.jsx';
+import './fileViewer.css';
 
 // A photo or a PDF, shown from memory so that no copy stays on the computer.
 export const FileViewer = ({blob, title, onClose}) => {

@@ -1,4 +1,4 @@
-import {useSessionStorage} from '@mantine/hooks';
+import {useSessionStorage, useWindowEvent} from '@mantine/hooks';
 import {useQuery} from '@tanstack/react-query';
 import {MINUTE} from '@telehealth/rules/dates';
 import {Activity, useMemo} from 'react';
@@ -9,6 +9,7 @@ import {api} from '../services/api.js';
 import {CallStrip} from './call/CallStrip.jsx';
 import {RemoteSound} from './call/Media.jsx';
 import {useLine} from './call/useLine.js';
+import {useAttachments} from './chat/useAttachments.js';
 import {useOutbox} from './chat/useOutbox.js';
 import {DeskContext} from './context.js';
 import {DutyTools} from './DutyTools.jsx';
@@ -18,6 +19,7 @@ import {needsAttention, ownCall, queueItems} from './queueItems.js';
 import {useSessions} from './session/queries.js';
 import {requestsIn} from './session/sessions.js';
 import {useIdleLock} from './useIdleLock.js';
+import './desk.css';
 
 // The clinical roles' shell. The Queue, the outbox and the call live here, so
 // they outlast a change of page and the lock.
@@ -38,6 +40,14 @@ export const DeskShell = () => {
     [queue, sessions],
   );
   const outbox = useOutbox();
+  const attachments = useAttachments();
+  const hasUnsentPhoto = () =>
+    items.some(({work}) => attachments.photos[work.id]) ||
+    outbox.getState().items.some(({photo}) => photo);
+  useWindowEvent(
+    'beforeunload',
+    (event) => hasUnsentPhoto() && event.preventDefault(),
+  );
   const line = useLine(ownCall(queue));
   const inCall = Boolean(line.connection);
   const {locked, lock, unlock} = useIdleLock(inCall);
@@ -48,7 +58,8 @@ export const DeskShell = () => {
   const hasChats = items.some(({section}) => section === 'myChats');
 
   return (
-    <DeskContext value={{queueQuery, items, outbox, line}}>
+    <DeskContext
+      value={{queueQuery, items, outbox, attachments, hasUnsentPhoto, line}}>
       <Header
         counts={{
           queue: items.filter(needsAttention).length,

@@ -4,15 +4,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../components/Dialog.jsx';
 import {useAction} from '../hooks/useAction.js';
-import {refetch} from '../hooks/useLiveData.js';
 import {useMe} from '../hooks/useMe.js';
-import {api} from '../services/api.js';
 import {chime} from './chime.js';
-
-export const setDuty = async (onDuty) => {
-  await api.put('/api/me/duty', {onDuty});
-  await Promise.all(['me', 'queue'].map(refetch));
-};
+import {setDuty} from './duty.js';
 
 export const DutyTools = ({hasChats, soundOn, onSound}) => {
   const {t} = useTranslation();

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api, serverNow} from '../services/api.js';
-import {summaryDraftKey, SummaryForm} from './SummaryForm.jsx';
+import {summaryDraftKey} from './draftKeys.js';
+import {SummaryForm} from './SummaryForm.jsx';
 
 // The call counts from when the form opened. Its id makes a retry log it once.
 export const PhoneCallForm = ({memberId, ...props}) => {

@@ -2,15 +2,12 @@ import {Textarea} from '@mantine/core';
 import {getHotkeyHandler} from '@mantine/hooks';
 import {signInput} from '@telehealth/rules/schemas/care';
 import {useTranslation} from 'react-i18next';
-import {Field, Form} from '../components/Form.jsx';
+import {Field} from '../components/Form.jsx';
+import {InlineForm} from '../components/InlineForm.jsx';
 import {useDraftForm} from '../hooks/useDraftForm.js';
 import {refetch} from '../hooks/useLiveData.js';
 import {useMe} from '../hooks/useMe.js';
 import {notifyDone} from '../utils/notify.js';
-
-// By member and channel, so that notes begun in a call are there at its wrap-up.
-export const summaryDraftKey = (memberId, channel) =>
-  `summary:${memberId}:${channel}`;
 
 // Without `submit` it only keeps the draft. Key it by `draftKey`.
 export const SummaryForm = ({
@@ -37,12 +34,11 @@ export const SummaryForm = ({
     ['mod+Enter', (event) => event.target.form.requestSubmit()],
   ]);
   return (
-    <Form
+    <InlineForm
       form={form}
       submitLabel={submitLabel}
       onCancel={onCancel}
-      onKeyDown={submit && signOnShortcut}
-      gap="sm">
+      onKeyDown={submit && signOnShortcut}>
       <Field
         name="summary"
         as={Textarea}
@@ -65,6 +61,6 @@ export const SummaryForm = ({
         minRows={2}
       />
       {children}
-    </Form>
+    </InlineForm>
   );
 };

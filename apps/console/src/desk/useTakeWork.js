@@ -2,7 +2,7 @@ import {useAction} from '../hooks/useAction.js';
 import {useMe} from '../hooks/useMe.js';
 import {api} from '../services/api.js';
 import {useDesk} from './context.js';
-import {setDuty} from './DutyTools.jsx';
+import {setDuty} from './duty.js';
 
 // Claims a waiting chat or accepts a waiting call. Whoever does so is on duty,
 // unless it is their own booked session.

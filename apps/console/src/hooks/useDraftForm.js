@@ -2,17 +2,21 @@ import {useEffect} from 'react';
 import {readDraft, saveDraft} from '../services/tabStorage.js';
 import {useApiForm} from './useApiForm.js';
 
-// A useApiForm whose text survives a reload until it is submitted. Key its
-// component by `draftKey`.
+// A useApiForm whose text survives a reload until it is submitted or discarded.
+// Key its component by `draftKey`.
 export const useDraftForm = (
   draftKey,
   {defaultValues, onSuccess, ...options},
 ) => {
+  const draft = {
+    exists: () => Boolean(readDraft(draftKey)),
+    discard: () => saveDraft(draftKey, null),
+  };
   const form = useApiForm({
     ...options,
     defaultValues: {...defaultValues, ...readDraft(draftKey)},
     onSuccess: async (...result) => {
-      saveDraft(draftKey, null);
+      draft.discard();
       await onSuccess?.(...result);
     },
   });
@@ -26,5 +30,5 @@ export const useDraftForm = (
       }).unsubscribe,
     [watch, draftKey],
   );
-  return form;
+  return {...form, draft};
 };

@@ -20,7 +20,7 @@ export default {
       'Confirm only if you saw, on video, a photo ID of {{name}} (CPF {{cpf}}, born {{born}}) that matches the person in the call. This opens the whole record to their login.',
     notices: {
       ringing: 'Ringing…',
-      elsewhere: 'This call was answered in another tab',
+      elsewhere: 'This call is open in another window',
       waiting: 'Waiting for the member to connect…',
       connecting: 'Connecting…',
       reconnecting: 'Connection lost. Reconnecting…',
@@ -56,7 +56,7 @@ export default {
       'Confirme só se você viu, no vídeo, um documento com foto de {{name}} (CPF {{cpf}}, nascimento em {{born}}) que confere com a pessoa na chamada. Isso abre todo o prontuário para esse login.',
     notices: {
       ringing: 'Chamando…',
-      elsewhere: 'Esta chamada foi atendida em outra aba',
+      elsewhere: 'Esta chamada está aberta em outra janela',
       waiting: 'Esperando o associado conectar…',
       connecting: 'Conectando…',
       reconnecting: 'A conexão caiu. Reconectando…',

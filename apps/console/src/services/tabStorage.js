@@ -19,5 +19,5 @@ export const saveDraft = (key, value) => {
   }
 };
 
-export const hasUnsentWork = () =>
+export const hasDrafts = () =>
   Object.keys(sessionStorage).some((key) => key.startsWith(DRAFT));

@@ -13,6 +13,7 @@ import {useAction} from '../../hooks/useAction.js';
 import {useStore} from '../../hooks/useStore.js';
 import {api} from '../../services/api.js';
 import {useDesk} from '../context.js';
+import './call.css';
 
 const Toggle = ({on, ...props}) => (
   <IconButton

@@ -4,6 +4,7 @@ import {createCallConnection} from '@telehealth/client/callConnection';
 import {useEffect, useState} from 'react';
 import {api} from '../../services/api.js';
 import {socket} from '../../services/socket.js';
+import {watchTakeover} from './watchTakeover.js';
 
 // The professional's own call and its connection. Only the tab that answered
 // connects, so a second tab does not take the call from under the first.
@@ -20,21 +21,28 @@ export const useLine = (call) => {
     if (!callId) {
       return;
     }
+    const run = crypto.randomUUID();
+    const stopWatching = watchTakeover({
+      callId,
+      run,
+      onLost: () => answerHere(null),
+    });
     const made = createCallConnection({
       api,
       socket,
       rtc: browserRtc,
-      newId: () => crypto.randomUUID(),
+      newId: () => run,
       callId,
       side: 'staff',
     });
     setConnection(made);
     made.start();
     return () => {
+      stopWatching();
       made.close();
       setConnection(null);
     };
-  }, [callId]);
+  }, [callId, answerHere]);
 
   useWindowEvent('beforeunload', (event) => isHere && event.preventDefault());
 

@@ -8,10 +8,11 @@ import {useTakeWork} from '../useTakeWork.js';
 import {Composer} from './Composer.jsx';
 import {Messages} from './Messages.jsx';
 
-const NotMine = ({chat, thread}) => {
+const NotMine = ({chat, thread, mayOpen}) => {
   const {t} = useTranslation();
   const take = useTakeWork();
-  const isFree = thread.status === 'open' && !thread.owner;
+  const isOpen = thread.status === 'open';
+  const isFree = isOpen ? !thread.owner : mayOpen;
   return (
     <Group justify="center" p="sm">
       {isFree ? (
@@ -21,11 +22,11 @@ const NotMine = ({chat, thread}) => {
           onClick={() =>
             take.mutate({type: 'chat', work: thread}, {onSettled: chat.sync})
           }>
-          {t('chat.take')}
+          {t(isOpen ? 'chat.take' : 'chat.writeFirst')}
         </Button>
       ) : (
         <Text c="dimmed">
-          {thread.status === 'open'
+          {isOpen
             ? t('chat.withColleague', {name: thread.owner.name})
             : t(thread.kind === 'care' ? 'chat.closed' : 'chat.ended')}
         </Text>
@@ -34,8 +35,8 @@ const NotMine = ({chat, thread}) => {
   );
 };
 
-// Key it by thread.
-export const ChatPanel = ({chat, member}) => {
+// Key it by thread. With `mayOpen`, as in a care call, staff may write first.
+export const ChatPanel = ({chat, member, mayOpen}) => {
   const {t} = useTranslation();
   const me = useMe();
   const state = useStore(chat);
@@ -64,7 +65,7 @@ export const ChatPanel = ({chat, member}) => {
       {isMine ? (
         <Composer chat={chat} memberName={member.name} />
       ) : (
-        thread && <NotMine chat={chat} thread={thread} />
+        thread && <NotMine chat={chat} thread={thread} mayOpen={mayOpen} />
       )}
     </Stack>
   );

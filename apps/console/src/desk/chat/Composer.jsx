@@ -9,20 +9,16 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton.jsx';
 import {readDraft, saveDraft} from '../../services/tabStorage.js';
 import {describeProblem} from '../../utils/format.js';
+import {sizeProblem} from '../../utils/sizeProblem.js';
+import {useDesk} from '../context.js';
+import {chatDraftKey} from '../draftKeys.js';
 import {Photo} from './ChatPhoto.jsx';
-
-export const chatDraftKey = (threadId) => `chat:${threadId}`;
 
 const problemWith = (text, photo) => {
   if (text.trim().length > MESSAGE_MAX_LENGTH) {
     return {code: 'message_too_long'};
   }
-  return (
-    photo?.size > PHOTO_MAX_BYTES && {
-      code: 'file_too_large',
-      details: {megabytes: PHOTO_MAX_BYTES / 2 ** 20},
-    }
-  );
+  return photo && sizeProblem(photo, PHOTO_MAX_BYTES);
 };
 
 // The field names its member, against a reply typed into the wrong one of five chats.
@@ -30,7 +26,8 @@ export const Composer = ({chat, memberName}) => {
   const {t} = useTranslation();
   const draftKey = chatDraftKey(chat.threadId);
   const [text, setText] = useState(() => readDraft(draftKey) ?? '');
-  const [photo, setPhoto] = useState(null);
+  const {attachments} = useDesk();
+  const photo = attachments.photos[chat.threadId];
   const resetPicker = useRef(null);
   const field = useRef(null);
   const problem = problemWith(text, photo);
@@ -49,7 +46,7 @@ export const Composer = ({chat, memberName}) => {
     saveDraft(draftKey, typed);
   };
   const attach = (file) => {
-    setPhoto(file);
+    attachments.attach(chat.threadId, file);
     resetPicker.current();
     field.current.focus();
   };

@@ -10,6 +10,7 @@ import {
   formatTime,
 } from '../../utils/format.js';
 import {Photo, SentPhoto} from './ChatPhoto.jsx';
+import './chat.css';
 
 const Bubble = ({
   message: {text, imageUrl, photo, senderName, senderRole, sentAt},
@@ -87,6 +88,12 @@ export const Messages = ({chat, state}) => {
     }
   }, [newestUnsentId]);
 
+  // The button moves up or goes away, and must not take the focus with it.
+  const loadEarlier = () => {
+    scroller.current.focus();
+    chat.loadEarlier();
+  };
+
   return (
     <div
       ref={scroller}
@@ -100,7 +107,7 @@ export const Messages = ({chat, state}) => {
           <Button
             variant="subtle"
             loading={loadingEarlier}
-            onClick={chat.loadEarlier}>
+            onClick={loadEarlier}>
             {t('chat.earlier')}
           </Button>
         )}

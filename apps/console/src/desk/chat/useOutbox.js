@@ -1,11 +1,10 @@
-import {useWindowEvent} from '@mantine/hooks';
 import {createOutbox} from '@telehealth/client/outbox';
 import {useEffect, useState} from 'react';
 import {api, serverNow} from '../../services/api.js';
 import {socket} from '../../services/socket.js';
 import {readDraft, saveDraft} from '../../services/tabStorage.js';
 
-// A chosen file can't be stored, so leaving the page with one unsent asks first.
+// A chosen file can't be stored.
 const storage = {
   read: () => readDraft('outbox'),
   write: (items) => {
@@ -25,11 +24,6 @@ export const useOutbox = () => {
     }),
   );
   useEffect(() => outbox.start(), [outbox]);
-  useWindowEvent(
-    'beforeunload',
-    (event) =>
-      outbox.getState().items.some(({photo}) => photo) &&
-      event.preventDefault(),
-  );
+
   return outbox;
 };

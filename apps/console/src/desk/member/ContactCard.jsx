@@ -1,64 +1,9 @@
-import {Badge, Button, Group, Text, Textarea} from '@mantine/core';
-import {addendumInput} from '@telehealth/rules/schemas/care';
-import {useState} from 'react';
+import {Badge, Group, Text} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import {DatedCard} from '../../components/DatedCard.jsx';
-import {Field, Form} from '../../components/Form.jsx';
-import {useDraftForm} from '../../hooks/useDraftForm.js';
-import {refetch} from '../../hooks/useLiveData.js';
-import {api} from '../../services/api.js';
-import {readDraft} from '../../services/tabStorage.js';
 import {formatDateTime, formatTime} from '../../utils/format.js';
-
-export const describePerson = ({name, registryNumber}) =>
-  [name, registryNumber].filter(Boolean).join(' · ');
-
-const AddendumForm = ({contact, draftKey, onClose}) => {
-  const {t} = useTranslation();
-  const form = useDraftForm(draftKey, {
-    schema: addendumInput,
-    defaultValues: {text: ''},
-    submit: (values) => api.post(`/api/contacts/${contact.id}/addenda`, values),
-    onSuccess: () => refetch('record').then(onClose),
-  });
-  return (
-    <Form
-      form={form}
-      submitLabel={t('record.signAddendum')}
-      onCancel={onClose}
-      gap="sm">
-      <Field
-        name="text"
-        as={Textarea}
-        label={t('record.addendum')}
-        autosize
-        minRows={2}
-        autoFocus
-      />
-    </Form>
-  );
-};
-
-const Amend = ({contact}) => {
-  const {t} = useTranslation();
-  const draftKey = `addendum:${contact.id}`;
-  const [open, setOpen] = useState(() => Boolean(readDraft(draftKey)));
-  return open ? (
-    <AddendumForm
-      contact={contact}
-      draftKey={draftKey}
-      onClose={() => setOpen(false)}
-    />
-  ) : (
-    <Button
-      variant="subtle"
-      size="compact-sm"
-      ml="auto"
-      onClick={() => setOpen(true)}>
-      {t('record.addAddendum')}
-    </Button>
-  );
-};
+import {AddAddendum} from './Addendum.jsx';
+import {describePerson} from './describe.js';
 
 export const ContactCard = ({contact, amendable}) => {
   const {t} = useTranslation();
@@ -111,7 +56,9 @@ export const ContactCard = ({contact, amendable}) => {
           </Text>
         </div>
       ))}
-      {amendable && !pending && !confidential && <Amend contact={contact} />}
+      {amendable && !pending && !confidential && (
+        <AddAddendum contact={contact} />
+      )}
     </DatedCard>
   );
 };

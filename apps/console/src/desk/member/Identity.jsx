@@ -1,15 +1,10 @@
 import {Badge, Group, Stack} from '@mantine/core';
 import {formatCardNumber} from '@telehealth/rules/card';
 import {formatCpf} from '@telehealth/rules/cpf';
-import {ageOn, formatCalendarDate, serviceDate} from '@telehealth/rules/dates';
-import i18next from 'i18next';
+import {formatCalendarDate} from '@telehealth/rules/dates';
 import {useTranslation} from 'react-i18next';
 import {Facts} from '../../components/Facts.jsx';
 import {StatusBadge} from '../../components/StatusBadge.jsx';
-import {serverNow} from '../../services/api.js';
-
-export const describeAge = ({birthDate}) =>
-  i18next.t('record.age', {count: ageOn(birthDate, serviceDate(serverNow()))});
 
 const loginState = ({hasLogin, identityConfirmed}) => {
   if (!hasLogin) {

@@ -4,7 +4,8 @@ import {consentInput} from '@telehealth/rules/schemas/psychology';
 import {CONSENT_VERSION} from '@telehealth/rules/sessions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field, Form} from '../../components/Form.jsx';
+import {Field} from '../../components/Form.jsx';
+import {InlineForm} from '../../components/InlineForm.jsx';
 import {formatDate} from '../../utils/format.js';
 import {usePersonalForm} from './usePersonalForm.js';
 
@@ -15,9 +16,8 @@ const ConsentForm = ({memberId, needsGuardian, onCancel}) => {
     defaultValues: {version: CONSENT_VERSION, guardianName: ''},
   });
   return (
-    <Form
+    <InlineForm
       form={form}
-      gap="sm"
       submitLabel={t(
         needsGuardian ? 'session.guardianAgreed' : 'session.memberAgreed',
       )}
@@ -31,7 +31,7 @@ const ConsentForm = ({memberId, needsGuardian, onCancel}) => {
       {needsGuardian && (
         <Field name="guardianName" label={t('session.guardian')} required />
       )}
-    </Form>
+    </InlineForm>
   );
 };
 

@@ -1,28 +1,9 @@
-import {Accordion, Group, Stack, Text} from '@mantine/core';
+import {Accordion, Group, Text} from '@mantine/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {QueryState} from '../../components/QueryState.jsx';
 import {formatDate, formatDateTime} from '../../utils/format.js';
-import {ContactCard} from '../member/ContactCard.jsx';
-import {useRecord} from '../member/queries.js';
-import {PrivateNotes} from './PrivateNotes.jsx';
 import {SessionState} from './SessionState.jsx';
-
-// A session's summary, if it has one, and its author's notes.
-export const SessionWriting = ({session, ...notesProps}) => (
-  <Stack>
-    <QueryState query={useRecord(session.memberId)}>
-      {({contacts}) =>
-        contacts
-          .filter(({sessionId}) => sessionId === session.id)
-          .map((contact) => (
-            <ContactCard key={contact.id} contact={contact} amendable />
-          ))
-      }
-    </QueryState>
-    <PrivateNotes sessionId={session.id} {...notesProps} />
-  </Stack>
-);
+import {SessionWriting} from './SessionWriting.jsx';
 
 export const EarlierSessions = ({sessions, before}) => {
   const {t} = useTranslation();

@@ -2,7 +2,8 @@ import {Button, Group, Paper, Text} from '@mantine/core';
 import {emergencyContactInput} from '@telehealth/rules/schemas/psychology';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field, Form} from '../../components/Form.jsx';
+import {Field} from '../../components/Form.jsx';
+import {InlineForm} from '../../components/InlineForm.jsx';
 import {PhoneLink} from '../../components/PhoneLink.jsx';
 import {usePersonalForm} from './usePersonalForm.js';
 
@@ -15,15 +16,11 @@ const ContactForm = ({memberId, contact, onClose}) => {
     onSaved: onClose,
   });
   return (
-    <Form
-      form={form}
-      gap="sm"
-      submitLabel={t('common.save')}
-      onCancel={onClose}>
+    <InlineForm form={form} submitLabel={t('common.save')} onCancel={onClose}>
       <Field name="name" label={t('record.name')} autoFocus />
       <Field name="phone" label={t('record.phone')} type="tel" />
       <Field name="relationship" label={t('session.relationship')} />
-    </Form>
+    </InlineForm>
   );
 };
 

@@ -1,6 +1,7 @@
 import {Route, Routes} from 'react-router';
 import {Overview} from './Overview.jsx';
 import {SessionPage} from './SessionPage.jsx';
+import './agenda.css';
 
 const AgendaPage = () => (
   <Routes>

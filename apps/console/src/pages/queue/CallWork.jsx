@@ -5,7 +5,8 @@ import {Empty} from '../../components/QueryState.jsx';
 import {CallStage} from '../../desk/call/CallStage.jsx';
 import {ChatPanel} from '../../desk/chat/ChatPanel.jsx';
 import {useChat} from '../../desk/chat/useChat.js';
-import {summaryDraftKey, SummaryForm} from '../../desk/SummaryForm.jsx';
+import {summaryDraftKey} from '../../desk/draftKeys.js';
+import {SummaryForm} from '../../desk/SummaryForm.jsx';
 import {useTakeWork} from '../../desk/useTakeWork.js';
 import {Work} from './Work.jsx';
 
@@ -31,7 +32,7 @@ const WaitingCall = ({item}) => {
 
 const LiveCall = ({item}) => {
   const {t} = useTranslation();
-  const {threadId, member, memberId} = item.work;
+  const {kind, threadId, member, memberId} = item.work;
   const chat = useChat(threadId);
   return (
     <Work
@@ -44,7 +45,14 @@ const LiveCall = ({item}) => {
         </Paper>
       }>
       <CallStage />
-      {chat && <ChatPanel key={threadId} chat={chat} member={member} />}
+      {chat && (
+        <ChatPanel
+          key={threadId}
+          chat={chat}
+          member={member}
+          mayOpen={kind === 'care'}
+        />
+      )}
     </Work>
   );
 };

@@ -6,11 +6,12 @@ import {useTranslation} from 'react-i18next';
 import {Link, useNavigate} from 'react-router';
 import {Empty} from '../../components/QueryState.jsx';
 import {ChatPanel} from '../../desk/chat/ChatPanel.jsx';
-import {chatDraftKey} from '../../desk/chat/Composer.jsx';
 import {useChat} from '../../desk/chat/useChat.js';
+import {useDesk} from '../../desk/context.js';
+import {chatDraftKey, summaryDraftKey} from '../../desk/draftKeys.js';
 import {useSessions} from '../../desk/session/queries.js';
 import {sessionPath} from '../../desk/session/sessions.js';
-import {summaryDraftKey, SummaryForm} from '../../desk/SummaryForm.jsx';
+import {SummaryForm} from '../../desk/SummaryForm.jsx';
 import {useTakeWork} from '../../desk/useTakeWork.js';
 import {useStore} from '../../hooks/useStore.js';
 import {api} from '../../services/api.js';
@@ -40,6 +41,7 @@ const SealedChat = ({item}) => {
 const ReadableChat = ({item}) => {
   const {t} = useTranslation();
   const navigate = useNavigate();
+  const {attachments} = useDesk();
   const {work: thread, waiting} = item;
   const chat = useChat(thread.id);
   // A live session's chat ends with the session.
@@ -67,6 +69,7 @@ const ReadableChat = ({item}) => {
     });
   const leave = () => {
     saveDraft(chatDraftKey(thread.id), null);
+    attachments.attach(thread.id, null);
     navigate('/queue');
   };
 

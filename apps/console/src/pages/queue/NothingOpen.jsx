@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
 import {Empty} from '../../components/QueryState.jsx';
 import {useDesk} from '../../desk/context.js';
-import {setDuty} from '../../desk/DutyTools.jsx';
+import {setDuty} from '../../desk/duty.js';
 import {useAction} from '../../hooks/useAction.js';
 import {useMe} from '../../hooks/useMe.js';
 

@@ -11,9 +11,9 @@ import {Link, NavLink} from 'react-router';
 import {CountBadge} from '../../components/CountBadge.jsx';
 import {Elapsed} from '../../components/Elapsed.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
-import {chatDraftKey} from '../../desk/chat/Composer.jsx';
 import {useDesk} from '../../desk/context.js';
-import {describeAge} from '../../desk/member/Identity.jsx';
+import {chatDraftKey} from '../../desk/draftKeys.js';
+import {describeAge} from '../../desk/member/describe.js';
 import {LATE_AFTER_MS} from '../../desk/queueItems.js';
 import {useStore} from '../../hooks/useStore.js';
 import {readDraft} from '../../services/tabStorage.js';
@@ -29,7 +29,8 @@ const ICONS = {
 
 const Row = ({item: {type, path, work, since, waiting, booked, unread}}) => {
   const {t} = useTranslation();
-  const {items: unsent} = useStore(useDesk().outbox);
+  const {outbox, attachments} = useDesk();
+  const {items: unsent} = useStore(outbox);
   const failed = unsent.some(
     ({threadId, state}) => threadId === work.id && state === 'failed',
   );
@@ -52,7 +53,8 @@ const Row = ({item: {type, path, work, since, waiting, booked, unread}}) => {
               {booked ? t('session.bookedSession') : describeAge(work.member)}
               {failed && ` · ${t('chat.notSent')}`}
               {!isActive &&
-                readDraft(chatDraftKey(work.id)) &&
+                (readDraft(chatDraftKey(work.id)) ||
+                  attachments.photos[work.id]) &&
                 ` · ${t('chat.draft')}`}
             </Text>
           </Stack>

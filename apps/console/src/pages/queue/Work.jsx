@@ -1,7 +1,7 @@
 import {Group, Stack, Text, Title} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import {Elapsed} from '../../components/Elapsed.jsx';
-import {describeAge} from '../../desk/member/Identity.jsx';
+import {describeAge} from '../../desk/member/describe.js';
 import {MemberPanel} from '../../desk/member/MemberPanel.jsx';
 import {SessionPanel} from '../../desk/session/SessionPanel.jsx';
 

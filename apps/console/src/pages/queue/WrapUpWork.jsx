@@ -2,7 +2,8 @@ import {Stack, Text, Textarea} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
 import {Field} from '../../components/Form.jsx';
-import {summaryDraftKey, SummaryForm} from '../../desk/SummaryForm.jsx';
+import {summaryDraftKey} from '../../desk/draftKeys.js';
+import {SummaryForm} from '../../desk/SummaryForm.jsx';
 import {api} from '../../services/api.js';
 import {Work} from './Work.jsx';
 

@@ -1,53 +1,16 @@
-import {Badge, Button, Group, Text, Textarea} from '@mantine/core';
+import {Badge, Button, Group, Text} from '@mantine/core';
 import {IconPlus} from '@tabler/icons-react';
-import {formatCalendarDate, serviceDate} from '@telehealth/rules/dates';
-import {entryInput} from '@telehealth/rules/schemas/record';
+import {serviceDate} from '@telehealth/rules/dates';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DatedCard} from '../../components/DatedCard.jsx';
-import {DateField} from '../../components/DateField.jsx';
-import {ConfirmDialog, FormDialog} from '../../components/Dialog.jsx';
-import {Field} from '../../components/Form.jsx';
+import {ConfirmDialog} from '../../components/Dialog.jsx';
 import {Empty} from '../../components/QueryState.jsx';
-import {describePerson} from '../../desk/member/ContactCard.jsx';
-import {useApiForm} from '../../hooks/useApiForm.js';
+import {describePerson} from '../../desk/member/describe.js';
 import {refetch} from '../../hooks/useLiveData.js';
 import {useMe} from '../../hooks/useMe.js';
 import {api, serverNow} from '../../services/api.js';
-
-// A new entry already has its id, so a retry adds it once.
-const EntryDialog = ({
-  entry: {id, memberId, isNew, kind, name, date, detail},
-  onClose,
-}) => {
-  const {t} = useTranslation();
-  const form = useApiForm({
-    schema: entryInput,
-    defaultValues: {kind, name, detail, date: formatCalendarDate(date)},
-    submit: (values) =>
-      isNew
-        ? api.post(`/api/members/${memberId}/entries`, {...values, id})
-        : api.put(`/api/entries/${id}`, values),
-    onSuccess: () => refetch('record').then(onClose),
-  });
-  return (
-    <FormDialog
-      form={form}
-      size="md"
-      title={t(isNew ? `record.add.${kind}` : 'record.editEntry')}
-      onClose={onClose}>
-      <Field name="name" label={t('record.name')} required data-autofocus />
-      <DateField name="date" label={t('record.date')} required />
-      <Field
-        name="detail"
-        as={Textarea}
-        label={t('record.detail')}
-        autosize
-        minRows={3}
-      />
-    </FormDialog>
-  );
-};
+import {EntryDialog} from './EntryDialog.jsx';
 
 export const Entries = ({memberId, kind, entries}) => {
   const {t} = useTranslation();

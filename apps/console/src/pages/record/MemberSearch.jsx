@@ -7,7 +7,7 @@ import {NavLink} from 'react-router';
 import {QueryState} from '../../components/QueryState.jsx';
 import {SearchInput} from '../../components/SearchInput.jsx';
 import {StatusBadge} from '../../components/StatusBadge.jsx';
-import {describeAge} from '../../desk/member/Identity.jsx';
+import {describeAge} from '../../desk/member/describe.js';
 import {api} from '../../services/api.js';
 
 const MOST_SHOWN = 20;

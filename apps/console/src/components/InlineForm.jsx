@@ -1,0 +1,14 @@
+import {useLeaving} from '../hooks/useLeaving.js';
+import {DiscardDialog} from './Dialog.jsx';
+import {Form} from './Form.jsx';
+
+// A <Form> within a page, whose Cancel asks before dropping what was typed.
+export const InlineForm = ({form, onCancel, ...props}) => {
+  const {leave, question} = useLeaving(form, onCancel);
+  return (
+    <>
+      <Form form={form} gap="sm" onCancel={onCancel && leave} {...props} />
+      {question && <DiscardDialog {...question} />}
+    </>
+  );
+};

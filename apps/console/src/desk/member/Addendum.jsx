@@ -1,0 +1,56 @@
+import {Button, Textarea} from '@mantine/core';
+import {addendumInput} from '@telehealth/rules/schemas/care';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Field} from '../../components/Form.jsx';
+import {InlineForm} from '../../components/InlineForm.jsx';
+import {useDraftForm} from '../../hooks/useDraftForm.js';
+import {refetch} from '../../hooks/useLiveData.js';
+import {api} from '../../services/api.js';
+import {readDraft} from '../../services/tabStorage.js';
+
+const AddendumForm = ({contact, draftKey, onClose}) => {
+  const {t} = useTranslation();
+  const form = useDraftForm(draftKey, {
+    schema: addendumInput,
+    defaultValues: {text: ''},
+    submit: (values) => api.post(`/api/contacts/${contact.id}/addenda`, values),
+    onSuccess: () => refetch('record').then(onClose),
+  });
+  return (
+    <InlineForm
+      form={form}
+      submitLabel={t('record.signAddendum')}
+      onCancel={onClose}>
+      <Field
+        name="text"
+        as={Textarea}
+        label={t('record.addendum')}
+        autosize
+        minRows={2}
+        autoFocus
+      />
+    </InlineForm>
+  );
+};
+
+export const AddAddendum = ({contact}) => {
+  const {t} = useTranslation();
+  const draftKey = `addendum:${contact.id}`;
+  const [open, setOpen] = useState(() => Boolean(readDraft(draftKey)));
+  return open ? (
+    <AddendumForm
+      contact={contact}
+      draftKey={draftKey}
+      onClose={() => setOpen(false)}
+    />
+  ) : (
+    <Button
+      variant="subtle"
+      size="compact-sm"
+      ml="auto"
+      onClick={() => setOpen(true)}>
+      {t('record.addAddendum')}
+    </Button>
+  );
+};
