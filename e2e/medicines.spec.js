@@ -61,7 +61,7 @@ test('an administrator edits, discounts in bulk and deactivates, and members see
   await admin.getByRole('link', {name: /Catalogue/}).click();
   const dialog = admin.getByRole('dialog');
   const row = admin.getByRole('row', {name: /Pressalva/});
-  await admin.getByRole('searchbox').fill('pressalva');
+  await admin.getByRole('searchbox', {name: /ingredient/}).fill('pressalva');
 
   await button(admin, 'Edit: Pressalva').click();
   await dialog.getByLabel('Maximum price').fill('1.100,00');
