@@ -16,6 +16,8 @@ const withPostgres = async (job) => {
   }
 };
 
+const findChromium = () => process.env.CHROMIUM ?? requireProgram('chromium');
+
 const nodeTest = (args, everything, env) =>
   run(
     'node',
@@ -50,7 +52,7 @@ export const tasks = {
   'test:package': (args) => nodeTest(args, ['scripts/*.test.js']),
   'test:mobile': (args) => run('jest', args, {cwd: 'apps/mobile'}),
   'test:e2e': async (args) => {
-    const CHROMIUM = process.env.CHROMIUM ?? (await requireProgram('chromium'));
+    const CHROMIUM = await findChromium();
     await build();
     await withPostgres((env) =>
       run('playwright', ['test', ...args], {env: {...env, CHROMIUM}}),
@@ -62,12 +64,22 @@ export const tasks = {
       'test:unit',
       'test:server',
       'test:system',
+      'test:package',
       'test:mobile',
       'test:e2e',
       'bundle',
     ]) {
       await tasks[name]([]);
     }
+  },
+  screenshots: async () => {
+    const CHROMIUM = await findChromium();
+    await build();
+    await run(
+      'playwright',
+      ['test', '--config', 'scripts/screenshots.config.js'],
+      {env: {CHROMIUM}},
+    );
   },
   bundle: (args) => run('node', ['scripts/bundle.js', ...args]),
   bench: (args) => run('node', ['bench/index.js', ...args]),
