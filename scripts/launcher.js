@@ -11,6 +11,7 @@ const prefix = path.join(homedir(), '.cache', 'telehealth', 'node24');
 const node = path.join(prefix, 'bin', 'node');
 
 const installNode = () => {
+  console.error('Fetching Node.js 24…');
   const {status} = spawnSync(
     'micromamba',
     ['create', '-y', '-q', '-p', prefix, '-c', 'conda-forge', 'nodejs=24'],

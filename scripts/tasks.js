@@ -35,7 +35,8 @@ export const tasks = {
     await run('eslint', ['--max-warnings', '0', '.']);
     await run('prettier', ['--check', '--log-level', 'warn', '.']);
   },
-  'test:unit': (args) => nodeTest(args, ['packages/**/*.test.js']),
+  'test:unit': (args) =>
+    nodeTest(args, ['packages/**/*.test.js', 'apps/console/src/**/*.test.js']),
   'test:server': async (args) => {
     const everything = ['apps/server/src/**/*.test.js'];
     console.log('Server tests on PostgreSQL');
