@@ -212,7 +212,7 @@ const visitCatalogue = async (page) => {
   await page.getByRole('table', {name: 'Pharmacies'}).waitFor();
   await check(page, 'pharmacies');
   await checkDialog(page, 'Edit Farmácia Ipê');
-  await checkDialog(page, 'Farmácia Ipê Amarelo is accredited', 'switch');
+  await checkDialog(page, 'Ipê Amarelo', 'switch');
   await button(page, 'Counter keys of Farmácia Ipê').click();
   await page.getByRole('textbox', {name: 'Name of the till'}).fill('Caixa 2');
   await button(page, 'Issue key').click();

@@ -17,7 +17,7 @@ export const AccountMenu = ({onLock}) => {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Menu position="bottom-end">
+      <Menu>
         <Menu.Target>
           <UnstyledButton className="top-bar-item">
             {me.name}

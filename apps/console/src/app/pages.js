@@ -6,34 +6,34 @@ const PAGES = [
   {
     name: 'queue',
     rule: 'clinical',
-    Page: lazy(() => import('../pages/queue/QueuePage.jsx')),
+    load: () => import('../pages/queue/QueuePage.jsx'),
   },
   {
     name: 'agenda',
     rule: 'psychologist',
-    Page: lazy(() => import('../pages/agenda/AgendaPage.jsx')),
+    load: () => import('../pages/agenda/AgendaPage.jsx'),
   },
   {
     name: 'record',
     rule: 'clinical',
-    Page: lazy(() => import('../pages/record/RecordPage.jsx')),
+    load: () => import('../pages/record/RecordPage.jsx'),
   },
   {
     name: 'content',
     rule: 'editor',
-    Page: lazy(() => import('../pages/content/ContentPage.jsx')),
+    load: () => import('../pages/content/ContentPage.jsx'),
   },
   {
     name: 'members',
     rule: 'admin',
-    Page: lazy(() => import('../pages/members/MembersPage.jsx')),
+    load: () => import('../pages/members/MembersPage.jsx'),
   },
   {
     name: 'catalogue',
     rule: 'admin',
-    Page: lazy(() => import('../pages/catalogue/CataloguePage.jsx')),
+    load: () => import('../pages/catalogue/CataloguePage.jsx'),
   },
-];
+].map((page) => ({...page, Page: lazy(page.load)}));
 
 export const pagesFor = (role) =>
   PAGES.filter(({rule}) => ACCESS_RULES[rule].roles.includes(role));

@@ -40,7 +40,28 @@
   flex-shrink: 0;
 }
 
+/* At 200% zoom the open item stays beside the list, and the member goes below. */
 @media (max-width: 62em) {
+  .panes {
+    grid-template-columns: 17rem minmax(0, 1fr);
+  }
+
+  .panes:has(> .pane-side) {
+    grid-template-rows: calc(100% - 2rem) max-content;
+  }
+
+  .pane-main:last-child {
+    grid-column: auto;
+  }
+
+  .pane-side {
+    grid-column: span 2;
+    border-top: 1px solid var(--line);
+    border-left: 0;
+  }
+}
+
+@media (max-width: 38em) {
   .panes {
     display: block;
   }

@@ -25,6 +25,7 @@ body {
 
 .mantine-Modal-title {
   font-size: var(--mantine-font-size-xl);
+  line-height: 1.25;
 }
 
 .mantine-Modal-body .form-buttons {
@@ -46,6 +47,7 @@ body {
 
 .mantine-Badge-root {
   flex-shrink: 0;
+  min-width: max-content;
 }
 
 .top-bar {
@@ -82,6 +84,21 @@ body {
 
 .top-bar-item[aria-current] {
   box-shadow: inset 0 -4px white;
+}
+
+@media (max-width: 52em) {
+  .top-bar {
+    gap: 0;
+    min-height: 44px;
+    padding: 0 5px;
+  }
+
+  .top-bar-item {
+    gap: 5px;
+    height: 44px;
+    padding: 0 8px;
+    font-size: var(--mantine-font-size-xs);
+  }
 }
 
 .typed {

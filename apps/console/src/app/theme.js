@@ -96,6 +96,14 @@ export const theme = createTheme({
     Badge: {
       defaultProps: {variant: 'light', radius: 'xs', size: 'lg', tt: 'none'},
     },
+    // The placeholder is a child that a menu may not have.
+    Menu: {
+      defaultProps: {
+        withInitialFocusPlaceholder: false,
+        shadow: 'md',
+        position: 'bottom-end',
+      },
+    },
     Paper: {defaultProps: {radius: 'md'}},
     Table: {defaultProps: {verticalSpacing: 'sm'}},
     InputWrapper: {

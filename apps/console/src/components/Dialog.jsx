@@ -17,6 +17,8 @@ export const Dialog = (props) => {
       padding="lg"
       returnFocus={false}
       closeOnClickOutside={false}
+      // Its <header> would be a second banner.
+      attributes={{header: {role: 'none'}}}
       closeButtonProps={{'aria-label': t('common.close')}}
       {...props}
     />

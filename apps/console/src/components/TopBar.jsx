@@ -21,7 +21,11 @@ const LanguageSwitch = () => {
 
 export const TopBar = ({children, end}) => (
   <header className="top-bar">
-    <Text fw={800} size="lg" visibleFrom={children ? 'lg' : undefined}>
+    <Text
+      fw={800}
+      size="lg"
+      pl={{base: 'md', md: 0}}
+      visibleFrom={children ? 'lg' : undefined}>
       Telehealth Guidance
     </Text>
     {children}

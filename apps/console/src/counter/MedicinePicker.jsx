@@ -47,18 +47,21 @@ const Matches = ({items}) => {
 // the clerk to choose, because look-alike names are different drugs.
 export const MedicinePicker = ({field, disabled, onPick}) => {
   const {t} = useTranslation();
-  const combobox = useCombobox({opened: true});
+
   const [text, setText] = useState('');
   // The last scan that added nothing. It stays until the clerk deals with it.
   const [doubt, setDoubt] = useState(null);
-  const [q] = useDebouncedValue(text.trim(), 200);
-  const searching = [q, text].every(({length}) => length >= MIN_QUERY_LENGTH);
+  const [paused] = useDebouncedValue(text, 200);
+  const searching = text.trim().length >= MIN_QUERY_LENGTH;
+  // Keyed by what is typed now, so that an earlier name's matches can't be chosen.
   const query = useQuery({
-    queryKey: ['medicines', q],
-    queryFn: () => searchMedicines(q),
-    enabled: searching,
+    queryKey: ['medicines', text.trim()],
+    queryFn: () => searchMedicines(text.trim()),
+    enabled: searching && paused === text,
     gcTime: 0,
   });
+  const matches = (searching ? query.data : doubt)?.items;
+  const combobox = useCombobox({opened: matches?.length > 0});
 
   const scan = useMutation({
     mutationKey: SCAN_KEY,
@@ -71,9 +74,7 @@ export const MedicinePicker = ({field, disabled, onPick}) => {
   });
 
   const choose = (id) => {
-    onPick(
-      (searching ? query.data : doubt).items.find((item) => item.id === id),
-    );
+    onPick(matches.find((item) => item.id === id));
     setText('');
     setDoubt(null);
     combobox.resetSelectedOption();
@@ -83,7 +84,7 @@ export const MedicinePicker = ({field, disabled, onPick}) => {
   return (
     <Combobox store={combobox} disabled={disabled} onOptionSubmit={choose}>
       <Stack gap="sm">
-        <Combobox.EventsTarget>
+        <Combobox.EventsTarget withExpandedAttribute>
           <TextInput
             ref={field}
             size="lg"

@@ -28,7 +28,7 @@ export default {
     false: 'não',
     actions: {
       created: 'Cadastro',
-      imported: 'Importação: {{created}} novos, {{updated}} atualizados',
+      imported: 'Importação (novos: {{created}}, atualizados: {{updated}})',
     },
   },
 };

@@ -1,5 +1,4 @@
 import {NativeSelect, SimpleGrid, Textarea} from '@mantine/core';
-import {TIME_ZONES} from '@telehealth/rules/places';
 import {scheduleInput} from '@telehealth/rules/schemas/psychology';
 import {useTranslation} from 'react-i18next';
 import {FormDialog} from '../../components/Dialog.jsx';
@@ -8,6 +7,7 @@ import {useApiForm} from '../../hooks/useApiForm.js';
 import {refetch} from '../../hooks/useLiveData.js';
 import {api} from '../../services/api.js';
 import {notifyDone} from '../../utils/notify.js';
+import {TIME_ZONE_CHOICES} from '../../utils/timeZones.js';
 import {DaysOff} from './DaysOff.jsx';
 import {WeeklyHours} from './WeeklyHours.jsx';
 
@@ -39,11 +39,6 @@ const MinutesField = ({form, name}) => {
   );
 };
 
-const describeZone = (zone) => ({
-  value: zone,
-  label: zone.split('/')[1].replaceAll('_', ' '),
-});
-
 export const AvailabilityDialog = ({schedule, onClose}) => {
   const {t} = useTranslation();
   const form = useApiForm({
@@ -70,7 +65,7 @@ export const AvailabilityDialog = ({schedule, onClose}) => {
           name="timeZone"
           as={NativeSelect}
           label={t('agenda.timeZone')}
-          data={TIME_ZONES.map(describeZone)}
+          data={TIME_ZONE_CHOICES}
         />
       </SimpleGrid>
       <DaysOff />

@@ -3,7 +3,6 @@ import {
   formatCnpj,
   formatPostcode,
   STATES,
-  TIME_ZONES,
   timeZoneOf,
 } from '@telehealth/rules/places';
 import {
@@ -17,6 +16,7 @@ import {useApiForm} from '../../hooks/useApiForm.js';
 import {api} from '../../services/api.js';
 import {queryClient} from '../../services/queryClient.js';
 import {notifyDone} from '../../utils/notify.js';
+import {TIME_ZONE_CHOICES} from '../../utils/timeZones.js';
 import {HoursField} from './HoursField.jsx';
 
 // A zone that merely follows from the state is left blank, to go on following it.
@@ -87,7 +87,11 @@ export const PharmacyDialog = ({pharmacy = {}, onClose}) => {
           ),
         )}
         {field('phone', 3, {type: 'tel'})}
-        {field('timeZone', 4, choice('pharmacies.fromState', TIME_ZONES))}
+        {field(
+          'timeZone',
+          4,
+          choice('pharmacies.fromState', TIME_ZONE_CHOICES),
+        )}
         {field('lat', 2.5)}
         {field('lng', 2.5)}
       </Grid>

@@ -1,8 +1,8 @@
 import {Badge, Group, Switch, Text} from '@mantine/core';
 import {IconHistory, IconKey, IconPencil} from '@tabler/icons-react';
-import {readOpeningHours} from '@telehealth/rules/hours/read';
 import {formatCnpj, townOf} from '@telehealth/rules/places';
 import {IconButton} from '../../components/IconButton.jsx';
+import {HoursSummary} from './HoursSummary.jsx';
 
 export const pharmacyColumns = (t, {open, accredit}) => [
   {
@@ -35,14 +35,7 @@ export const pharmacyColumns = (t, {open, accredit}) => [
   {
     title: t('pharmacies.fields.openingHours'),
     maw: 300,
-    cell: ({openingHours}) => (
-      <>
-        <Text size="xs">{openingHours}</Text>
-        {openingHours && !readOpeningHours(openingHours) && (
-          <Badge color="yellow">{t('pharmacies.hours.notUnderstood')}</Badge>
-        )}
-      </>
-    ),
+    cell: ({openingHours}) => <HoursSummary text={openingHours} />,
   },
   {
     title: t('pharmacies.fields.accredited'),

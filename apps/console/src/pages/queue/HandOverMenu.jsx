@@ -19,7 +19,7 @@ export const HandOverMenu = ({thread, disabled}) => {
     },
   );
   return (
-    <Menu position="bottom-end">
+    <Menu>
       <Menu.Target>
         <Button
           variant="default"
