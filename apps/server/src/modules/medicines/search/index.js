@@ -1,13 +1,8 @@
 import {buildIndex} from './build.js';
-import {createRanker, least} from './rank.js';
+import {STATUSES, createRanker, firstShown} from './rank.js';
 import {createTermMatcher} from './terms.js';
 import {codeKey, isCode, isNumber, isTelling, termsOf} from './words.js';
 
-const SHOWN = {
-  all: () => true,
-  active: (active) => active,
-  inactive: (active) => !active,
-};
 const INDEXED_FIELDS = [
   'name',
   'activeIngredient',
@@ -47,11 +42,11 @@ export const createSearchIndex = async (medicines) => {
   const index = await buildIndex(medicines);
   const match = createTermMatcher(index);
   const rank = createRanker(index);
-  const medicineAt = (result) => index.medicines[result % medicines.length];
+  const medicineAt = (row) => index.medicines[row];
 
-  const find = (query, options) => {
+  const find = (query, options, wanted) => {
     const shownOf = (rows) => ({
-      results: rows.filter((row) => options.isShown(index.active[row])),
+      ...firstShown(rows, index.active, options.shows, wanted),
       near: false,
     });
     if (!query) {
@@ -64,9 +59,9 @@ export const createSearchIndex = async (medicines) => {
     for (const {terms, near} of typed.length
       ? attempts(index, typed, match)
       : []) {
-      const results = rank(terms, options);
-      if (results.length > 0) {
-        return {results, near};
+      const {rows, total} = rank(terms, options, wanted);
+      if (total > 0) {
+        return {rows, total, near};
       }
     }
     return shownOf([]);
@@ -81,13 +76,17 @@ export const createSearchIndex = async (medicines) => {
       status = 'active',
       anyField = false,
     }) => {
-      const {results, near} = find(q, {isShown: SHOWN[status], anyField});
       const end = offset + limit;
+      const {rows, total, near} = find(
+        q,
+        {shows: STATUSES[status], anyField},
+        end,
+      );
       return {
-        items: least(results, end).slice(offset).map(medicineAt),
+        items: rows.slice(offset).map(medicineAt),
         nearMatch: near,
-        total: results.length,
-        nextOffset: end < results.length ? end : null,
+        total,
+        nextOffset: end < total ? end : null,
       };
     },
 

@@ -3,6 +3,21 @@ import {FIELDS, FIELD_SLOTS} from './fields.js';
 // By FIELDS: name's start, name, ingredient, strength, detail.
 const FIELD_COSTS = [0, 3, 6, 0, 16];
 const NONE = 0xffff;
+const BROAD_TERM_ROWS = 500;
+
+// For each status filter, whether it shows [inactive, active] rows.
+export const STATUSES = {all: [1, 1], active: [0, 1], inactive: [1, 0]};
+
+export const firstShown = (ordered, active, shows, wanted) => {
+  const rows = [];
+  let total = 0;
+  for (let at = 0; at < ordered.length; at++) {
+    if (shows[active[ordered[at]]] && total++ < wanted) {
+      rows.push(ordered[at]);
+    }
+  }
+  return {rows, total};
+};
 
 // Finds the rows that hold a match for every term, with a cost for each. Two
 // letters can match a tenth of the catalogue, so it works in plain loops over
@@ -56,14 +71,14 @@ export const createRanker = ({words, rowWords, rowStarts, extras, active}) => {
     matches.forEach(({word}) => (wordCosts[word.id] = NONE));
   };
 
-  const collect = ({isShown, anyField}) => {
+  const collect = ({shows, anyField}) => {
     let kept = 0;
     for (let at = 0; at < count; at++) {
       const row = candidates[at];
       if (
         rowCosts[row] !== NONE &&
         (anyField || named[row]) &&
-        isShown(active[row])
+        shows[active[row]]
       ) {
         results[kept++] = (rowCosts[row] + extras[row]) * size + row;
       }
@@ -76,7 +91,7 @@ export const createRanker = ({words, rowWords, rowStarts, extras, active}) => {
 
   // Each result is cost × rows + row, so that numeric order is display order.
   // The next search overwrites them.
-  return (terms, options) => {
+  const rank = (terms, options) => {
     const [rarest, ...others] = terms.toSorted(
       (a, b) => a.rowCount - b.rowCount,
     );
@@ -88,6 +103,36 @@ export const createRanker = ({words, rowWords, rowStarts, extras, active}) => {
     }
     others.forEach(narrow);
     return collect(options);
+  };
+
+  // A beginning that thousands of rows share is put in order once, whatever
+  // their status, so that a search only has to filter it.
+  const orderedRows = new WeakMap();
+  const rowsInOrder = (term) => {
+    if (!orderedRows.has(term)) {
+      const ranked = rank([term], {shows: STATUSES.all}).sort();
+      orderedRows.set(
+        term,
+        new Uint32Array(ranked.map((result) => result % size)),
+      );
+    }
+    return orderedRows.get(term);
+  };
+
+  // The first `wanted` rows in display order, and the `total` that match.
+  return (terms, options, wanted) => {
+    if (
+      terms.length === 1 &&
+      terms[0].rowCount > BROAD_TERM_ROWS &&
+      !options.anyField
+    ) {
+      return firstShown(rowsInOrder(terms[0]), active, options.shows, wanted);
+    }
+    const ranked = rank(terms, options);
+    return {
+      rows: least(ranked, wanted).map((result) => result % size),
+      total: ranked.length,
+    };
   };
 };
 

@@ -195,3 +195,25 @@ test('building a large index lets other work run', async () => {
   clearInterval(ticker);
   assert.ok(turns > 5);
 });
+
+test('a beginning that very many share is paged in order, and follows a deactivation', async () => {
+  const many = Array.from({length: 600}, (_, at) => ({
+    id: String(at),
+    name: 'Dipirona',
+    activeIngredient: 'Dipirona',
+    presentation: '500 MG COM X 10',
+    laboratory: '',
+    barcodes: [],
+    discountedPriceCents: 1000 + at,
+    active: true,
+  }));
+  const broad = await createSearchIndex(many);
+  const secondPage = (status) => {
+    const {items, total} = broad.search({q: 'di', offset: 2, limit: 2, status});
+    return [items.map(({id}) => id), total];
+  };
+  assert.deepEqual(secondPage(), [['2', '3'], 600]);
+  broad.replace({...many[0], active: false});
+  assert.deepEqual(secondPage(), [['3', '4'], 599]);
+  assert.deepEqual(secondPage('inactive'), [[], 1]);
+});
