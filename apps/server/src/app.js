@@ -1,29 +1,18 @@
 import path from 'node:path';
 import autoload from '@fastify/autoload';
 import multipart from '@fastify/multipart';
-import swagger from '@fastify/swagger';
 import {MINUTE} from '@telehealth/rules/dates';
 import {Problem} from '@telehealth/rules/problems';
 import Fastify, {LogController} from 'fastify';
-import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {answerError, validateWithZod} from './http/errors.js';
 import {guardRoutes} from './http/guard.js';
-import {addHeaders} from './http/headers.js';
+import {addHeaders, allowEmptyBodies} from './http/headers.js';
 import {serveMetrics} from './http/metrics.js';
+import {describeApi} from './http/openapi.js';
 import {servePages} from './http/pages.js';
 import {serveSockets} from './socket/serve.js';
 
 const MAX_BODY_BYTES = 128 * 1024;
-
-const describeApi = (app) =>
-  app.register(swagger, {
-    transform: jsonSchemaTransform,
-    openapi: {
-      openapi: '3.1.0',
-      info: {title: 'Telehealth Guidance', version: '0.1.0'},
-      components: {securitySchemes: {token: {type: 'http', scheme: 'bearer'}}},
-    },
-  });
 
 // Assembles the app without listening. Each `routes.js` or `…Routes.js` under
 // modules/ adds its routes, socket events and deadline steps.
@@ -43,6 +32,7 @@ export const assembleApp = (context) => {
     answerError(new Problem('not_found'), request, reply),
   );
   addHeaders(app, context.clock);
+  allowEmptyBodies(app);
 
   const sockets = serveSockets(app.server, context);
   app.addHook('preClose', sockets.drain);

@@ -174,7 +174,7 @@ test('each stated limit is refused by name', async (t) => {
     member.post('/api/calls', '{"kind": ', {
       headers: {'content-type': 'application/xml'},
     }),
-    {code: 'unreadable_request'},
+    {code: 'json_expected'},
   );
   await assert.rejects(member.post(images), {code: 'file_required'});
   const vast = await sharp({

@@ -26,6 +26,10 @@ test('serve names each missing or wrong setting, and never mixes real data with 
     await refusal(['serve'], {...env, SECRET_KEY: 'short', PORT: 'x'}),
     /PORT: use a port.*\nSECRET_KEY: use at least 32/,
   );
+  assert.match(
+    await refusal(['serve'], {...env, DATA_DIR: import.meta.filename}),
+    /DATA_DIR: cannot write/,
+  );
   await (await startTelehealth('demo', env)).stop();
   assert.match(await refusal(['serve'], env), /This is a demo database/);
 

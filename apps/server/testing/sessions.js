@@ -10,6 +10,9 @@ const MIDWAY = '2030-03-05T01:00:00Z';
 export const onSession = (person, {id}, action, body) =>
   person.post(`/api/sessions/${id}/${action}`, body);
 
+export const talkNow = (member) =>
+  member.post('/api/calls', {kind: 'psychology'});
+
 export const sessionsOf = async (person) =>
   (await person.get('/api/sessions')).items;
 

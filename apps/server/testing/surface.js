@@ -129,7 +129,7 @@ export const describeSurface = async (server) => {
   const routes = Object.entries(paths).flatMap(([template, methods]) =>
     Object.entries(methods).map(
       ([method, {parameters = [], requestBody, 'x-access': access}]) => {
-        const body = requestBody?.content['application/json'].schema;
+        const body = requestBody?.content['application/json']?.schema;
         const query = parameters.filter(
           (parameter) => parameter.in === 'query',
         );

@@ -13,9 +13,16 @@ const kyselyOn = (dialect) =>
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
 
+// Without probes, a query on a connection whose server has vanished waits for ever.
+export const KEEP_ALIVE = {
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+
 const openPostgres = (connectionString) => {
   const pool = new pg.Pool({
     connectionString,
+    ...KEEP_ALIVE,
     connectionTimeoutMillis: 10_000,
     types: {
       getTypeParser: (oid, format) =>

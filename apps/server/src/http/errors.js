@@ -14,8 +14,9 @@ const asProblem = (error) => {
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Problem(
-      {404: 'not_found', 413: 'request_too_large'}[error.statusCode] ??
-        'unreadable_request',
+      {404: 'not_found', 413: 'request_too_large', 415: 'json_expected'}[
+        error.statusCode
+      ] ?? 'unreadable_request',
     );
   }
   return new Problem('unexpected');

@@ -29,6 +29,20 @@ const ON_PAGES = {
   'referrer-policy': 'no-referrer',
 };
 
+// Many clients name a type on every request. Fastify would refuse the missing
+// body, and a sign-out would leave its token alive.
+export const allowEmptyBodies = (app) =>
+  app.addHook('onRequest', ({headers}, reply, done) => {
+    if (
+      headers['content-type'] &&
+      !Number(headers['content-length']) &&
+      !headers['transfer-encoding']
+    ) {
+      delete headers['content-type'];
+    }
+    done();
+  });
+
 export const addHeaders = (app, clock) =>
   app.addHook('onRequest', (request, reply, done) => {
     reply

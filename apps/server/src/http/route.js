@@ -6,10 +6,14 @@ export const allow = (access, summary, schemas) => ({
 });
 
 // For a handler that has nothing to say.
-export const noContent = (handler) => async (request, reply) => {
-  await handler(request);
-  return reply.code(204).send();
-};
+export const noContent = (handler) =>
+  Object.assign(
+    async (request, reply) => {
+      await handler(request);
+      return reply.code(204).send();
+    },
+    {saysNothing: true},
+  );
 
 // For a service function that takes (context, actor, the id in the path, the body).
 export const onId =

@@ -3,13 +3,13 @@ import {EventEmitter} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'kysely';
 import pg from 'pg';
+import {KEEP_ALIVE} from '../database/open.js';
 import {batched} from './batch.js';
 
 const CHANNEL = 'telehealth';
 // NOTIFY takes under 8,000 bytes, and a code point is at most four.
 const PIECE = /.{1,1900}/gsu;
 const RETRY_MS = 500;
-const KEEP_ALIVE_MS = 10_000;
 
 // Carries [topic, data] events to this process, and to the others through
 // LISTEN/NOTIFY. The topic `gap` means that some may have been missed here:
@@ -54,8 +54,7 @@ export const openBus = async ({databaseUrl}, db, log) => {
   const connect = async () => {
     const client = new pg.Client({
       connectionString: databaseUrl,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+      ...KEEP_ALIVE,
     });
     client.on('error', () => {}).on('notification', receive);
     await client.connect();

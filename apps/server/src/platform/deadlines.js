@@ -25,6 +25,14 @@ export const createDeadlines = (clock, log) => {
   return {
     sweep,
     add: (apply, {everyMs = 0} = {}) => steps.push({apply, everyMs, ranAt: 0}),
+    // A row that fails is tried again next time, and holds up no other.
+    forEach: async (dueQuery, apply) => {
+      for (const row of await dueQuery.execute()) {
+        await apply(row).catch((err) =>
+          log.error({err, id: row.id}, 'A deadline was not applied'),
+        );
+      }
+    },
     start: () => {
       timer = setInterval(sweep, SWEEP_EVERY_MS);
       return sweep();

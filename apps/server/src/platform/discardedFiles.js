@@ -18,15 +18,22 @@ export const discardFiles = async ({db, clock}, ids) => {
 export const eraseDiscardedFiles = (context) =>
   context.deadlines.add(
     () =>
-      inTransaction(context, async ({db, files}) => {
+      inTransaction(context, async ({db, files, deadlines}) => {
         const {rows} =
           await sql`select pg_try_advisory_xact_lock(${BACKUP_LOCK}) as free`.execute(
             db,
           );
-        for (const {id} of rows[0].free
-          ? await db.deleteFrom('discardedFiles').returning('id').execute()
-          : []) {
-          await files.remove(id);
+        if (rows[0].free) {
+          await deadlines.forEach(
+            db.selectFrom('discardedFiles').select('id'),
+            async ({id}) => {
+              await files.remove(id);
+              await db
+                .deleteFrom('discardedFiles')
+                .where('id', '=', id)
+                .execute();
+            },
+          );
         }
       }),
     {everyMs: MINUTE},

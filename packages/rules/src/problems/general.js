@@ -15,6 +15,11 @@ export default {
     'The request could not be read',
     'Não foi possível ler o pedido',
   ],
+  json_expected: [
+    415,
+    'Send JSON, with Content-Type: application/json',
+    'Envie JSON, com Content-Type: application/json',
+  ],
   request_too_large: [
     413,
     'The request is too large',

@@ -1,3 +1,5 @@
+import {access, constants, mkdir} from 'node:fs/promises';
+import {filesFolder} from '../../platform/fileStore.js';
 import {OperatorError, readSettings} from '../../settings.js';
 import {runUntilStopped} from '../runUntilStopped.js';
 import {openInstallation} from '../withContext.js';
@@ -13,6 +15,14 @@ const REQUIRED = {
   MAIL_FROM: 'the sender of those codes',
 };
 
+// Otherwise the first to learn of it would be a member with a prescription to store.
+const checkFolder = (folder) =>
+  mkdir(folder, {recursive: true, mode: 0o700})
+    .then(() => access(folder, constants.W_OK))
+    .catch(({code}) => {
+      throw new OperatorError(`DATA_DIR: cannot write to ${folder} (${code})`);
+    });
+
 const serve = async () => {
   const missing = Object.entries(REQUIRED).filter(
     ([name]) => !process.env[name],
@@ -22,7 +32,9 @@ const serve = async () => {
       missing.map(([name, reason]) => `Set ${name}: ${reason}`).join('\n'),
     );
   }
-  await runUntilStopped(await openInstallation(readSettings()));
+  const settings = readSettings();
+  await checkFolder(filesFolder(settings));
+  await runUntilStopped(await openInstallation(settings));
 };
 
 export default (program) =>

@@ -6,7 +6,12 @@ import {issueToken} from './actors.js';
 import {loginsNamed} from './logins.js';
 import {hashPassword, refuseCommonPassword} from './passwords.js';
 import {confirmPassword, setPassword} from './signIn.js';
-import {forgetWrongPasswords, limitRate, throttleGuess} from './throttle.js';
+import {
+  forgetWrongPasswords,
+  limitRate,
+  throttleGuess,
+  throttleLoginGuess,
+} from './throttle.js';
 
 const CODE_MINUTES = 15;
 const MAIL_LIMIT = {max: 5, windowMs: HOUR};
@@ -69,19 +74,15 @@ export const forgotPassword = async (context, {login: account}, address) => {
   }
 };
 
-export const resetPassword = async (
+export const resetPassword = (
   context,
   {login: typed, code, password},
   address,
-) => {
-  const logins = await loginsNamed(context.db, typed);
-  await refuseCommonPassword(password, typed);
-  // Counted by login, so that a new e-mail address brings no new guesses.
-  const account = logins[0]?.id ?? typed;
-  return throttleGuess(
+) =>
+  throttleLoginGuess(
     context,
-    {secret: 'code', account, address},
-    async () => {
+    {secret: 'code', typed, address},
+    async (logins) => {
       const passwordHash = await hashPassword(password);
       return inTransaction(context, async (tx) => {
         const {loginId} = await spendCode(
@@ -91,18 +92,13 @@ export const resetPassword = async (
           code,
         );
         const login = logins.find(({id}) => id === loginId);
+        await refuseCommonPassword(password, login.cpf);
         await setPassword(tx, login, passwordHash);
-        await forgetWrongPasswords(tx, [
-          login.id,
-          login.cpf,
-          login.email,
-          login.recoveryEmail,
-        ]);
+        await forgetWrongPasswords(tx, loginId);
         return issueToken(tx, login);
       });
     },
   );
-};
 
 export const proposeRecoveryEmail = async (
   context,

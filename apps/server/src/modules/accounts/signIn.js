@@ -3,41 +3,39 @@ import {Problem} from '@telehealth/rules/problems';
 import {atomic} from '../../database/transaction.js';
 import {setDuty} from '../desk/duty.js';
 import {hashToken, issueToken} from './actors.js';
-import {
-  createMemberLogin,
-  endSignIns,
-  liveLogins,
-  loginsNamed,
-} from './logins.js';
+import {createMemberLogin, endSignIns, liveLogins} from './logins.js';
 import {
   hashPassword,
   passwordMatches,
   refuseCommonPassword,
 } from './passwords.js';
-import {throttleGuess} from './throttle.js';
+import {throttleGuess, throttleLoginGuess} from './throttle.js';
 import {checkTotp} from './totp.js';
 
-export const signIn = (context, {login: account, password, totp}, address) =>
-  throttleGuess(context, {secret: 'password', account, address}, async () => {
-    const candidates = await loginsNamed(context.db, account);
-    const matching = [];
-    for (const login of candidates.length > 0 ? candidates : [{}]) {
-      if (await passwordMatches(login.passwordHash, password)) {
-        matching.push(login);
+export const signIn = (context, {login: typed, password, totp}, address) =>
+  throttleLoginGuess(
+    context,
+    {secret: 'password', typed, address},
+    async (candidates) => {
+      const matching = [];
+      for (const login of candidates.length > 0 ? candidates : [{}]) {
+        if (await passwordMatches(login.passwordHash, password)) {
+          matching.push(login);
+        }
       }
-    }
-    const [login] = matching;
-    if (!login) {
-      throw new Problem('wrong_credentials');
-    }
-    if (login.memberId && matching.length > 1) {
-      throw new Problem('email_shared');
-    }
-    if (login.staffId && !context.settings.demo) {
-      await checkTotp(context, login, totp);
-    }
-    return issueToken(context, login);
-  });
+      const [login] = matching;
+      if (!login) {
+        throw new Problem('wrong_credentials');
+      }
+      if (login.memberId && matching.length > 1) {
+        throw new Problem('email_shared');
+      }
+      if (login.staffId && !context.settings.demo) {
+        await checkTotp(context, login, totp);
+      }
+      return issueToken(context, login);
+    },
+  );
 
 export const firstAccess = (context, {cpf, birthDate, password}, address) =>
   throttleGuess(
@@ -85,7 +83,8 @@ export const confirmPassword = (
 ) =>
   throttleGuess(
     context,
-    {secret: 'password', account: actor.loginId, address: ip},
+    // Counted apart, so that a stranger's guesses cannot keep a console locked.
+    {secret: 'password', account: `again ${actor.loginId}`, address: ip},
     async () => {
       const login = await liveLogins(context.db)
         .where('logins.id', '=', actor.loginId)

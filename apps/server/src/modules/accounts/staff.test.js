@@ -7,10 +7,12 @@ import {
   latestCall,
   recordOf,
 } from '../../../testing/calls.js';
-import {onSession, psychologySetUp} from '../../../testing/sessions.js';
+import {
+  onSession,
+  psychologySetUp,
+  talkNow,
+} from '../../../testing/sessions.js';
 import {removeStaff} from './staff.js';
-
-const talkNow = (member) => member.post('/api/calls', {kind: 'psychology'});
 
 test('removing a nurse ends her call, and its contact says that no summary will come', async (t) => {
   const {server, member} = await psychologySetUp(t);

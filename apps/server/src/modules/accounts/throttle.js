@@ -2,6 +2,7 @@ import {DAY, HOUR, MINUTE} from '@telehealth/rules/dates';
 import {Problem} from '@telehealth/rules/problems';
 import {sql} from 'kysely';
 import pLimit from 'p-limit';
+import {loginsNamed} from './logins.js';
 
 const FAILURES_ALLOWED = {
   password: {max: 10, windowMs: 15 * MINUTE},
@@ -54,45 +55,57 @@ export const limitRate = async (context, {key, max, windowMs}) => {
   }
 };
 
-// Runs `guess` unless the account or the address has guessed wrong too often.
-export const throttleGuess = (context, {secret, account, address}, guess) =>
-  oneAtATime(async () => {
-    const {db, clock, secrets} = context;
-    const limits = [
-      {key: `${secret} ${account}`, ...FAILURES_ALLOWED[secret]},
-      {key: `address ${address}`, ...FAILURES_ALLOWED.address},
-    ];
-    const reached = await db
-      .selectFrom('attempts')
-      .select('expiresAt')
-      .where('expiresAt', '>', clock.now())
-      .where((eb) =>
-        eb.or(
-          limits.map(({key, max}) =>
-            eb('key', '=', secrets.fingerprint(key)).and('count', '>=', max),
-          ),
+const guessWithin = async (context, {secret, accounts, address}, guess) => {
+  const {db, clock, secrets} = context;
+  const limits = [
+    ...accounts.map((account) => ({
+      key: `${secret} ${account}`,
+      ...FAILURES_ALLOWED[secret],
+    })),
+    {key: `address ${address}`, ...FAILURES_ALLOWED.address},
+  ];
+  const reached = await db
+    .selectFrom('attempts')
+    .select('expiresAt')
+    .where('expiresAt', '>', clock.now())
+    .where((eb) =>
+      eb.or(
+        limits.map(({key, max}) =>
+          eb('key', '=', secrets.fingerprint(key)).and('count', '>=', max),
         ),
-      )
-      .executeTakeFirst();
-    if (reached) {
-      throw tooManyAttempts(reached.expiresAt, clock.now());
+      ),
+    )
+    .executeTakeFirst();
+  if (reached) {
+    throw tooManyAttempts(reached.expiresAt, clock.now());
+  }
+  try {
+    return await guess();
+  } catch (error) {
+    if (WRONG_GUESSES.includes(error.code)) {
+      await Promise.all(limits.map((limit) => count(context, limit)));
     }
-    try {
-      return await guess();
-    } catch (error) {
-      if (WRONG_GUESSES.includes(error.code)) {
-        await Promise.all(limits.map((limit) => count(context, limit)));
-      }
-      throw error;
-    }
+    throw error;
+  }
+};
+
+// Runs `guess` unless the account or the address has guessed wrong too often.
+export const throttleGuess = (context, {account, ...limit}, guess) =>
+  oneAtATime(() =>
+    guessWithin(context, {...limit, accounts: [account]}, guess),
+  );
+
+// The same for `guess(logins)`, at the logins that a CPF or e-mail names. It counts
+// against each, so that another address for one of them brings no new guesses.
+export const throttleLoginGuess = (context, {typed, ...limit}, guess) =>
+  oneAtATime(async () => {
+    const logins = await loginsNamed(context.db, typed);
+    const accounts = logins.length > 0 ? logins.map(({id}) => id) : [typed];
+    return guessWithin(context, {...limit, accounts}, () => guess(logins));
   });
 
-export const forgetWrongPasswords = ({db, secrets}, accounts) =>
+export const forgetWrongPasswords = ({db, secrets}, loginId) =>
   db
     .deleteFrom('attempts')
-    .where(
-      'key',
-      'in',
-      accounts.map((account) => secrets.fingerprint(`password ${account}`)),
-    )
+    .where('key', '=', secrets.fingerprint(`password ${loginId}`))
     .execute();

@@ -173,9 +173,9 @@ export const closeThread = atomic(
 // A psychology chat leaves its psychologist only after its session, and only if
 // the member's words would otherwise go unread or it could never be closed.
 const STRANDED = sql`(
-  exists (select from sessions where thread_id = threads.id and state in ('cancelled', 'no_show'))
+  (select state from sessions where thread_id = threads.id) in ('cancelled', 'no_show')
   and (staff_read_seq < last_seq
-    or exists (select from staff where id = threads.owner_id and removed_at is not null)))`;
+    or (select removed_at from staff where id = threads.owner_id) is not null))`;
 
 // Returns to the Queue the open chats of these staff (ids, or a query for them).
 export const releaseThreads = async (context, staffIds) => {

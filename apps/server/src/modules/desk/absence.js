@@ -9,11 +9,18 @@ import {PRESENCE_EVERY_MS, recordPresence} from './presence.js';
 export const watchAbsences = (context) => {
   const {clock, bus, deadlines} = context;
   let upSince = clock.now();
-  bus.on('gap', () => (upSince = clock.now()));
+  const startOver = () => (upSince = clock.now());
+  bus.on('gap', startOver);
 
-  deadlines.add((now) => recordPresence(context, now), {
-    everyMs: PRESENCE_EVERY_MS,
-  });
+  deadlines.add(
+    (now) =>
+      recordPresence(context, now).catch((error) => {
+        // A sweep may regain the database before the bus does.
+        startOver();
+        throw error;
+      }),
+    {everyMs: PRESENCE_EVERY_MS},
+  );
   deadlines.add(async (now) => {
     const goneSince = new Date(now - ABSENCE_LIMIT_MS);
     if (upSince <= goneSince) {

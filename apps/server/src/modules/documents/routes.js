@@ -35,10 +35,7 @@ export default async (app, {context}) => {
   );
   app.post(
     '/api/documents',
-    allow(
-      'member',
-      'Multipart: id?, kind, title, issuedOn, issuer?, notes?, then file',
-    ),
+    allow('member', 'Store a prescription or certificate'),
     async (request) =>
       addDocument(
         context,

@@ -1,7 +1,6 @@
 import {isMember} from '@telehealth/rules/access';
 import {Problem} from '@telehealth/rules/problems';
 import {LIVE_SESSION_STATES, refusalToCancel} from '@telehealth/rules/sessions';
-import {notFound} from '../../database/errors.js';
 import {atomic} from '../../database/transaction.js';
 import {lockMember} from '../calls/service.js';
 import {placeSession} from './place.js';
@@ -19,7 +18,7 @@ import {
   moveSession,
   ownSession,
   showSession,
-  treatingSession,
+  treatedLogin,
 } from './sessions.js';
 
 const MAX_SINGLE_BOOKINGS = 10;
@@ -51,12 +50,8 @@ const partiesOf = async (
       psychologistId: free?.psychologistId ?? null,
     };
   }
-  const earlier =
-    memberId && (await treatingSession(context.db, actor.id, memberId));
-  if (!earlier) {
-    throw notFound();
-  }
-  return {memberId, loginId: earlier.loginId, psychologistId: actor.id};
+  const loginId = await treatedLogin(context.db, actor.id, memberId);
+  return {memberId, loginId, psychologistId: actor.id};
 };
 
 const takeSlot = async (context, actor, input, seriesId) => {
@@ -103,6 +98,7 @@ const takeSlot = async (context, actor, input, seriesId) => {
 
 export const bookSession = atomic(async (context, actor, input) => {
   const {db} = context;
+  await lockMember(db, isMember(actor) ? actor.id : (input.memberId ?? null));
   // The same id again is a retry whose answer was lost.
   if (
     input.id &&

@@ -231,3 +231,21 @@ test('a psychologist books the next session only for someone they treat, who is 
   const [first] = (await patient.get('/api/psychologists')).items;
   assert.deepEqual([first.id, first.lastSeen], [psychologist.id, true]);
 });
+
+test('a booking retried while the first is still under way gives that one booking', async (t) => {
+  const {book} = await psychologySetUp(t);
+  const id = randomUUID();
+  const copies = await Promise.all([1, 2, 3, 4].map(() => book({id})));
+  assert.deepEqual(new Set(copies.map((copy) => copy.id)), new Set([id]));
+});
+
+test('a series with no week left gives way to a new one', async (t) => {
+  const {member, book} = await psychologySetUp(t);
+  await book({weekly: true});
+  const another = () => book({startsAt: '2030-03-05T12:00:00Z', weekly: true});
+  await assert.rejects(another(), {code: 'series_exists'});
+  for (const week of await sessionsOf(member)) {
+    await onSession(member, week, 'cancel');
+  }
+  assert.equal((await another()).state, 'requested');
+});

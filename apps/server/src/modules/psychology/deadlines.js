@@ -16,9 +16,9 @@ const bookedIn = (db, states) =>
 
 // On starting, and on regaining the database, marks the sessions that fell in
 // the time since any process was last alive.
-const watchOutages = ({db, deadlines}) => {
+const heartbeatOf = ({db}) => {
   let beatAt = null;
-  deadlines.add(async (now) => {
+  return async (now) => {
     if (beatAt && now - beatAt < HEARTBEAT_MS) {
       return;
     }
@@ -40,7 +40,7 @@ const watchOutages = ({db, deadlines}) => {
     }
     await db.updateTable('installation').set({aliveAt: now}).execute();
     beatAt = now;
-  });
+  };
 };
 
 const settleUnmet = (context, session) => {
@@ -60,13 +60,12 @@ const settleUnmet = (context, session) => {
 };
 
 const applySessionDeadlines = async (context, now) => {
-  const {db} = context;
-  for (const session of await bookedIn(db, ['requested'])
-    .where('startsAt', '<=', now)
-    .execute()) {
-    await cancelSession(context, session, 'expired');
-  }
-  const unmet = await bookedIn(db, ['confirmed', 'in_progress'])
+  const {db, deadlines} = context;
+  await deadlines.forEach(
+    bookedIn(db, ['requested']).where('startsAt', '<=', now),
+    (session) => cancelSession(context, session, 'expired'),
+  );
+  const unmet = bookedIn(db, ['confirmed', 'in_progress'])
     .innerJoin('staff', 'staff.id', 'psychologistId')
     .select('seenAt')
     .where('startsAt', '<=', new Date(now - LATE_LIMIT_MS))
@@ -80,15 +79,16 @@ const applySessionDeadlines = async (context, now) => {
             .where('call.state', 'in', LIVE_CALL_STATES),
         ),
       ),
-    )
-    .execute();
-  for (const session of unmet) {
-    await settleUnmet(context, session);
-  }
+    );
+  await deadlines.forEach(unmet, (session) => settleUnmet(context, session));
 };
 
 export const watchSessionDeadlines = (context) => {
-  watchOutages(context);
-  context.deadlines.add((now) => applySessionDeadlines(context, now));
+  const beat = heartbeatOf(context);
+  // One step, so that no one is judged absent before an outage is marked.
+  context.deadlines.add(async (now) => {
+    await beat(now);
+    await applySessionDeadlines(context, now);
+  });
   context.deadlines.add((now) => renewSeries(context, now), {everyMs: MINUTE});
 };

@@ -5,7 +5,7 @@ import {ADULT_AGE, CONSENT_VERSION} from '@telehealth/rules/sessions';
 import {notFound} from '../../database/errors.js';
 import {personIn} from '../../database/people.js';
 import {admitRead} from '../record/readLog.js';
-import {announceSession, treatingSession} from './sessions.js';
+import {announceSession, findTreatment, treatedLogin} from './sessions.js';
 
 const needsGuardian = async ({db, clock}, memberId) => {
   const {birthDate} = await db
@@ -42,23 +42,26 @@ export const latestItems = async (context, actor, memberId) => {
 export const hasConsented = async (context, actor) =>
   !(await latestItems(context, actor, actor.id)).consentRequired;
 
-// The member's login that an item belongs to, if this actor may touch their items at all.
-const loginInCharge = async ({db}, actor, memberId) =>
-  isMember(actor)
-    ? actor.id === memberId && actor.loginId
-    : (await treatingSession(db, actor.id, memberId))?.loginId;
+const admit = async (context, asker, memberId) => {
+  const {actor} = asker;
+  const allowed = isMember(actor)
+    ? actor.id === memberId
+    : Boolean(await findTreatment(context.db, actor.id, memberId));
+  await admitRead(context, asker, {memberId, subject: 'psychology', allowed});
+};
 
 export const readPersonal = async (context, asker, memberId) => {
-  const allowed = Boolean(await loginInCharge(context, asker.actor, memberId));
-  await admitRead(context, asker, {memberId, subject: 'psychology', allowed});
+  await admit(context, asker, memberId);
   return latestItems(context, asker.actor, memberId);
 };
 
-export const savePersonal = async (context, actor, memberId, kind, content) => {
-  const loginId = await loginInCharge(context, actor, memberId);
-  if (!loginId) {
-    throw notFound();
-  }
+// It answers with every item, so it is a read as well.
+export const savePersonal = async (context, asker, memberId, kind, content) => {
+  const {actor} = asker;
+  await admit(context, asker, memberId);
+  const loginId = isMember(actor)
+    ? actor.loginId
+    : await treatedLogin(context.db, actor.id, memberId);
   if (kind === 'consent') {
     const minor = await needsGuardian(context, memberId);
     if (minor && !content.guardianName) {

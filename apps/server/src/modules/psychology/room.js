@@ -12,7 +12,7 @@ import {atomic} from '../../database/transaction.js';
 import {stopCall} from '../calls/moves.js';
 import {findLiveCall, showCall} from '../calls/queries.js';
 import {enqueueCall, keepLiveCall} from '../calls/service.js';
-import {changeThread} from '../chat/threads.js';
+import {changeThread, lockThread} from '../chat/threads.js';
 import {signContact} from '../record/contacts.js';
 import {hasConsented} from './personal.js';
 import {
@@ -149,8 +149,16 @@ export const endSession = atomic(async (context, actor, id, note) => {
   return signContact(context, actor, contact.id, note);
 });
 
-const handChatTo = (context, session, ownerId) =>
-  changeThread(context, session.threadId, {ownerId}, session.psychologistId);
+// While the request waited, another psychologist may have taken its chat, or closed it.
+const handChatTo = async (context, {threadId}, ownerId) => {
+  const former = await lockThread(context.db, threadId, 'psychology');
+  await changeThread(
+    context,
+    threadId,
+    {ownerId, status: 'open'},
+    former.ownerId,
+  );
+};
 
 // A "now" session is whatever its first call makes of it.
 const NOW_SESSION_FOLLOWS = {

@@ -7,9 +7,8 @@ import {
   onSession,
   psychologySetUp,
   sessionsOf,
+  talkNow,
 } from '../../../testing/sessions.js';
-
-const talkNow = (member) => member.post('/api/calls', {kind: 'psychology'});
 
 test('a booked session opens at 10:00 before, survives a drop, and ends with one contact', async (t) => {
   const {server, member, psychologist, bookConfirmed, consent, at, stateOf} =

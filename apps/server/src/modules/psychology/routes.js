@@ -23,10 +23,8 @@ import {listSessions} from './sessions.js';
 
 export default async (app, {context}) => {
   const on = onId(context);
-  const saving =
-    (kind) =>
-    ({actor, params: {id}, body}) =>
-      savePersonal(context, actor, id, kind, body);
+  const saving = (kind) => (request) =>
+    savePersonal(context, request, request.params.id, kind, request.body);
 
   app.get(
     '/api/psychologists',
@@ -143,8 +141,14 @@ export default async (app, {context}) => {
   app.delete(
     `${personal}/emergency-contact`,
     allow('memberOrPsychologist', 'Remove the emergency contact', {params}),
-    ({actor, params: {id}}) =>
-      savePersonal(context, actor, id, 'emergencyContact', null),
+    (request) =>
+      savePersonal(
+        context,
+        request,
+        request.params.id,
+        'emergencyContact',
+        null,
+      ),
   );
   app.put(
     `${personal}/safety-plan`,

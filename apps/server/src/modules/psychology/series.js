@@ -1,4 +1,5 @@
 import {DAY} from '@telehealth/rules/dates';
+import {LIVE_SESSION_STATES} from '@telehealth/rules/sessions';
 import {SERIES_HORIZON_MS} from '@telehealth/rules/slots';
 import {refuseOn} from '../../database/errors.js';
 import {atomic} from '../../database/transaction.js';
@@ -15,13 +16,30 @@ export const endSeries = (db, id) =>
     .where('id', '=', id)
     .execute();
 
-export const startSeries = (db, {startsAt, ...series}) =>
-  db
+// A series with no week left to attend offers nothing to cancel, so it gives way.
+export const startSeries = async (db, {startsAt, ...series}) => {
+  await db
+    .updateTable('sessionSeries')
+    .set({ended: true})
+    .where((eb) => eb.and({memberId: series.memberId, ended: false}))
+    .where(({not, exists, selectFrom}) =>
+      not(
+        exists(
+          selectFrom('sessions')
+            .select('sessions.id')
+            .whereRef('seriesId', '=', 'sessionSeries.id')
+            .where('state', 'in', LIVE_SESSION_STATES),
+        ),
+      ),
+    )
+    .execute();
+  return db
     .insertInto('sessionSeries')
     .values({...series, nextAt: new Date(+startsAt + WEEK)})
     .returningAll()
     .executeTakeFirst()
     .catch(refuseOn({series_member_key: 'series_exists'}));
+};
 
 // Books the series' weeks up to the horizon. A week that is not free is written
 // down as cancelled, so that the member is told of it. Gives the weeks skipped.
@@ -108,8 +126,7 @@ const renewOne = atomic(
   },
 );
 
-export const renewSeries = async (context, now) => {
-  for (const series of await dueSeries(context.db, now).execute()) {
-    await renewOne(context, series, now);
-  }
-};
+export const renewSeries = (context, now) =>
+  context.deadlines.forEach(dueSeries(context.db, now), (series) =>
+    renewOne(context, series, now),
+  );

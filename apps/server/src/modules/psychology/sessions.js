@@ -2,6 +2,8 @@ import {isMember, memberMaySee} from '@telehealth/rules/access';
 import {LIVE_CALL_STATES} from '@telehealth/rules/calls';
 import {DAY} from '@telehealth/rules/dates';
 import {SESSION_MOVES, isLiveSession} from '@telehealth/rules/sessions';
+import {Problem} from '@telehealth/rules/problems';
+import {sql} from 'kysely';
 import {notFound} from '../../database/errors.js';
 import {memberIn, personIn} from '../../database/people.js';
 import {atomic} from '../../database/transaction.js';
@@ -10,6 +12,10 @@ import {stopCall} from '../calls/moves.js';
 import {changeThread, lockThread} from '../chat/threads.js';
 
 const LISTED_SESSIONS = 500;
+
+// A sealed record's sessions go too, once no summary is owed.
+const NOT_SEALED = sql`(state = 'in_progress'
+  or (select erased_at from members where id = sessions.member_id) is null)`;
 
 const selectSessions = (db) =>
   db
@@ -58,6 +64,7 @@ export const listSessions = async (
   const sessions = await selectSessions(db)
     .where(isMember(actor) ? 'memberId' : 'psychologistId', '=', actor.id)
     .where('startsAt', '>=', earliest)
+    .where(NOT_SEALED)
     .$if(Boolean(memberId), (query) => query.where('memberId', '=', memberId))
     .$if(Boolean(until), (query) => query.where('startsAt', '<', until))
     .orderBy('startsAt', 'desc')
@@ -140,13 +147,29 @@ export const cancelSession = (
   cancelNote = '',
 ) => moveSession(context, session, 'cancel', {cancelReason, cancelNote});
 
-// The latest session that makes this psychologist the member's, if there is one.
-export const treatingSession = (db, psychologistId, memberId) =>
+// What makes this psychologist the member's, if anything does: a session, under
+// the newest login that has one. `onlyRinging` is a "now" request not yet joined.
+export const findTreatment = (db, psychologistId, memberId) =>
   db
     .selectFrom('sessions')
-    .selectAll()
-    .where((eb) => eb.and({psychologistId, memberId}))
+    .innerJoin('logins', 'logins.id', 'loginId')
+    .select([
+      'loginId',
+      sql`mode = 'now' and connected_at is null`.as('onlyRinging'),
+    ])
+    .where((eb) => eb.and({psychologistId, 'sessions.memberId': memberId}))
     .where('state', 'in', ['confirmed', 'in_progress', 'done', 'no_show'])
-    .orderBy('startsAt', 'desc')
+    .orderBy('onlyRinging')
+    .orderBy('logins.createdAt', 'desc')
     .limit(1)
     .executeTakeFirst();
+
+// The member's login that a psychologist writes or books for. Ringing is not
+// enough, since the request may still go back to the queue.
+export const treatedLogin = async (db, psychologistId, memberId) => {
+  const treatment = await findTreatment(db, psychologistId, memberId);
+  if (!treatment || treatment.onlyRinging) {
+    throw new Problem(treatment ? 'session_not_begun' : 'not_found');
+  }
+  return treatment.loginId;
+};

@@ -1,18 +1,23 @@
 import {isMember} from '@telehealth/rules/access';
 import {Problem} from '@telehealth/rules/problems';
 import {sql} from 'kysely';
+import {notFound} from '../../database/errors.js';
 import {personIn} from '../../database/people.js';
 
 const LISTED_READS = 200;
 
-export const refuseSealed = async ({db}, memberId) => {
-  const member = await db
+const isSealed = async (db, memberId) => {
+  const {erasedAt} = await db
     .selectFrom('members')
     .select('erasedAt')
     .where('id', '=', memberId)
-    .executeTakeFirst();
-  if (!member || member.erasedAt) {
-    throw new Problem(member ? 'record_sealed' : 'not_found');
+    .executeTakeFirstOrThrow(notFound);
+  return erasedAt !== null;
+};
+
+export const refuseSealed = async ({db}, memberId) => {
+  if (await isSealed(db, memberId)) {
+    throw new Problem('record_sealed');
   }
 };
 
@@ -23,22 +28,22 @@ export const admitRead = async (
   {actor, ip},
   {memberId, subject, allowed},
 ) => {
+  const sealed = !isMember(actor) && (await isSealed(context.db, memberId));
   if (!isMember(actor)) {
-    await refuseSealed(context, memberId);
     await context.db
       .insertInto('recordReads')
       .values({
         memberId,
         subject,
-        allowed,
+        allowed: allowed && !sealed,
         staffId: actor.id,
         address: ip,
         readAt: context.clock.now(),
       })
       .execute();
   }
-  if (!allowed) {
-    throw new Problem('not_found');
+  if (sealed || !allowed) {
+    throw new Problem(sealed ? 'record_sealed' : 'not_found');
   }
 };
 
