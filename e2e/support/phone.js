@@ -37,3 +37,13 @@ export const openPhone = async (open, {login, ...options} = {}) => {
   await signInOnPhone(page, login);
   return page;
 };
+
+export const choose = (page, name) =>
+  page.getByRole('radio', {name, exact: true}).click();
+
+// Presses the button `name`, and answers the file chooser that it opens.
+export const pickFile = async (page, name, file) => {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, name).click();
+  await (await chooser).setFiles(file);
+};
