@@ -1,10 +1,20 @@
+import {useTranslation} from 'react-i18next';
 import {Slot, fromAreas} from './areas';
 import AppNavigation from './components/AppNavigation';
 import CrashBoundary from './components/CrashBoundary';
 import StartUp from './components/StartUp';
 import {useSignedIn} from './hook/useAccount';
 import {useAccountRefresh} from './hook/useAccountRefresh';
+import {useAnnouncement} from './hook/useAnnouncement';
 import {useDeviceState} from './hook/useDeviceState';
+import {useOffline} from './hook/useOffline';
+
+// Said once here: every open screen has an offline strip of its own.
+const OfflineVoice = () => {
+  const {t} = useTranslation();
+  useAnnouncement(useOffline() && t('common.offline'));
+  return null;
+};
 
 // The inner boundary lets a call go on when a screen fails.
 const Running = () => {
@@ -15,6 +25,7 @@ const Running = () => {
       <CrashBoundary>
         <AppNavigation routes={fromAreas('routes')} />
       </CrashBoundary>
+      <OfflineVoice />
       <Slot name="deviceLayers" />
       {useSignedIn() && <Slot name="layers" />}
     </>

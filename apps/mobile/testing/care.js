@@ -1,6 +1,8 @@
 import {waitFor} from '@testing-library/react-native';
 import {createScriptedThread} from '@telehealth/client/testing/scriptedThread';
+import {AccessibilityInfo, DeviceEventEmitter, Platform} from 'react-native';
 import {socket} from '../src/services/socket';
+import {press} from './render';
 import {MEMBER, server} from './server';
 
 export const NURSE = {
@@ -12,6 +14,19 @@ export const NURSE = {
 
 export const expectSoon = (read, value) =>
   waitFor(() => expect(read()).toEqual(value));
+
+// Android's own Back button, or else the header's.
+export const goBack = async (label = 'Back') =>
+  Platform.OS === 'android'
+    ? DeviceEventEmitter.emit('hardwareBackPress')
+    : press(label);
+
+export const expectAnnounced = (text) =>
+  waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      text,
+    ),
+  );
 
 // Puts the member's care thread behind the app's own API client and socket.
 export const scriptCareThread = () => {

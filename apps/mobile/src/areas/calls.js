@@ -4,21 +4,20 @@ import VideoAction from '../components/CareActions/VideoAction';
 import LiveLink from '../components/LiveLink';
 import {useCareUnread} from '../hook/useUnread';
 import {chatPhotos} from '../services/chat';
-import {CARE_ROUTES} from '../variables/careRoutes';
 import {ROUTES} from '../variables/routes';
 
 export default {
   routes: [
     {name: ROUTES.CHAT, load: () => require('../screen/Chat').default},
     {
-      name: CARE_ROUTES.SESSION_CHAT,
+      name: ROUTES.SESSION_CHAT,
       load: () => require('../screen/Chat/SessionChat').default,
     },
     {
-      name: CARE_ROUTES.CHAT_PHOTO,
+      name: ROUTES.CHAT_PHOTO,
       load: () => require('../screen/Chat/Photo').default,
     },
-    {name: CARE_ROUTES.CALL, load: () => require('../screen/Call').default},
+    {name: ROUTES.CALL, load: () => require('../screen/Call').default},
   ],
   layers: [LiveLink, CallLayer],
   careActions: [ChatAction, VideoAction],

@@ -1,14 +1,15 @@
 import {useEffect, useEffectEvent} from 'react';
 import {Keyboard} from 'react-native';
+import {useSelector} from 'react-redux';
 import i18n from '../locales';
 import {ring} from '../services/device/callAudio';
 import {answerCall} from '../store/call/actions';
 import {showCall} from '../utils/careNavigation';
-import {toast} from '../utils/feedback';
+import {dismissDialog, toast} from '../utils/feedback';
 import {toastProblem} from '../utils/problems';
 import {useForeground} from './useForeground';
 
-const NEEDS_THE_MEMBER = ['ringing', 'dropped', 'missed'];
+const NEEDS_THE_MEMBER = ['ringing', 'dropped', 'missed', 'cancelled'];
 
 export const answerOrExplain = () => answerCall().catch(toastProblem);
 
@@ -16,14 +17,16 @@ export const answerOrExplain = () => answerCall().catch(toastProblem);
 // the phone rings and waits, so the camera never comes on unexpectedly.
 export const useCallAlerts = (call, phase, onCallScreen) => {
   const inFront = useForeground();
+  const left = useSelector((state) => state.call.left);
 
   const alert = useEffectEvent(() => {
     if (phase === 'ringing' && onCallScreen && inFront) {
       answerOrExplain();
       return undefined;
     }
-    if (NEEDS_THE_MEMBER.includes(phase)) {
+    if (!left && NEEDS_THE_MEMBER.includes(phase)) {
       Keyboard.dismiss();
+      dismissDialog();
       showCall();
     } else if (phase === 'ended' && !onCallScreen) {
       toast(i18n.t('call.ended'));

@@ -5,12 +5,11 @@ import {queryClient} from '../services/queries';
 import {listenTo} from '../services/socket';
 import {currentRouteName, showCareChat} from '../utils/careNavigation';
 import {toast} from '../utils/feedback';
-import {CARE_ROUTES} from '../variables/careRoutes';
 import {ROUTES} from '../variables/routes';
 import {useMember} from './useAccount';
 
 // The chat shows the message itself, and the call a badge.
-const QUIET_ROUTES = [ROUTES.CHAT, CARE_ROUTES.CALL];
+const QUIET_ROUTES = [ROUTES.CHAT, ROUTES.CALL];
 
 const noteThread = async (thread) => {
   const {queryKey} = threadQuery(thread.id);

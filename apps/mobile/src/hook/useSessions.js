@@ -11,6 +11,6 @@ export const useSession = (id) =>
   );
 
 export const useIsBookedCall = (call) =>
-  useSession(call.sessionId)?.mode === 'booked';
+  useSession(call?.sessionId)?.mode === 'booked';
 
 export const usePersonal = () => useQuery(personalQuery(useMember()?.id));

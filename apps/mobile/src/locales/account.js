@@ -54,6 +54,7 @@ export default {
         '{{count}} message or file has not been sent and will be lost.',
       unsent_other:
         '{{count}} messages or files have not been sent and will be lost.',
+      liveCall: 'Your video call, or your place in its queue, will end.',
       keepAlarms: 'Sign out and keep alarms',
       eraseAlarms: 'Sign out and delete alarms',
     },
@@ -112,6 +113,7 @@ export default {
       unsent_one: '{{count}} mensagem ou arquivo não foi enviado e se perderá.',
       unsent_other:
         '{{count}} mensagens ou arquivos não foram enviados e se perderão.',
+      liveCall: 'Você sairá da videochamada ou da fila de espera.',
       keepAlarms: 'Sair e manter os alarmes',
       eraseAlarms: 'Sair e apagar os alarmes',
     },

@@ -53,6 +53,7 @@ export default {
       cancelled: {one: 'Session cancelled', series: 'Weekly series ended'},
       addToCalendar: 'Add to calendar',
       calendarTitle: 'Appointment',
+      gone: 'This session is no longer in your list',
       noCalendar: 'No calendar app could take the appointment',
     },
     book: {
@@ -175,6 +176,7 @@ export default {
       cancelled: {one: 'Sessão cancelada', series: 'Série semanal encerrada'},
       addToCalendar: 'Adicionar à agenda',
       calendarTitle: 'Compromisso',
+      gone: 'Esta sessão não está mais na sua lista',
       noCalendar: 'Nenhum app de agenda aceitou o compromisso',
     },
     book: {

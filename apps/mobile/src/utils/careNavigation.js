@@ -1,4 +1,3 @@
-import {CARE_ROUTES} from '../variables/careRoutes';
 import {ROUTES} from '../variables/routes';
 import {navigationRef} from './navigation';
 
@@ -6,12 +5,12 @@ import {navigationRef} from './navigation';
 const show = (name, params) =>
   navigationRef.navigate(name, params, {pop: true});
 
-export const showCall = () => show(CARE_ROUTES.CALL);
+export const showCall = () => show(ROUTES.CALL);
 
 export const showCareChat = () => show(ROUTES.CHAT);
 
 export const showChatOf = ({kind, threadId}) =>
-  kind === 'care' ? showCareChat() : show(CARE_ROUTES.SESSION_CHAT, {threadId});
+  kind === 'care' ? showCareChat() : show(ROUTES.SESSION_CHAT, {threadId});
 
 export const currentRouteName = () =>
   navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;

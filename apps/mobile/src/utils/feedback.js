@@ -3,11 +3,13 @@ import {createSignal} from './signal';
 export const currentDialog = createSignal(null);
 export const currentToast = createSignal(null);
 
+export const dismissDialog = () => currentDialog.get()?.answer();
+
 // Resolves to the `value` of the chosen {label, value, variant, icon}, or to
 // undefined if the dialog is dismissed. `content` is any further element.
 export const ask = ({title, message, content, choices = [], cancelLabel}) =>
   new Promise((resolve) => {
-    currentDialog.get()?.answer();
+    dismissDialog();
     currentDialog.set({
       title,
       message,

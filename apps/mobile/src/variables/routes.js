@@ -1,4 +1,4 @@
-// The routes that one area opens in another. The tables are in src/areas.
+// The screens' names. The tables are in src/areas.
 export const ROUTES = {
   SIGN_IN: 'SignIn',
   FIRST_ACCESS: 'FirstAccess',
@@ -22,6 +22,16 @@ export const ROUTES = {
   MY_DATA: 'MyData',
   CHAT: 'Chat',
   PSYCHOLOGY: 'Psychology',
+  CALL: 'Call',
+  CHAT_PHOTO: 'ChatPhoto',
+  SESSION_CHAT: 'SessionChat',
+  SESSIONS: 'Sessions',
+  SESSION: 'Session',
+  CONSENT: 'Consent',
+  BOOK_SESSION: 'BookSession',
+  DEVICE_CHECK: 'DeviceCheck',
+  SAFETY_PLAN: 'SafetyPlan',
+  EMERGENCY_CONTACT: 'EmergencyContact',
   MEDICINE_SEARCH: 'MedicineSearch',
   MEDICINE: 'Medicine',
   SAVED_MEDICINES: 'SavedMedicines',

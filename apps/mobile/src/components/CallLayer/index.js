@@ -1,10 +1,12 @@
 import {useEffect, useSyncExternalStore} from 'react';
 import {useSelector} from 'react-redux';
+import {useAnnouncement} from '../../hook/useAnnouncement';
 import {useCallAlerts} from '../../hook/useCallAlerts';
+import {useCallSummary} from '../../hook/useCallSummary';
 import {keepScreenOn} from '../../services/device/callAudio';
 import {selectCall, selectIsLive, selectPhase} from '../../store/call';
 import {currentRouteName, watchRoute} from '../../utils/careNavigation';
-import {CARE_ROUTES} from '../../variables/careRoutes';
+import {ROUTES} from '../../variables/routes';
 import CallBar from './_Partials/CallBar';
 
 // WebRTC loads with the first call.
@@ -21,14 +23,16 @@ const CallLayer = () => {
   const live = useSelector(selectIsLive);
   const onCallScreen = useSyncExternalStore(
     watchRoute,
-    () => currentRouteName() === CARE_ROUTES.CALL,
+    () => currentRouteName() === ROUTES.CALL,
   );
+  const summary = useCallSummary(call, phase);
+  useAnnouncement(summary);
   useCallAlerts(call, phase, onCallScreen);
   useEffect(() => (live ? keepScreenOn() : undefined), [live]);
   return (
     <>
       {phase === 'in_call' && <LazyMedia key={call.id} callId={call.id} />}
-      {live && !onCallScreen && <CallBar call={call} phase={phase} />}
+      {live && !onCallScreen && <CallBar summary={summary} phase={phase} />}
     </>
   );
 };

@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import layout from '../../assets/styles/partials/layout';
 import {useCard} from '../../hook/useCard';
 import {ROUTES} from '../../variables/routes';
-import {Card, Icon, Text} from '../Common';
+import {LinkCard, Text} from '../Common';
 import StandingPill from './StandingPill';
 
 const CardRow = () => {
@@ -12,18 +10,14 @@ const CardRow = () => {
   const navigation = useNavigation();
   const {standing} = useCard({enabled: false});
   return (
-    <Card style={layout.row} onPress={() => navigation.navigate(ROUTES.CARD)}>
-      <Icon name="qrcode" size={44} color="heading" />
-      <View style={layout.fill}>
-        <Text variant="heading">{t('card.title')}</Text>
-        {standing && standing !== 'valid' ? (
-          <StandingPill standing={standing} />
-        ) : (
-          <Text variant="caption">{t('card.hint')}</Text>
-        )}
-      </View>
-      <Icon name="chevron-right" color="muted" />
-    </Card>
+    <LinkCard icon="qrcode" onPress={() => navigation.navigate(ROUTES.CARD)}>
+      <Text variant="heading">{t('card.title')}</Text>
+      {standing && standing !== 'valid' ? (
+        <StandingPill standing={standing} />
+      ) : (
+        <Text variant="caption">{t('card.hint')}</Text>
+      )}
+    </LinkCard>
   );
 };
 

@@ -1,12 +1,10 @@
 import {isLiveSession} from '@telehealth/rules/sessions';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import layout from '../../assets/styles/partials/layout';
 import {useSessions} from '../../hook/useSessions';
 import {openScreen} from '../../utils/navigation';
 import {describeStart} from '../../utils/sessions';
 import {ROUTES} from '../../variables/routes';
-import {Card, Icon, ListRow, Text} from '../Common';
+import {LinkCard, ListRow, Text} from '../Common';
 
 const ICON = 'head-heart';
 
@@ -18,9 +16,7 @@ const useHint = () => {
     (session) => session.mode === 'booked' && isLiveSession(session),
   );
   return next
-    ? t('psychology.next', {
-        when: describeStart(next),
-      })
+    ? t('psychology.next', {when: describeStart(next)})
     : t('psychology.hint');
 };
 
@@ -36,16 +32,13 @@ export const PsychologyRow = () => {
   );
 };
 
+// Home is seen by others, at a pharmacy counter too, so it never tells of a session.
 export const PsychologyCard = () => {
   const {t} = useTranslation();
   return (
-    <Card style={layout.row} onPress={openPsychology}>
-      <Icon name={ICON} size={44} color="heading" />
-      <View style={layout.fill}>
-        <Text variant="heading">{t('psychology.title')}</Text>
-        <Text variant="caption">{useHint()}</Text>
-      </View>
-      <Icon name="chevron-right" color="muted" />
-    </Card>
+    <LinkCard icon={ICON} onPress={openPsychology}>
+      <Text variant="heading">{t('psychology.title')}</Text>
+      <Text variant="caption">{t('psychology.hint')}</Text>
+    </LinkCard>
   );
 };

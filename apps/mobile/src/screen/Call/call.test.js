@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
   FAIL_AFTER_MS,
   createCallConnection,
@@ -6,7 +6,13 @@ import {
 import {createFakeRtc} from '@telehealth/client/testing/fakeRtc';
 import {createStandInSocket} from '@telehealth/client/testing/standInSocket';
 import {AppState, Platform} from 'react-native';
-import {NURSE, expectSoon, scriptCareThread} from '../../../testing/care';
+import {
+  NURSE,
+  expectAnnounced,
+  expectSoon,
+  goBack,
+  scriptCareThread,
+} from '../../../testing/care';
 import {
   audio,
   audioRoute,
@@ -196,6 +202,43 @@ test('a stale copy never undoes a newer state, and what was missed is fetched', 
   await press('Back');
   await screen.findByRole('button', {name: 'Video'});
   expect(screen.queryByText('Tap to return')).toBeNull();
+});
+
+test('each change is announced, and Back only minimises the call', async () => {
+  await joinQueue();
+  socket.announce('call.position', {id: call.id, queuePos: 2});
+  await expectAnnounced('Number 2 in the queue');
+  nurseAccepts();
+  await screen.findByTestId('remote-video');
+  await expectAnnounced('In a call with Ana Lima');
+  await goBack('Minimise the call');
+  await expectText('Tap to return');
+  expect(capturing()).toEqual(['audio', 'video']);
+  move('ended');
+  await expectAnnounced('Call ended');
+});
+
+test('a request that the service cancels is shown, whatever screen is open', async () => {
+  await joinQueue();
+  await press('Back');
+  await expectText('Tap to return');
+  move('cancelled');
+  await expectText('This call was cancelled');
+  await expectAnnounced('This call was cancelled');
+});
+
+test('signing out leaves the queue before it gives up the token', async () => {
+  await joinQueue();
+  await press('Back');
+  await press('More', 'tab');
+  await press('Sign out');
+  await expectText(/your place in its queue/);
+  fireEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1));
+  await expectSoon(() => server.sentTo('POST /api/auth/sign-out').length, 1);
+  expect(call.state).toBe('cancelled');
+  expect(server.sentTo(`POST ${CALL}/hang-up`)[0].headers.Authorization).toBe(
+    'Bearer test-token',
+  );
 });
 
 test('a call that cannot connect offers the chat', async () => {

@@ -1,15 +1,20 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Slot} from '../../areas';
+import {SPACE} from '../../assets/styles/variables';
 import {EmergencyNumbers, Notice, Screen, Text} from '../../components/Common';
 import CallAction from '../../components/ServiceLine/CallAction';
+
+const styles = StyleSheet.create({intro: {marginBottom: SPACE.sm}});
 
 const Care = () => {
   const {t} = useTranslation();
   return (
     <Screen tab title={t('tabs.Care')}>
       <View>
-        <Text color="muted">{t('care.intro')}</Text>
+        <Text color="muted" style={styles.intro}>
+          {t('care.intro')}
+        </Text>
         <CallAction />
         <Slot name="careActions" />
         <Slot name="careRows" />

@@ -2,11 +2,12 @@ import {changePasswordInput} from '@telehealth/rules/schemas/accounts';
 import {useTranslation} from 'react-i18next';
 import {Field, Screen, SubmitButton, Text} from '../../components/Common';
 import NewPasswordField from '../../components/NewPasswordField';
+import {useLeaveGuard} from '../../hook/useLeaveGuard';
 import {useSchemaForm} from '../../hook/useSchemaForm';
 import {changePassword} from '../../services/account';
 import {toast} from '../../utils/feedback';
 
-const Password = ({navigation}) => {
+const Password = () => {
   const {t} = useTranslation();
   const form = useSchemaForm({
     schema: changePasswordInput,
@@ -18,9 +19,10 @@ const Password = ({navigation}) => {
     onSubmit: async (values) => {
       await changePassword(values);
       toast(t('password.changed'));
-      navigation.goBack();
+      leave();
     },
   });
+  const leave = useLeaveGuard(form.formState.isDirty);
   return (
     <Screen title={t('password.title')}>
       <Text>{t('password.intro')}</Text>

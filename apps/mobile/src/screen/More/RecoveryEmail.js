@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../components/Common';
 import {useMember} from '../../hook/useAccount';
+import {useLeaveGuard} from '../../hook/useLeaveGuard';
 import {useSchemaForm} from '../../hook/useSchemaForm';
 import {
   confirmRecoveryEmail,
@@ -45,7 +46,7 @@ const CodeStep = ({email, onConfirmed, onChange}) => {
   );
 };
 
-const RecoveryEmail = ({navigation}) => {
+const RecoveryEmail = () => {
   const {t} = useTranslation();
   const {email, recoveryEmail} = useMember();
   const [sentTo, setSentTo] = useState(null);
@@ -58,12 +59,13 @@ const RecoveryEmail = ({navigation}) => {
       setSentTo(values.email);
     },
   });
+  const leave = useLeaveGuard(form.formState.isDirty);
   return (
     <Screen title={t('recovery.title')}>
       {sentTo ? (
         <CodeStep
           email={sentTo}
-          onConfirmed={navigation.goBack}
+          onConfirmed={leave}
           onChange={() => setSentTo(null)}
         />
       ) : (

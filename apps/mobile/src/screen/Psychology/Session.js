@@ -4,13 +4,14 @@ import {View} from 'react-native';
 import layout from '../../assets/styles/partials/layout';
 import {
   Button,
-  Loading,
+  EmptyState,
   Notice,
+  QueryState,
   Screen,
   Text,
   useWhenActive,
 } from '../../components/Common';
-import {useSession} from '../../hook/useSessions';
+import {useSession, useSessions} from '../../hook/useSessions';
 import {useTalkNow} from '../../hook/useTalkNow';
 import {serverNow} from '../../services/clock';
 import {addToCalendar} from '../../services/device/calendar';
@@ -19,7 +20,6 @@ import {toast} from '../../utils/feedback';
 import {formatDay, formatTime} from '../../utils/format';
 import {credentialsOf} from '../../utils/people';
 import {calendarEventOf} from '../../utils/sessions';
-import {CARE_ROUTES} from '../../variables/careRoutes';
 import {ROUTES} from '../../variables/routes';
 import SessionActions from './_Partials/SessionActions';
 import SessionCard from './_Partials/SessionCard';
@@ -93,7 +93,7 @@ const Details = ({session, navigation}) => {
           )}
         {!live &&
           link('calendar-plus', 'book.title', () =>
-            navigation.navigate(CARE_ROUTES.BOOK_SESSION),
+            navigation.navigate(ROUTES.BOOK_SESSION),
           )}
       </View>
     </>
@@ -105,7 +105,22 @@ const Session = ({navigation, route: {params}}) => {
   const session = useSession(params.id);
   return (
     <Screen title={t('session.title')}>
-      {session ? <Details {...{session, navigation}} /> : <Loading />}
+      <QueryState query={useSessions()}>
+        {() =>
+          session ? (
+            <Details {...{session, navigation}} />
+          ) : (
+            <EmptyState
+              icon="calendar-blank"
+              title={t('session.gone')}
+              action={{
+                title: t('sessions.title'),
+                onPress: () => navigation.replace(ROUTES.SESSIONS),
+              }}
+            />
+          )
+        }
+      </QueryState>
     </Screen>
   );
 };

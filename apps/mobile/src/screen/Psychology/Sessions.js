@@ -7,7 +7,7 @@ import {useNow} from '../../hook/useNow';
 import {useSessions} from '../../hook/useSessions';
 import {formatMonth} from '../../utils/format';
 import {splitSessions} from '../../utils/sessions';
-import {CARE_ROUTES} from '../../variables/careRoutes';
+import {ROUTES} from '../../variables/routes';
 import SessionCard from './_Partials/SessionCard';
 
 const Sessions = ({navigation}) => {
@@ -50,7 +50,7 @@ const Sessions = ({navigation}) => {
           title: t(`sessions.${shown}Empty`),
           action: {
             title: t('book.title'),
-            onPress: () => navigation.navigate(CARE_ROUTES.BOOK_SESSION),
+            onPress: () => navigation.navigate(ROUTES.BOOK_SESSION),
           },
         }}
       />

@@ -9,7 +9,7 @@ import {
 } from '../../components/Common';
 import OtherHelp from '../../components/OtherHelp';
 import {usePersonal, useSessions} from '../../hook/useSessions';
-import {CARE_ROUTES} from '../../variables/careRoutes';
+import {ROUTES} from '../../variables/routes';
 import TalkNow from './_Partials/TalkNow';
 import Upcoming from './_Partials/Upcoming';
 
@@ -42,16 +42,16 @@ const Psychology = ({navigation}) => {
         <MembershipInactive />
       )}
       <View>
-        {row(CARE_ROUTES.SAFETY_PLAN, 'lifebuoy', 'safetyPlan')}
+        {row(ROUTES.SAFETY_PLAN, 'lifebuoy', 'safetyPlan')}
         {row(
-          CARE_ROUTES.EMERGENCY_CONTACT,
+          ROUTES.EMERGENCY_CONTACT,
           'account-heart',
           'emergencyContact',
           contact?.name,
         )}
-        {row(CARE_ROUTES.SESSIONS, 'calendar-month', 'sessions')}
-        {row(CARE_ROUTES.DEVICE_CHECK, 'video-check', 'deviceCheck')}
-        {row(CARE_ROUTES.CONSENT, 'file-sign', 'consent')}
+        {row(ROUTES.SESSIONS, 'calendar-month', 'sessions')}
+        {row(ROUTES.DEVICE_CHECK, 'video-check', 'deviceCheck')}
+        {row(ROUTES.CONSENT, 'file-sign', 'consent')}
       </View>
       {active && <EmergencyNumbers />}
     </Screen>

@@ -43,7 +43,7 @@ const EntryEditor = ({route}) => {
     onSubmit: async (values) => {
       await (entry
         ? updateEntry(entry.id, values)
-        : addEntry(member.id, {...values, id: newId}));
+        : addEntry(member.id, newId, values));
       finish('entry.saved');
     },
   });

@@ -1,5 +1,6 @@
 import {Problem} from '@telehealth/rules/problems';
 import {screen} from '@testing-library/react-native';
+import {goBack} from '../../../testing/care';
 import {expectText, fillIn, press, renderApp} from '../../../testing/render';
 import {MEMBER, server} from '../../../testing/server';
 import {ROUTES} from '../../variables/routes';
@@ -108,9 +109,24 @@ test('a failed save keeps the form, and its retry carries the same id', async ()
   expect(second).toEqual(first);
 });
 
+test('what is edited after a lost answer is saved over the first try', async () => {
+  await startVaccine();
+  server.on(ADD, new Error('Bad gateway'));
+  await press('Save');
+  await expectText('Network unavailable');
+  const [{body: stored}] = server.sentTo(ADD);
+  const update = `PUT /api/entries/${stored.id}`;
+  server.on(ADD, stored);
+  server.on(update, {});
+  await fillIn({Vaccine: 'Influenza, second dose'});
+  await press('Save');
+  await expectText('Saved in your record');
+  expect(server.sentTo(update)[0].body.name).toBe('Influenza, second dose');
+});
+
 test('going back asks before it drops what was typed', async () => {
   await startVaccine();
-  await press('Back');
+  await goBack();
   await press('Keep editing');
   expect(screen.getByLabelText('Vaccine')).toHaveDisplayValue('Influenza');
   await press('Back');

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Field, Screen, SubmitButton, Text} from '../../components/Common';
 import NewPasswordField from '../../components/NewPasswordField';
 import ServiceLine from '../../components/ServiceLine';
+import {useLeaveGuard} from '../../hook/useLeaveGuard';
 import {useSchemaForm} from '../../hook/useSchemaForm';
 import {firstAccess} from '../../services/account';
 import {enterWith} from './_Partials/enter';
@@ -17,6 +18,7 @@ const FirstAccess = ({route}) => {
     onSubmit: enterWith(firstAccess),
     fieldOf: {first_access_done: 'cpf', password_too_common: 'password'},
   });
+  useLeaveGuard(form.formState.isDirty);
   return (
     <Screen title={t('signIn.firstAccess')}>
       <Text>{t('firstAccess.intro')}</Text>

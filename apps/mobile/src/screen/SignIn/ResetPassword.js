@@ -9,6 +9,8 @@ import {
   Text,
 } from '../../components/Common';
 import NewPasswordField from '../../components/NewPasswordField';
+import ServiceLine from '../../components/ServiceLine';
+import {useLeaveGuard} from '../../hook/useLeaveGuard';
 import {useSchemaForm} from '../../hook/useSchemaForm';
 import {requestResetCode, resetPassword} from '../../services/account';
 import {toast} from '../../utils/feedback';
@@ -24,6 +26,7 @@ const ResetPassword = ({route}) => {
     onSubmit: enterWith(resetPassword),
     fieldOf: {wrong_code: 'code', password_too_common: 'password'},
   });
+  useLeaveGuard(form.formState.isDirty);
   const resend = useMutation({
     mutationFn: () => requestResetCode({login}),
     onSuccess: () => toast(t('reset.resent')),
@@ -47,6 +50,7 @@ const ResetPassword = ({route}) => {
         loading={resend.isPending}
         onPress={() => resend.mutate()}
       />
+      <ServiceLine />
     </Screen>
   );
 };

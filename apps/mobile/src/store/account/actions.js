@@ -48,8 +48,11 @@ export const startSignIn = async (newToken, wipeAreas) => {
   await keepToken(newToken);
 };
 
-export const endSignIn = async (wipeAreas) => {
-  revokeQuietly(token.get());
+// `lastRequest` is one that is on its way and still needs the token. The phone
+// is wiped without waiting for it.
+export const endSignIn = async (wipeAreas, lastRequest) => {
+  const ending = token.get();
+  Promise.resolve(lastRequest).then(() => revokeQuietly(ending));
   try {
     await dropToken();
   } finally {

@@ -4,7 +4,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
 import {SPACE} from '../../../assets/styles/variables';
-import {useIsBookedCall} from '../../../hook/useSessions';
 import {hangUp} from '../../../store/call/actions';
 import {showCall} from '../../../utils/careNavigation';
 import {Icon, Text, Touchable} from '../../Common';
@@ -15,17 +14,9 @@ const useStyles = makeStyles(({colors}) => ({
   summary: {paddingVertical: SPACE.sm},
 }));
 
-const summaryKey = (phase, booked) => {
-  if (phase !== 'waiting') {
-    return phase === 'ringing' ? 'call.ready' : 'call.with';
-  }
-  return booked ? 'call.waitingRoom' : 'call.inQueue';
-};
-
-const CallBar = ({call, phase}) => {
+const CallBar = ({summary, phase}) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const booked = useIsBookedCall(call);
   const {bottom} = useSafeAreaInsets();
   return (
     <View style={[layout.row, styles.bar, {paddingBottom: bottom}]}>
@@ -38,10 +29,7 @@ const CallBar = ({call, phase}) => {
         />
         <View style={layout.fill}>
           <Text variant="strong" color="white" maxFontSizeMultiplier={1.4}>
-            {t(summaryKey(phase, booked), {
-              name: call.staff?.name,
-              position: call.queuePos,
-            })}
+            {summary}
           </Text>
           <Text variant="caption" color="white" maxFontSizeMultiplier={1.4}>
             {t('call.tapToReturn')}

@@ -10,6 +10,7 @@ import {
   SPACE,
   TOUCH_TARGET,
 } from '../../../assets/styles/variables';
+import {useAnnouncement} from '../../../hook/useAnnouncement';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Text from '../Text';
@@ -58,6 +59,7 @@ const Input = ({
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={layout.tight}>
       {!hideLabel && (
@@ -99,7 +101,7 @@ const Input = ({
         {right}
       </View>
       {error ? (
-        <Text role="alert" aria-live="polite" variant="label" color="danger">
+        <Text role="alert" variant="label" color="danger">
           {error}
         </Text>
       ) : null}

@@ -2,6 +2,8 @@ import {View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {useColors} from '../../../assets/styles/theme';
 import {TONES} from '../../../assets/styles/variables/colors';
+import {useAnnouncement} from '../../../hook/useAnnouncement';
+import {useLargeText} from '../../../hook/useLargeText';
 import Card from '../Card';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -17,11 +19,14 @@ const ICONS = {
 // `children` is the text; `action` is an element below it, such as a Button.
 const Notice = ({tone = 'info', icon, title, action, children}) => {
   const [ink, wash] = TONES[tone];
-  const alert = tone === 'danger' && {role: 'alert', 'aria-live': 'polite'};
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && (title ?? children));
   return (
-    <Card style={{backgroundColor: useColors()[wash]}} {...alert}>
+    <Card
+      style={{backgroundColor: useColors()[wash]}}
+      role={isAlert ? 'alert' : undefined}>
       <View style={layout.row}>
-        <Icon name={icon ?? ICONS[tone]} color={ink} />
+        {!useLargeText() && <Icon name={icon ?? ICONS[tone]} color={ink} />}
         <View style={layout.fill}>
           {title ? (
             <Text variant="strong" color={ink}>

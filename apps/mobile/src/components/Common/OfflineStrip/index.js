@@ -15,10 +15,7 @@ const OfflineStrip = () => {
   const {t} = useTranslation();
   const styles = useStyles();
   return useOffline() ? (
-    <View
-      role="status"
-      aria-live="polite"
-      style={[layout.row, layout.centered, styles.strip]}>
+    <View role="status" style={[layout.row, layout.centered, styles.strip]}>
       <Icon name="wifi-off" color="warning" size={18} />
       <Text variant="label" color="warning" style={layout.shrink}>
         {t('common.offline')}

@@ -6,6 +6,7 @@ import {makeStyles} from '../../../assets/styles/theme';
 import {RADIUS, SPACE} from '../../../assets/styles/variables';
 import {Text} from '../../../components/Common';
 import RoundButton from '../../../components/RoundButton';
+import {useAnnouncement} from '../../../hook/useAnnouncement';
 import {useNow} from '../../../hook/useNow';
 import {useObservable} from '../../../hook/useObservable';
 import {useUnread} from '../../../hook/useUnread';
@@ -57,6 +58,7 @@ const InCall = ({call, connection}) => {
     media.muted && t('call.youAreMuted'),
     media.cameraFailed && t('call.cameraFailed'),
   ].filter(Boolean);
+  useAnnouncement(notes.join('. '));
 
   return (
     <Stage
@@ -100,7 +102,7 @@ const InCall = ({call, connection}) => {
         </View>
       )}
       <View
-        aria-live="polite"
+        role="status"
         pointerEvents="none"
         style={[layout.tight, styles.notes]}>
         {notes.map((note) => (

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useColors} from '../../../assets/styles/theme';
 import {Button, IconDisc} from '../../../components/Common';
+import {useAnnouncement} from '../../../hook/useAnnouncement';
 import {openSettings} from '../../../services/device/permissions';
 import ChatButton from './ChatButton';
 import {StageMessage} from './Stage';
@@ -35,6 +36,8 @@ export const reasonForNoPicture = ({status, audioOnly, peer, remoteVideo}) => {
 const NoPicture = ({reason, name, call, connection}) => {
   const {t} = useTranslation();
   const {white} = useColors();
+  const title = t(`call.noPicture.${reason}`, {name});
+  useAnnouncement(title);
   const icon = ICONS[reason] ? (
     <IconDisc name={ICONS[reason]} size={72} />
   ) : (
@@ -43,7 +46,7 @@ const NoPicture = ({reason, name, call, connection}) => {
   return (
     <StageMessage
       icon={reason !== 'no_microphone' && icon}
-      title={t(`call.noPicture.${reason}`, {name})}
+      title={title}
       hint={t(`call.noPicture.${reason}Hint`, {defaultValue: ''})}>
       {NEEDS_CHAT.includes(reason) && <ChatButton call={call} />}
       {reason === 'no_microphone' && (

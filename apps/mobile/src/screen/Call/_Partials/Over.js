@@ -11,11 +11,11 @@ import {
   Text,
 } from '../../../components/Common';
 import ServiceLine from '../../../components/ServiceLine';
+import {useAnnouncement} from '../../../hook/useAnnouncement';
 import {useCareCall} from '../../../hook/useCareCall';
 import {useIsBookedCall, useSession} from '../../../hook/useSessions';
 import {serverNow} from '../../../services/clock';
 import {showCareChat} from '../../../utils/careNavigation';
-import {CARE_ROUTES} from '../../../variables/careRoutes';
 import {ROUTES} from '../../../variables/routes';
 
 // A session stays open after its call, in case that ended by accident.
@@ -37,7 +37,7 @@ const Ended = ({call}) => {
           variant="text"
           title={t('session.rejoin')}
           onPress={() =>
-            navigation.replace(CARE_ROUTES.DEVICE_CHECK, {
+            navigation.replace(ROUTES.DEVICE_CHECK, {
               sessionId: session.id,
             })
           }
@@ -81,6 +81,7 @@ const Over = ({call, phase}) => {
   const {t} = useTranslation();
   const ended = phase === 'ended';
   const outcome = booked && !ended ? 'cancelled' : phase;
+  useAnnouncement(t(`call.${outcome}`));
   return (
     <Screen title={t(`call.${kind}.title`)}>
       <View role="status" style={[layout.centered, layout.stack]}>

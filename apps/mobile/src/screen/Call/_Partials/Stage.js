@@ -20,6 +20,7 @@ export const StageMessage = ({icon, title, hint, children}) => {
   const styles = useStyles();
   return (
     <ScrollView
+      tabIndex={0}
       contentContainerStyle={[
         layout.centered,
         layout.padded,
@@ -27,7 +28,7 @@ export const StageMessage = ({icon, title, hint, children}) => {
         styles.message,
       ]}>
       {icon}
-      <View role="status" aria-live="polite" style={layout.tight}>
+      <View role="status" style={layout.tight}>
         <Text variant="title" color="white" center>
           {title}
         </Text>

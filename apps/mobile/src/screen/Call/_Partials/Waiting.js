@@ -48,7 +48,7 @@ const Waiting = ({call}) => {
             </Text>
           )}
         </View>
-        <View role="status" aria-live="polite">
+        <View role="status">
           <Text role="heading" variant="title" center>
             {t(booked ? 'call.waitingForYours' : 'call.waiting')}
           </Text>

@@ -5,11 +5,12 @@ import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
 import {RADIUS, SPACE} from '../../../assets/styles/variables';
 import {Button, Icon, Text, Touchable} from '../../../components/Common';
+import {useAnnouncement} from '../../../hook/useAnnouncement';
 import {confirm} from '../../../utils/feedback';
 import {formatTime} from '../../../utils/format';
 import {openScreen} from '../../../utils/navigation';
 import {problemMessage} from '../../../utils/problems';
-import {CARE_ROUTES} from '../../../variables/careRoutes';
+import {ROUTES} from '../../../variables/routes';
 import MessagePicture from './MessagePicture';
 
 const STATE_ICONS = {
@@ -54,6 +55,7 @@ const useStyles = makeStyles(({colors}) => ({
 const Failure = ({chat, message: {id, refusal}}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  useAnnouncement(`${t('chat.message')}: ${t('chat.state.failed')}`);
   const discard = async () => {
     const agreed = await confirm({
       title: t('chat.discardTitle'),
@@ -103,7 +105,7 @@ const Bubble = ({chat, message, own, opensTurn}) => {
         {picture ? (
           <Touchable
             aria-label={t('chat.openPhoto')}
-            onPress={() => openScreen(CARE_ROUTES.CHAT_PHOTO, picture)}>
+            onPress={() => openScreen(ROUTES.CHAT_PHOTO, picture)}>
             <MessagePicture {...picture} style={styles.photo} />
           </Touchable>
         ) : null}

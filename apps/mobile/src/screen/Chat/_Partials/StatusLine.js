@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../../assets/styles/variables';
 import {Text} from '../../../components/Common';
 import ServiceLine from '../../../components/ServiceLine';
+import {useAnnouncement} from '../../../hook/useAnnouncement';
 import {useObservable} from '../../../hook/useObservable';
 import {useOnDuty} from '../../../hook/useOnDuty';
 import {socket} from '../../../services/socket';
@@ -34,11 +35,14 @@ const StatusLine = (state) => {
   const {t} = useTranslation();
   const link = useObservable(socket).status;
   const key = statusKey(state, link, useOnDuty(state.kind));
+  const status = key && t(key, {name: state.thread?.owner?.name.split(' ')[0]});
+  // Typing comes and goes, and would talk over the messages.
+  useAnnouncement(key !== 'chat.typing' && status);
   return (
-    <View role="status" aria-live="polite" style={key && styles.line}>
+    <View role="status" style={key && styles.line}>
       {key ? (
         <Text variant="label" center maxFontSizeMultiplier={1.4}>
-          {t(key, {name: state.thread?.owner?.name.split(' ')[0]})}
+          {status}
         </Text>
       ) : null}
       {key === 'chat.nobodyOnDuty' && <ServiceLine />}

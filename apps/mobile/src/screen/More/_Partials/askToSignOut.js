@@ -3,6 +3,8 @@ import {Notice} from '../../../components/Common';
 import i18n from '../../../locales';
 import {store} from '../../../store';
 import {endSignIn} from '../../../store/account/actions';
+import {selectIsLive} from '../../../store/call';
+import {hangUp} from '../../../store/call/actions';
 import {ask} from '../../../utils/feedback';
 import {toastProblem} from '../../../utils/problems';
 
@@ -17,8 +19,15 @@ export const askToSignOut = async () => {
   const choice = await ask({
     title: t('signOut.title'),
     message: t('signOut.message'),
-    content: unsent > 0 && (
-      <Notice tone="warning">{t('signOut.unsent', {count: unsent})}</Notice>
+    content: (
+      <>
+        {selectIsLive(state) && (
+          <Notice tone="warning">{t('signOut.liveCall')}</Notice>
+        )}
+        {unsent > 0 && (
+          <Notice tone="warning">{t('signOut.unsent', {count: unsent})}</Notice>
+        )}
+      </>
     ),
     choices: alarms
       ? [
@@ -33,7 +42,7 @@ export const askToSignOut = async () => {
   });
   if (choice) {
     await Promise.all([
-      endSignIn(wipeAreas),
+      endSignIn(wipeAreas, selectIsLive(store.getState()) && hangUp()),
       choice === 'erase' && alarms.erase(),
     ]).catch(toastProblem);
   }

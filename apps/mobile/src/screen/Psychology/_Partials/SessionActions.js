@@ -14,7 +14,7 @@ import {showCall} from '../../../utils/careNavigation';
 import {ask, toast} from '../../../utils/feedback';
 import {problemMessage, toastProblem} from '../../../utils/problems';
 import {describeStart} from '../../../utils/sessions';
-import {CARE_ROUTES} from '../../../variables/careRoutes';
+import {ROUTES} from '../../../variables/routes';
 
 const styles = StyleSheet.create({share: {flexGrow: 1}});
 
@@ -67,9 +67,7 @@ const SessionActions = ({session, full}) => {
         <Button
           title={t(session.connectedAt ? 'session.rejoin' : 'session.join')}
           disabled={Boolean(noJoin)}
-          onPress={
-            inItsCall ? showCall : whenActive(open(CARE_ROUTES.DEVICE_CHECK))
-          }
+          onPress={inItsCall ? showCall : whenActive(open(ROUTES.DEVICE_CHECK))}
           style={styles.share}
         />
         {!begun && (
@@ -94,7 +92,7 @@ const SessionActions = ({session, full}) => {
           icon="calendar-edit"
           title={t('book.moveTitle')}
           disabled={Boolean(noCancel)}
-          onPress={open(CARE_ROUTES.BOOK_SESSION)}
+          onPress={open(ROUTES.BOOK_SESSION)}
         />
       )}
       {full && session.seriesId && noCancel ? (

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {DatedCard} from '../../../components/Common';
 import {formatDay, formatTime} from '../../../utils/format';
 import {openScreen} from '../../../utils/navigation';
-import {CARE_ROUTES} from '../../../variables/careRoutes';
+import {ROUTES} from '../../../variables/routes';
 
 const TONES = {
   requested: 'warning',
@@ -20,7 +20,7 @@ const SessionCard = ({session, plain}) => {
   const [day] = formatDay(startsAt).split(',');
   const subtitle = [psychologist?.name, t('roles.psychologist')];
   const status = [t(`session.state.${state}`), seriesId && t('session.weekly')];
-  const open = () => openScreen(CARE_ROUTES.SESSION, {id});
+  const open = () => openScreen(ROUTES.SESSION, {id});
   return (
     <DatedCard
       date={startsAt}

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, QueryState, Section, Text} from '../../../components/Common';
 import {useNow} from '../../../hook/useNow';
 import {splitSessions} from '../../../utils/sessions';
-import {CARE_ROUTES} from '../../../variables/careRoutes';
+import {ROUTES} from '../../../variables/routes';
 import SessionActions from './SessionActions';
 import SessionCard from './SessionCard';
 
@@ -18,7 +18,7 @@ const Upcoming = ({query}) => {
   const next = upcoming.find(isLiveSession);
   const book = {
     title: t('book.title'),
-    onPress: () => navigation.navigate(CARE_ROUTES.BOOK_SESSION),
+    onPress: () => navigation.navigate(ROUTES.BOOK_SESSION),
   };
   const list = upcoming.slice(0, MOST_SHOWN).map((session) => (
     <Fragment key={session.id}>
@@ -43,7 +43,7 @@ const Upcoming = ({query}) => {
         <Button
           variant="text"
           title={t('common.seeAll')}
-          onPress={() => navigation.navigate(CARE_ROUTES.SESSIONS)}
+          onPress={() => navigation.navigate(ROUTES.SESSIONS)}
         />
       )}
     </Section>
