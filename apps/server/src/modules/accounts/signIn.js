@@ -1,6 +1,7 @@
 import {isMember} from '@telehealth/rules/access';
 import {Problem} from '@telehealth/rules/problems';
 import {atomic} from '../../database/transaction.js';
+import {withdrawRequests} from '../calls/service.js';
 import {setDuty} from '../desk/duty.js';
 import {hashToken, issueToken} from './actors.js';
 import {createMemberLogin, endSignIns, liveLogins} from './logins.js';
@@ -69,8 +70,10 @@ export const signOut = atomic(async (context, actor, token) => {
     .where('loginId', '=', actor.loginId)
     .where('expiresAt', '>', clock.now())
     .executeTakeFirst();
-  if (!isMember(actor) && !elsewhere) {
-    await setDuty(context, actor, false);
+  if (!elsewhere) {
+    await (isMember(actor)
+      ? withdrawRequests(context, actor)
+      : setDuty(context, actor, false));
   }
 });
 

@@ -194,3 +194,15 @@ test('TURN credentials are issued at join and outlast the longest session', asyn
     6 * HOUR,
   );
 });
+
+test('signing out of the last phone gives up the place in the queue', async (t) => {
+  const {server, member, nurse} = await setUp(t);
+  const tablet = await server.as('member2');
+  const {id} = await request(member);
+  const queued = async () =>
+    (await nurse.get('/api/queue')).calls.some((call) => call.id === id);
+  await tablet.post('/api/auth/sign-out');
+  assert.equal(await queued(), true);
+  await member.post('/api/auth/sign-out');
+  assert.equal(await queued(), false);
+});

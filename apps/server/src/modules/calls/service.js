@@ -7,6 +7,7 @@ import {
   refusalFor,
 } from '@telehealth/rules/access';
 import {
+  CALL_MOVES,
   QUEUE_LIMIT_MS,
   RING_LIMIT_MS,
   isLiveCall,
@@ -168,6 +169,20 @@ export const hangUp = atomic(async (context, actor, id) => {
       : await stopCall(context, call);
   return showCall(moved ?? call);
 });
+
+// For a login with no phone left to ring.
+export const withdrawRequests = async (context, {id, loginId}) => {
+  const requests = await context.db
+    .selectFrom('callRequests')
+    .selectAll()
+    .where((eb) => eb.and({memberId: id, loginId}))
+    .where('state', 'in', CALL_MOVES.cancel.from)
+    .forNoKeyUpdate()
+    .execute();
+  for (const call of requests) {
+    await moveCall(context, call, 'cancel');
+  }
+};
 
 // For someone who has left the service: hangs up, and passes their call-backs to everyone.
 export const stopCallsOf = async (context, staff) => {

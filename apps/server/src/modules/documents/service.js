@@ -37,6 +37,16 @@ const ownDocument = async (db, actor, id) => {
   return document;
 };
 
+const saveDetails = async (db, actor, id, details) => {
+  await ownDocument(db, actor, id);
+  return db
+    .updateTable('documents')
+    .set({id, ...details})
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(notFound);
+};
+
 export const listDocuments = async (context, asker, memberId) => {
   await admitRead(context, asker, {
     memberId,
@@ -57,13 +67,13 @@ export const listDocuments = async (context, asker, memberId) => {
 
 // The member's row is locked, so parallel uploads count one at a time.
 const register =
-  ({actor, ...values}) =>
+  (actor, details, file) =>
   async ({db, clock}) => {
     if ((await lockMember(db, actor.id)).erasedAt) {
       throw new Problem('not_signed_in');
     }
-    if (values.id && (await findDocument(db, values.id))) {
-      return ownDocument(db, actor, values.id);
+    if (details.id && (await findDocument(db, details.id))) {
+      return saveDetails(db, actor, details.id, details);
     }
     const {count} = await db
       .selectFrom('documents')
@@ -76,7 +86,8 @@ const register =
     return db
       .insertInto('documents')
       .values({
-        ...values,
+        ...details,
+        ...file,
         memberId: actor.id,
         loginId: actor.loginId,
         createdAt: clock.now(),
@@ -85,7 +96,7 @@ const register =
       .executeTakeFirst();
   };
 
-// Sending the same id again gives the first document, and stores nothing more.
+// Sending the same id again keeps the first file, under the details now sent.
 export const addDocument = async (context, actor, {fields, chunks}) => {
   const bytes = await buffer(chunks);
   const details = parseOrRefuse(documentInput, fields);
@@ -96,7 +107,7 @@ export const addDocument = async (context, actor, {fields, chunks}) => {
   const fileId = await context.files.save(bytes);
   const document = await inTransaction(
     context,
-    register({actor, ...details, fileId, mime, sizeBytes: bytes.length}),
+    register(actor, details, {fileId, mime, sizeBytes: bytes.length}),
   ).catch(async (error) => {
     // After any other failure the row may have been committed, so its file stays.
     if (error instanceof Problem) {
@@ -123,17 +134,8 @@ export const documentToRead = async (context, asker, id) => {
   return document;
 };
 
-export const changeDocument = async ({db}, actor, id, changes) => {
-  await ownDocument(db, actor, id);
-  return showDocument(
-    await db
-      .updateTable('documents')
-      .set({id, ...changes})
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow(notFound),
-  );
-};
+export const changeDocument = async ({db}, actor, id, changes) =>
+  showDocument(await saveDetails(db, actor, id, changes));
 
 export const eraseDocuments = async (context, filter) => {
   const erased = await context.db

@@ -81,6 +81,14 @@ export const recordContact = async (context, values) => {
   return announceContact(context, id);
 };
 
+// The same words again are a retry whose answer was lost. Other words must not be dropped.
+const repeated = (actor, signed, note) => {
+  if (Object.keys(note).some((field) => note[field] !== signed[field])) {
+    throw new Problem('summary_signed');
+  }
+  return showContact(actor, signed);
+};
+
 export const logPhoneCall = atomic(
   async (context, actor, {startedAt, ...note}) => {
     const {db, clock} = context;
@@ -98,7 +106,7 @@ export const logPhoneCall = atomic(
       if (earlier.staffId !== actor.id || earlier.memberId !== note.memberId) {
         throw notFound();
       }
-      return showContact(actor, earlier);
+      return repeated(actor, earlier, note);
     }
 
     // One call back answers every request that this member missed.
@@ -129,15 +137,7 @@ export const signContact = atomic(
       .forUpdate()
       .executeTakeFirstOrThrow(notFound);
     if (mine.signedAt) {
-      // The same words again are a retry whose answer was lost.
-      if (
-        mine.summary === summary &&
-        mine.guidance === guidance &&
-        mine.safetyNote === safetyNote
-      ) {
-        return showContact(actor, mine);
-      }
-      throw new Problem('summary_signed');
+      return repeated(actor, mine, {summary, guidance, safetyNote});
     }
     await db
       .updateTable('contacts')

@@ -81,6 +81,13 @@ export const addEntry = atomic(async (context, actor, memberId, input) => {
     .returning('id')
     .executeTakeFirst();
   const entry = await ownEntry(context, actor, added?.id ?? input.id);
+  if (entry.memberId !== memberId) {
+    throw notFound();
+  }
+  // The answer was lost, and the form was corrected before it was sent again.
+  if (Object.keys(input).some((field) => input[field] !== entry[field])) {
+    return editEntry(context, actor, entry.id, input);
+  }
   announceRecord(context, entry, actor.id);
   return showEntry(entry);
 });

@@ -186,3 +186,36 @@ test('carrying out a deletion erases the login and documents, and seals the reco
     4,
   );
 });
+
+test('a form corrected after a lost answer loses nothing typed', async (t) => {
+  const server = await standInFor(t);
+  const [member, nurse] = [
+    await server.as('member2'),
+    await server.as('nurse'),
+  ];
+  const id = randomUUID();
+  const call = {id, memberId: member.id, ...NOTE};
+  await nurse.post('/api/contacts', call);
+  await assert.rejects(
+    nurse.post('/api/contacts', {...call, guidance: 'Go to hospital'}),
+    {code: 'summary_signed'},
+  );
+
+  for (const name of ['First', 'Corrected']) {
+    await member.post(`/api/members/${member.id}/entries`, {
+      id,
+      ...VACCINE,
+      name,
+    });
+    await member.upload(
+      '/api/documents',
+      {id, kind: 'prescription', title: name, issuedOn: '2026-01-01'},
+      new Blob(['%PDF-1.4\n']),
+    );
+  }
+  const {record, documents} = await member.get('/api/me/export');
+  assert.deepEqual(
+    [...record.entries, ...documents].map(({name, title}) => name ?? title),
+    ['Corrected', 'Corrected'],
+  );
+});
