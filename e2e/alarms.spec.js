@@ -7,32 +7,27 @@ import {
 import {expect, test} from './fixtures.js';
 import {
   button,
+  choose,
   field,
   goBack,
   openPhone,
   openRow,
   openTab,
+  pickFile,
   shownText,
 } from './support/phone.js';
 
 const NOW = local('2027-03-10T07:58');
 const atNow = {before: (page) => page.clock.install({time: NOW})};
 
-const choose = (page, name) =>
-  page.getByRole('radio', {name, exact: true}).click();
 const notification = (page) => page.getByRole('alertdialog');
 
-const importFile = async (page, text) => {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Import alarms').click();
-  await (
-    await chooser
-  ).setFiles({
+const importFile = (page, text) =>
+  pickFile(page, 'Import alarms', {
     name: 'alarms.json',
     mimeType: 'application/json',
     buffer: Buffer.from(text),
   });
-};
 
 const downloadFrom = async (page, name) => {
   const download = page.waitForEvent('download');

@@ -8,6 +8,7 @@ import {
   openPhone,
   openRow,
   openTab,
+  pickFile,
   shownText,
 } from './support/phone.js';
 
@@ -33,12 +34,6 @@ const openDocuments = async (page) => {
   await openRow(page, 'Prescriptions and certificates');
 };
 
-const attach = async (page, source, file) => {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, source).click();
-  await (await chooser).setFiles(file);
-};
-
 const expectPhoto = (page, name) =>
   expect(page.getByRole('img', {name, exact: true}).last()).toHaveJSProperty(
     'naturalWidth',
@@ -56,7 +51,7 @@ test('a prescription added offline survives a restart and uploads once @check-06
 
   await page.route('**/api/**', (route) => route.abort());
   await button(page, 'Add document').click();
-  await attach(page, 'Photos', file);
+  await pickFile(page, 'Photos', file);
   await field(page, 'Title').fill('Losartan');
   await field(page, 'Issuer').fill('Dr. Lima');
   await button(page, 'Save').click();
@@ -86,7 +81,7 @@ test('a 12 MB PDF is rejected with a size message @check-07', async ({
   const page = await openPhone(open);
   await openDocuments(page);
   await button(page, 'Add document').click();
-  await attach(page, 'File', {
+  await pickFile(page, 'File', {
     name: 'scan.pdf',
     mimeType: 'application/pdf',
     buffer: Buffer.concat([Buffer.from('%PDF-1.7\n')], 12 * 1024 ** 2),

@@ -34,7 +34,6 @@ export default {
         entryHint: 'See the price with your discount',
         label: 'Name, ingredient or barcode',
         placeholder: 'Name or barcode',
-        clear: 'Clear the search',
         start: 'What is on your prescription?',
         startHint:
           'Type at least 2 characters of the brand or ingredient, as best you can read it. Add the strength if you know it: dipirona 500.',
@@ -113,7 +112,6 @@ export default {
         entryHint: 'Veja o preço com o seu desconto',
         label: 'Nome, princípio ativo ou código de barras',
         placeholder: 'Nome ou código de barras',
-        clear: 'Limpar a busca',
         start: 'O que está na sua receita?',
         startHint:
           'Digite pelo menos 2 letras da marca ou do princípio ativo, do jeito que conseguir ler. Se souber, inclua a dose: dipirona 500.',

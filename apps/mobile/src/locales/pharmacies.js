@@ -1,11 +1,10 @@
 export default {
   en: {
-    paging: {showMore: 'Show more'},
+    lists: {clearSearch: 'Clear the search', showMore: 'Show more'},
     pharmacies: {
       title: 'Pharmacies',
       rowHint: 'Where your card gives a discount',
       search: 'City or postcode',
-      clear: 'Clear the search',
       locating: 'Finding where you are…',
       searchInstead: 'You can search by city or postcode above.',
       denied: 'Search by city or postcode',
@@ -75,12 +74,11 @@ export default {
     },
   },
   pt: {
-    paging: {showMore: 'Mostrar mais'},
+    lists: {clearSearch: 'Limpar a busca', showMore: 'Mostrar mais'},
     pharmacies: {
       title: 'Farmácias',
       rowHint: 'Onde sua carteirinha dá desconto',
       search: 'Cidade ou CEP',
-      clear: 'Limpar a busca',
       locating: 'Buscando sua localização…',
       searchInstead: 'Você pode buscar por cidade ou CEP acima.',
       denied: 'Busque por cidade ou CEP',

@@ -7,19 +7,27 @@ import {
   hasFile,
   removeFile,
 } from './device/files';
-import {KEEP_OFFLINE} from './queries';
+import {KEEP_OFFLINE, queryClient} from './queries';
 import {token} from './token';
 
 const PATH = '/api/documents';
 
-export const documentsQuery = {
-  queryKey: ['documents'],
-  queryFn: async () => (await api.get(PATH)).items,
-  ...KEEP_OFFLINE,
-};
-
 export const fileNameOf = (document) =>
   `documents/${document.id}.${extensionOf(document)}`;
+
+export const documentsQuery = {
+  queryKey: ['documents'],
+  queryFn: async ({queryKey}) => {
+    // Read before asking, so that an upload that ends meanwhile keeps its file.
+    const known = queryClient.getQueryData(queryKey) ?? [];
+    const {items} = await api.get(PATH);
+    const ids = new Set(items.map(({id}) => id));
+    const deletedElsewhere = known.filter(({id}) => !ids.has(id));
+    await Promise.allSettled(deletedElsewhere.map(fileNameOf).map(removeFile));
+    return items;
+  },
+  ...KEEP_OFFLINE,
+};
 
 export const uploadDocument = async (document) => {
   const {id, kind, title, issuedOn, issuer, notes, mime} = document;

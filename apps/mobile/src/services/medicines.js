@@ -1,14 +1,12 @@
 import {api} from './api';
+import {paged} from './paged';
 import {KEEP_OFFLINE} from './queries';
 
 const SAVED = '/api/saved-medicines';
 
 export const medicineSearchQuery = (q) => ({
   queryKey: ['medicines', 'search', q],
-  queryFn: ({pageParam: offset, signal}) =>
-    api.get('/api/medicines', {q, offset}, {signal}),
-  initialPageParam: 0,
-  getNextPageParam: ({nextOffset}) => nextOffset,
+  ...paged('/api/medicines', {q}),
 });
 export const medicineQuery = (id) => ({
   queryKey: ['medicines', id],

@@ -1,5 +1,6 @@
 import {MINUTE} from '@telehealth/rules/dates';
 import {api} from './api';
+import {paged} from './paged';
 
 const PATH = '/api/news';
 const ON_HOME = 3;
@@ -12,15 +13,7 @@ export const latestNewsQuery = {
 
 export const newsFeedQuery = (category) => ({
   queryKey: ['news', 'feed', category],
-  queryFn: ({pageParam: offset}) => api.get(PATH, {category, offset}),
-  initialPageParam: 0,
-  getNextPageParam: (page) => page.nextOffset,
-  // An item published between two pages pushes another onto both.
-  select: ({pages}) => [
-    ...new Map(
-      pages.flatMap(({items}) => items).map((item) => [item.id, item]),
-    ).values(),
-  ],
+  ...paged(PATH, {category}),
 });
 
 // Starts from the feed's copy, so that it opens at once and with no network.

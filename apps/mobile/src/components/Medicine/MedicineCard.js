@@ -30,9 +30,7 @@ const MedicineCard = ({medicine, onOpen}) => {
             {medicine.activeIngredient}
           </Text>
           {medicine.laboratory ? (
-            <Text variant="caption" numberOfLines={1}>
-              {medicine.laboratory}
-            </Text>
+            <Text variant="caption">{medicine.laboratory}</Text>
           ) : null}
         </View>
         <Icon name="chevron-right" color="muted" />

@@ -11,9 +11,12 @@ const ShowMore = ({query}) => {
         {query.isFetchNextPageError && (
           <Notice tone="danger">{problemMessage(query.error)}</Notice>
         )}
+        {query.isPaused && (
+          <Notice tone="warning">{t('common.offline')}</Notice>
+        )}
         <Button
           variant="outline"
-          title={t('paging.showMore')}
+          title={t('lists.showMore')}
           loading={query.isFetchingNextPage}
           onPress={() => query.fetchNextPage()}
         />

@@ -7,8 +7,11 @@ import {openSettings, resetPermissions} from 'react-native-permissions';
 import {shareSheet} from 'react-native-share';
 import {openRoute, renderApp} from '../../../testing/render';
 import {heicBytes, pdfBytes} from '../../../testing/sampleFiles';
+import {DOCUMENT} from '../../../testing/samples';
 import {server} from '../../../testing/server';
 import {wipeAreas} from '../../areas';
+import {documentsQuery} from '../../services/documents';
+import {queryClient} from '../../services/queries';
 import {store} from '../../store';
 import {endSignIn} from '../../store/account/actions';
 import {syncDocuments} from '../../store/documents/sync';
@@ -18,12 +21,9 @@ const UPLOAD = 'POST /api/documents';
 let stored;
 
 const document = (id, changes) => ({
+  ...DOCUMENT,
   id,
-  kind: 'prescription',
   title: `Document ${id}`,
-  issuedOn: '2026-12-01',
-  createdAt: '2026-12-01T12:00:00.000Z',
-  mime: 'application/pdf',
   ...changes,
 });
 
@@ -165,6 +165,20 @@ test('a suspended member opens a document once, then shares it offline until sig
   await act(() => endSignIn(wipeAreas));
   expect(disk.files.size).toBe(0);
   expect(store.getState().documents.pending).toEqual([]);
+});
+
+test('one deleted on another phone loses its file here, and an unsent one keeps its own', async () => {
+  await renderApp({route: 'Documents'});
+  await add('Sent');
+  await waitFor(() => expect(screen.queryByText('not synced')).toBeNull());
+  server.on(UPLOAD, new Error('timeout'));
+  await add('Unsent');
+  expect(disk.files.size).toBe(2);
+
+  stored.clear();
+  await act(() => queryClient.invalidateQueries(documentsQuery));
+  const [unsent] = store.getState().documents.pending;
+  expect([...disk.files.keys()]).toEqual([expect.stringContaining(unsent.id)]);
 });
 
 test('200 documents mount few rows, filter by kind, and admit no more', async () => {

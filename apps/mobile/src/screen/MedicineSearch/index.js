@@ -2,12 +2,13 @@ import {
   MAX_QUERY_LENGTH,
   MIN_QUERY_LENGTH,
 } from '@telehealth/rules/schemas/medicines';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {SPACE} from '../../assets/styles/variables';
-import {IconButton, Input, Screen} from '../../components/Common';
+import {Screen} from '../../components/Common';
+import SearchInput from '../../components/SearchInput';
 import {useDebounced} from '../../hook/useDebounced';
 import {searchRemembered} from '../../store/medicines';
 import RecentSearches from './_Partials/RecentSearches';
@@ -24,7 +25,6 @@ const isSearchable = (text) => text.length >= MIN_QUERY_LENGTH;
 const MedicineSearch = ({route}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const input = useRef(null);
   const given = route.params?.query ?? '';
   const [text, setText] = useState(given);
   const typed = text.trim();
@@ -36,20 +36,13 @@ const MedicineSearch = ({route}) => {
     () => dispatch(searchRemembered(searched)),
     [dispatch, searched],
   );
-  const clear = () => {
-    setText('');
-    input.current?.focus();
-  };
 
   return (
     <Screen title={t('medicines.search.title')} scroll={false}>
       <View style={styles.field}>
-        <Input
-          ref={input}
-          hideLabel
+        <SearchInput
           label={t('medicines.search.label')}
           placeholder={t('medicines.search.placeholder')}
-          icon="magnify"
           value={text}
           onChangeText={setText}
           onSubmitEditing={() =>
@@ -57,18 +50,7 @@ const MedicineSearch = ({route}) => {
           }
           maxLength={MAX_QUERY_LENGTH}
           autoFocus={!given}
-          autoCorrect={false}
           autoCapitalize="none"
-          enterKeyHint="search"
-          right={
-            text ? (
-              <IconButton
-                icon="close"
-                label={t('medicines.search.clear')}
-                onPress={clear}
-              />
-            ) : null
-          }
         />
       </View>
       {isSearchable(typed) && isSearchable(searched) ? (

@@ -1,22 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Problem} from '@telehealth/rules/problems';
 import {openRoute, renderApp} from '../../../testing/render';
+import {MEDICINE as LOSARTAN} from '../../../testing/samples';
 import {CARD, server} from '../../../testing/server';
 import {ROUTES} from '../../variables/routes';
 
-const LOSARTAN = {
-  id: 'losartan',
-  name: 'Losartana Potássica',
-  activeIngredient: 'Losartana Potássica',
-  presentation: '50 MG COM REV CT BL AL PLAS INC X 30',
-  laboratory: 'Ipê',
-  barcodes: [],
-  maxPriceCents: 5000,
-  discountPct: 30,
-  discountedPriceCents: 3500,
-  priceListDate: '2027-01-01',
-  active: true,
-};
 const SEARCH = 'GET /api/medicines';
 const page = (items, more) => ({
   items,

@@ -2,8 +2,9 @@ import {useInfiniteQuery} from '@tanstack/react-query';
 import {NEWS_CATEGORIES} from '@telehealth/rules/schemas/news';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Chips, QueryList, Screen} from '../../components/Common';
+import {Chips, QueryList, Screen} from '../../components/Common';
 import NewsCard from '../../components/News/NewsCard';
+import ShowMore from '../../components/ShowMore';
 import {newsFeedQuery} from '../../services/news';
 
 const renderItem = ({item}) => <NewsCard item={item} />;
@@ -16,7 +17,6 @@ const News = () => {
     <Screen title={t('news.title')} scroll={false}>
       <QueryList
         query={feed}
-        items={feed.data}
         renderItem={renderItem}
         ListHeaderComponent={
           <Chips
@@ -34,16 +34,7 @@ const News = () => {
           title: t('news.empty'),
           message: t('news.emptyHint'),
         }}
-        ListFooterComponent={
-          feed.hasNextPage && (
-            <Button
-              variant="outline"
-              title={t('news.older')}
-              loading={feed.isFetchingNextPage}
-              onPress={() => feed.fetchNextPage()}
-            />
-          )
-        }
+        ListFooterComponent={<ShowMore query={feed} />}
       />
     </Screen>
   );

@@ -1,15 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {renderApp} from '../../../testing/render';
+import {NEWS_ITEM} from '../../../testing/samples';
 import {server} from '../../../testing/server';
 
 const item = (id, changes) => ({
+  ...NEWS_ITEM,
   id,
   title: `Item ${id}`,
-  category: 'tips',
-  body: '<b>Drink</b> water',
-  authorRole: 'physical_educator',
-  mediaType: 'none',
-  publishedAt: '2027-01-05T15:00:00.000Z',
   ...changes,
 });
 
@@ -25,7 +22,7 @@ test('the feed is filtered and paged, and shows a shifted item once', async () =
       : {items: [item('1'), item('2')], nextOffset: 2};
   });
   await renderApp({route: 'News'});
-  await press('Show older news');
+  await press('Show more');
   await screen.findByText('Item 3');
   expect(screen.getAllByText(/^Item/)).toHaveLength(3);
 

@@ -132,6 +132,18 @@ test('with location switched off a city still works, page by page', async () => 
   ]);
 });
 
+test('"Only open" reaches the open pharmacies of later pages', async () => {
+  const closed = (name) => pharmacy(name, {openNow: false});
+  const pages = [closed('Derby'), closed('Espinheiro'), pharmacy('Aurora')];
+  server.on(LOCATOR, ({params: {offset}}) =>
+    page([pages[offset]], {nextOffset: offset < 2 ? offset + 1 : null}),
+  );
+  await openLocator();
+  fireEvent.press(await screen.findByText('Only open'));
+  expect(await screen.findByText('1. Aurora')).toBeOnTheScreen();
+  expect(screen.getByText('1 open of 3 listed')).toBeOnTheScreen();
+});
+
 test('a tap opens directions, by address when there are no coordinates', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await openLocator();

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../../testing/render';
 import {server} from '../../../testing/server';
+import {socket} from '../../services/socket';
 import {ROUTES} from '../../variables/routes';
 
 test.each([
@@ -14,4 +15,15 @@ test.each([
   await renderApp({route: ROUTES.PURCHASES});
   expect(await screen.findByText(text)).toBeOnTheScreen();
   expect(screen.queryByText('Total saved')).toBeNull();
+});
+
+test('what changed while the phone was away appears when it reconnects', async () => {
+  const answer = {items: [], nextOffset: null};
+  server.on('GET /api/purchases', {...answer, totalSavedCents: 1500});
+  await renderApp({route: ROUTES.TABS, params: {screen: ROUTES.BENEFITS}});
+  await screen.findByText('R$ 15,00 saved so far');
+  socket.markOffline();
+  server.on('GET /api/purchases', {...answer, totalSavedCents: 2500});
+  socket.goOnline();
+  expect(await screen.findByText('R$ 25,00 saved so far')).toBeOnTheScreen();
 });

@@ -16,8 +16,9 @@ const RenameSheet = ({document, onClose}) => {
       onClose();
     },
   });
+  const {isDirty} = form.formState;
   return (
-    <Sheet title={t('documents.rename')} onClose={onClose}>
+    <Sheet title={t('documents.rename')} onClose={() => isDirty || onClose()}>
       <Field
         form={form}
         name="title"

@@ -29,7 +29,7 @@ const Alternatives = ({items}) => {
       {items.length > shown && (
         <Button
           variant="text"
-          title={t('paging.showMore')}
+          title={t('lists.showMore')}
           onPress={() => setShown(items.length)}
         />
       )}

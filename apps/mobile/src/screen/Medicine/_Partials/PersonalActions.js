@@ -5,7 +5,6 @@ import layout from '../../../assets/styles/partials/layout';
 import {Button} from '../../../components/Common';
 import {useSavedMedicines, useSetSaved} from '../../../hook/useSavedMedicines';
 import {toast} from '../../../utils/feedback';
-import {presentationOf} from '../../../utils/medicines';
 import {ROUTES} from '../../../variables/routes';
 
 const styles = StyleSheet.create({action: {flexGrow: 1}});
@@ -29,7 +28,7 @@ const PersonalActions = ({medicine}) => {
     );
   const remind = () =>
     navigation.navigate(ROUTES.ALARM_EDITOR, {
-      medicine: {id, name, presentation: presentationOf(medicine)},
+      medicine: {id, name},
     });
 
   return (

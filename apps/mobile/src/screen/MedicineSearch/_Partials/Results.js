@@ -8,7 +8,7 @@ import MedicineCard from '../../../components/Medicine/MedicineCard';
 import ShowMore from '../../../components/ShowMore';
 import {medicineSearchQuery} from '../../../services/medicines';
 
-const Summary = ({page: {items, total}, outdated}) => {
+const Summary = ({items, total, outdated}) => {
   const {t} = useTranslation();
   return (
     <View style={layout.tight} aria-live="polite">
@@ -39,10 +39,8 @@ const Results = ({text, onOpen}) => {
   const outdated = query.isPlaceholderData;
   // The last search's results stay while the next loads, but never stand in
   // for one that can't load, and neither does its "no match".
-  const stalled =
-    outdated && (query.isPaused || query.data.pages[0].total === 0);
+  const stalled = outdated && (query.isPaused || query.data.total === 0);
   const data = stalled ? undefined : query.data;
-  const items = data?.pages.flatMap((page) => page.items);
 
   useEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
@@ -52,7 +50,6 @@ const Results = ({text, onOpen}) => {
     <QueryList
       ref={list}
       query={{...query, data}}
-      items={items}
       keyboardDismissMode="on-drag"
       renderItem={({item}) => <MedicineCard medicine={item} onOpen={onOpen} />}
       onEndReached={() =>
@@ -62,8 +59,8 @@ const Results = ({text, onOpen}) => {
         query.fetchNextPage()
       }
       ListHeaderComponent={
-        items?.length > 0 ? (
-          <Summary page={data.pages[0]} outdated={outdated} />
+        data?.items.length > 0 ? (
+          <Summary {...data} outdated={outdated} />
         ) : null
       }
       ListFooterComponent={outdated ? null : <ShowMore query={query} />}

@@ -2,7 +2,7 @@ import {useInfiniteQuery} from '@tanstack/react-query';
 import {MINUTE} from '@telehealth/rules/dates';
 import {NEARBY_KM} from '@telehealth/rules/geo';
 import {townOf} from '@telehealth/rules/places';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
@@ -14,6 +14,7 @@ import PharmacyCard from './PharmacyCard';
 import PharmacyMap, {numberForMap} from './PharmacyMap';
 
 const STATUS_LASTS_MS = 5 * MINUTE;
+const ENOUGH_OPEN = 10;
 
 const TownChoice = ({towns, onSearch}) => {
   const {t} = useTranslation();
@@ -42,6 +43,15 @@ const Found = ({query, position, onSearch}) => {
   const anyStatus = current.some(({openNow}) => openNow !== null);
   const onlyOpen = anyStatus && filters.length > 0;
   const matching = current.filter(({openNow}) => openNow || !onlyOpen);
+  // At night, a large city's open pharmacies may all be on later pages.
+  const {hasNextPage, fetchStatus, isError, fetchNextPage} = query;
+  const wantsMore =
+    onlyOpen && matching.length < ENOUGH_OPEN && hasNextPage && !isError;
+  useEffect(() => {
+    if (wantsMore && fetchStatus === 'idle') {
+      fetchNextPage();
+    }
+  }, [wantsMore, fetchStatus, fetchNextPage, items.length]);
   const severalTowns = towns.length > 1;
   const shown = severalTowns ? matching : numberForMap(matching);
   return (

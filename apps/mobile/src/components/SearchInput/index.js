@@ -1,0 +1,35 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton, Input} from '../Common';
+
+const SearchInput = ({value, onChangeText, ...props}) => {
+  const {t} = useTranslation();
+  const input = useRef(null);
+  const clear = () => {
+    onChangeText('');
+    input.current?.focus();
+  };
+  return (
+    <Input
+      ref={input}
+      hideLabel
+      icon="magnify"
+      value={value}
+      onChangeText={onChangeText}
+      autoCorrect={false}
+      enterKeyHint="search"
+      right={
+        value ? (
+          <IconButton
+            icon="close"
+            label={t('lists.clearSearch')}
+            onPress={clear}
+          />
+        ) : null
+      }
+      {...props}
+    />
+  );
+};
+
+export default SearchInput;
