@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {build} from './build.js';
 import {requireProgram} from './install.js';
 import {startPostgres} from './postgres.js';
@@ -21,7 +22,12 @@ const findChromium = () => process.env.CHROMIUM ?? requireProgram('chromium');
 const nodeTest = (args, everything, env) =>
   run(
     'node',
-    ['--test', '--test-reporter=spec', ...(args.length ? args : everything)],
+    [
+      '--test',
+      '--test-reporter=spec',
+      `--test-concurrency=${availableParallelism()}`,
+      ...(args.length ? args : everything),
+    ],
     {env},
   );
 

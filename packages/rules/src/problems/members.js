@@ -11,8 +11,8 @@ export default {
   ],
   card_number_invalid: [
     400,
-    'A card number has up to 30 letters and digits',
-    'O número do cartão tem até 30 letras e dígitos',
+    'A card number has digits, perhaps with letters, and at most 30 in all',
+    'O número do cartão tem dígitos, com ou sem letras, até 30 no total',
   ],
   phone_invalid: [
     400,

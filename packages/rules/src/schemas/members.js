@@ -19,7 +19,7 @@ export const isBirthDate = (date, today) =>
 // Without the spaces and punctuation that only group it.
 export const readCardNumber = (text) => {
   const number = text.replace(/[\s.\-–/]/g, '').toUpperCase();
-  return /^[\dA-Z]{1,30}$/.test(number) ? number : null;
+  return /^(?=.*\d)[\dA-Z]{1,30}$/.test(number) ? number : null;
 };
 
 const oneLine = (maxLength) =>
