@@ -130,7 +130,7 @@ test('axe passes the screens that stand in the way', async ({open, server}) => {
   await visit(phone, 'Member card', 'Card number');
   await press(phone, 'Video', 'Membership inactive');
   await button(phone, 'Close').click();
-  await visit(phone, 'Chat', 'Membership inactive');
+  await visit(phone, 'Psychology', 'Membership inactive');
 
   server.faults.failing = true;
   await openTab(phone, 'My Health');

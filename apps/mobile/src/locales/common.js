@@ -63,6 +63,7 @@ export default {
         'Alarms, messages and files that are only on this phone may be lost. Your record and synced documents are safe.',
       notSaved: 'This could not be saved on the phone. Free some space.',
       crashed: 'Something went wrong',
+      crashedHint: 'What you saved is safe. If it happens again, call us.',
       update: 'Update the app',
       updateHint:
         'This version no longer works with the service. Update it in your app store. Your card and alarms still work.',
@@ -132,6 +133,8 @@ export default {
         'Alarmes, mensagens e arquivos que estão só neste celular podem se perder. Seu prontuário e os documentos sincronizados estão seguros.',
       notSaved: 'Não foi possível salvar no celular. Libere espaço.',
       crashed: 'Algo deu errado',
+      crashedHint:
+        'O que você salvou está guardado. Se acontecer de novo, ligue para nós.',
       update: 'Atualize o aplicativo',
       updateHint:
         'Esta versão não funciona mais com o serviço. Atualize na loja de aplicativos. Sua carteirinha e seus alarmes continuam funcionando.',

@@ -12,6 +12,7 @@ const Crashed = ({onRetry}) => {
         icon="alert-circle-outline"
         tone="danger"
         title={t('startUp.crashed')}
+        message={t('startUp.crashedHint')}
         action={{title: t('common.retry'), onPress: onRetry}}
       />
       <ServiceLine />

@@ -7,6 +7,9 @@ import {showCareChat} from '../../utils/careNavigation';
 import {dial} from '../../utils/dial';
 import {Button} from '../Common';
 
+// They stay side by side at any text size, leaving the screen to its content.
+const LARGEST_TEXT = 1.15;
+
 const styles = StyleSheet.create({
   half: {flexGrow: 1, paddingHorizontal: SPACE.sm},
 });
@@ -22,6 +25,7 @@ const OtherHelp = () => {
         icon="chat"
         title={t('call.nurseChat')}
         onPress={showCareChat}
+        maxFontSizeMultiplier={LARGEST_TEXT}
         style={styles.half}
       />
       <Button
@@ -30,6 +34,7 @@ const OtherHelp = () => {
         title={t('emergency.cvv', {number})}
         accessibilityHint={t('emergency.cvvHint')}
         onPress={() => dial(number)}
+        maxFontSizeMultiplier={LARGEST_TEXT}
         style={styles.half}
       />
     </View>

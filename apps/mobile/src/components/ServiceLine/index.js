@@ -3,7 +3,7 @@ import {useConfig} from '../../hook/useAccount';
 import {dial} from '../../utils/dial';
 import {Button} from '../Common';
 
-// The 24h number, for screens that are seen before signing in.
+// The 24h number, as a link that dials it.
 const ServiceLine = () => {
   const {t} = useTranslation();
   const number = useConfig()?.phoneNumber;

@@ -241,6 +241,15 @@ test('signing out leaves the queue before it gives up the token', async () => {
   );
 });
 
+test('with no network, Video offers the phone numbers', async () => {
+  await renderApp();
+  await press('Video');
+  server.reachable = false;
+  await press('I understand');
+  await expectText(/A video call needs the internet/);
+  await expectText('24h line: 0800 555 0100');
+});
+
 test('a call that cannot connect offers the chat', async () => {
   await joinQueue();
   jest.useFakeTimers();

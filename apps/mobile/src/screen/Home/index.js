@@ -40,7 +40,7 @@ const Home = () => {
         title={t('home.greeting', {name})}
         onRefresh={() => queryClient.invalidateQueries()}>
         <View style={styles.banner}>
-          <Text variant="large" color="onBrand">
+          <Text variant="large" color="onBrand" maxFontSizeMultiplier={1.5}>
             {t('home.banner')}
           </Text>
           <View style={layout.wrap}>

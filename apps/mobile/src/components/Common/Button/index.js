@@ -30,6 +30,7 @@ const Button = ({
   icon,
   loading,
   onPress,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) => {
@@ -51,7 +52,12 @@ const Button = ({
       ) : (
         icon && <Icon name={icon} color={ink} size={22} />
       )}
-      <Text variant="strong" color={ink} center style={layout.shrink}>
+      <Text
+        variant="strong"
+        color={ink}
+        center
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={layout.shrink}>
         {title}
       </Text>
     </Touchable>

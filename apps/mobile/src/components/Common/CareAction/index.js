@@ -34,7 +34,9 @@ const CareAction = ({tile, icon, label, hint, badge, onPress}) => {
   return tile ? (
     <Touchable style={styles.tile} {...control}>
       <Icon name={icon} size={34} />
-      <Text variant="heading">{label}</Text>
+      <Text variant="heading" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
       <Badge count={badge} style={styles.badge} />
     </Touchable>
   ) : (

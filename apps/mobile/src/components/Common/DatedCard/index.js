@@ -2,13 +2,16 @@ import {View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
 import {SPACE} from '../../../assets/styles/variables';
+import {useLargeText} from '../../../hook/useLargeText';
 import {formatAs, formatDate} from '../../../utils/format';
 import Card from '../Card';
 import Pill from '../Pill';
 import Text from '../Text';
 
 const useStyles = makeStyles(({colors}) => ({
-  card: {flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden'},
+  card: {gap: 0, padding: 0, overflow: 'hidden'},
+  sideBySide: {flexDirection: 'row'},
+  band: {flexDirection: 'row', gap: SPACE.sm, paddingVertical: SPACE.xs},
   block: {
     minWidth: 60,
     alignItems: 'center',
@@ -28,7 +31,8 @@ const BlockText = (props) => (
 );
 
 // The blue block shows `date` (with its year if `showYear`), or else the text
-// in `block`, such as a time. `pill` is {label, tone}.
+// in `block`, such as a time. `pill` is {label, tone}. With large text the
+// block becomes a band on top, and the words get the whole width.
 const DatedCard = ({
   date,
   showYear,
@@ -40,10 +44,11 @@ const DatedCard = ({
   ...props
 }) => {
   const styles = useStyles();
+  const stacked = useLargeText();
   return (
-    <Card style={styles.card} {...props}>
+    <Card style={[styles.card, !stacked && styles.sideBySide]} {...props}>
       {block ? (
-        <View style={[styles.block, layout.centered]}>
+        <View style={[styles.block, stacked ? styles.band : layout.centered]}>
           <BlockText variant="heading">{block}</BlockText>
         </View>
       ) : (
@@ -51,13 +56,19 @@ const DatedCard = ({
           accessible
           role="img"
           aria-label={formatDate(date)}
-          style={styles.block}>
-          <BlockText>{formatAs(date, 'MMM').toUpperCase()}</BlockText>
-          <BlockText variant="display">{formatAs(date, 'D')}</BlockText>
-          {showYear && <BlockText>{formatAs(date, 'YYYY')}</BlockText>}
+          style={[styles.block, stacked && styles.band]}>
+          {stacked ? (
+            <BlockText variant="heading">{formatDate(date)}</BlockText>
+          ) : (
+            <>
+              <BlockText>{formatAs(date, 'MMM').toUpperCase()}</BlockText>
+              <BlockText variant="display">{formatAs(date, 'D')}</BlockText>
+              {showYear && <BlockText>{formatAs(date, 'YYYY')}</BlockText>}
+            </>
+          )}
         </View>
       )}
-      <View style={[layout.fill, layout.tight, styles.body]}>
+      <View style={[!stacked && layout.fill, layout.tight, styles.body]}>
         <View>
           <Text variant="heading">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

@@ -17,7 +17,11 @@ const OfflineStrip = () => {
   return useOffline() ? (
     <View role="status" style={[layout.row, layout.centered, styles.strip]}>
       <Icon name="wifi-off" color="warning" size={18} />
-      <Text variant="label" color="warning" style={layout.shrink}>
+      <Text
+        variant="label"
+        color="warning"
+        maxFontSizeMultiplier={1.4}
+        style={layout.shrink}>
         {t('common.offline')}
       </Text>
     </View>

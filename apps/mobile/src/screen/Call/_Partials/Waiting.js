@@ -43,7 +43,11 @@ const Waiting = ({call}) => {
           {booked ? (
             <Icon name="sofa-single-outline" color="onBrand" size={36} />
           ) : (
-            <Text variant="display" color="onBrand" style={styles.place}>
+            <Text
+              variant="display"
+              color="onBrand"
+              maxFontSizeMultiplier={1.2}
+              style={styles.place}>
               {position}
             </Text>
           )}

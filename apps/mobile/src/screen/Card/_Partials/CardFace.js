@@ -29,14 +29,15 @@ const useStyles = makeStyles(({colors}) => ({
   },
 }));
 
+// Any larger, and the QR code would start below a small screen's edge.
+const HolderText = (props) => (
+  <Text color="onBrand" maxFontSizeMultiplier={1.4} {...props} />
+);
+
 const Fact = ({label, value}) => (
   <View accessible style={layout.shrink}>
-    <Text variant="caption" color="onBrand">
-      {label}
-    </Text>
-    <Text variant="strong" color="onBrand">
-      {value}
-    </Text>
+    <HolderText variant="caption">{label}</HolderText>
+    <HolderText variant="strong">{value}</HolderText>
   </View>
 );
 
@@ -47,9 +48,9 @@ const CardFace = ({card, standing}) => {
     <View style={styles.card}>
       <View style={styles.holder}>
         <View style={[layout.wrap, styles.facts]}>
-          <Text variant="title" color="onBrand" style={layout.shrink}>
+          <HolderText variant="title" style={layout.shrink}>
             {card.name}
-          </Text>
+          </HolderText>
           <StandingPill standing={standing} />
         </View>
         <View style={[layout.wrap, styles.facts]}>

@@ -8,6 +8,7 @@ import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
 import {RADIUS, SPACE} from '../../../assets/styles/variables';
 import {Button, Icon, Notice, Text} from '../../../components/Common';
+import {useAnnouncement} from '../../../hook/useAnnouncement';
 import {useObservable} from '../../../hook/useObservable';
 import {openSettings} from '../../../services/device/permissions';
 import {StreamPicture, rtc} from '../../../services/device/webrtc';
@@ -45,11 +46,12 @@ const MicrophoneMeter = ({microphone}) => {
       ),
     [microphone],
   );
+  useAnnouncement(heard && t('deviceCheck.heard'));
   return (
     <View style={layout.row}>
       <Icon name="microphone" color={heard ? 'success' : 'muted'} />
       <View style={[layout.fill, layout.tight]}>
-        <Text role="status" aria-live="polite">
+        <Text role="status">
           {t(heard ? 'deviceCheck.heard' : 'deviceCheck.speak')}
         </Text>
         <View style={styles.meter}>

@@ -13,13 +13,14 @@ const TalkNow = () => {
       <Text role="heading" aria-level={2} variant="title">
         {t('psychology.needToTalk')}
       </Text>
-      <DutyStatus kind="psychology" />
       <Button
         icon="video"
         title={t('psychology.talkNow')}
         loading={starting}
         onPress={start}
       />
+      {/* Below the button, so that its late arrival moves nothing under a thumb. */}
+      <DutyStatus kind="psychology" />
       <Text variant="caption">{t('psychology.disclaimer')}</Text>
     </View>
   );
