@@ -1,13 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import {expect, test} from './fixtures.js';
-import {signInAtConsole} from './support/console.js';
+import {openConsole} from './support/console.js';
 import {chooseImportFile} from './support/imports.js';
 
-const openAsAdmin = async (open, server) => {
-  const page = await open('/console/');
-  await signInAtConsole(page, server.url, 'admin');
-  return page;
-};
 const button = (page, name) => page.getByRole('button', {name, exact: true});
 const rowOf = (page, name) => page.getByRole('row', {name});
 
@@ -15,7 +10,7 @@ test('an administrator adds, finds, suspends and deletes members', async ({
   open,
   server,
 }) => {
-  const page = await openAsAdmin(open, server);
+  const page = await openConsole({open, server}, 'admin');
   await button(page, 'Add member').click();
   const field = (name) => page.getByRole('dialog').getByRole('textbox', {name});
   for (const [label, text] of Object.entries({
@@ -70,7 +65,7 @@ test('a spreadsheet of members is mapped, previewed, imported and exported', asy
   open,
   server,
 }) => {
-  const page = await openAsAdmin(open, server);
+  const page = await openConsole({open, server}, 'admin');
   const file = [
     'Movimentação de janeiro;;;;;;',
     'Documento;Nome;Data de nascimento;Plano;Carteirinha;Validade;Situação',

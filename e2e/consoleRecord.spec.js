@@ -18,7 +18,10 @@ test('a nurse finds a caller, logs the call and writes in the record', async ({
   await page
     .getByRole('textbox', {name: 'Summary'})
     .fill('Dúvida sobre a dose');
+  server.faults.failing = true;
   await page.reload();
+  await expect(page.getByText('Network unavailable')).toBeVisible();
+  server.faults.failing = false;
   await expect(page.getByRole('textbox', {name: 'Summary'})).toHaveValue(
     'Dúvida sobre a dose',
   );

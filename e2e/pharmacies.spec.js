@@ -1,6 +1,7 @@
 import {DEMO_COUNTER_KEY} from '../apps/server/src/demo/pharmacies.js';
 import {expect, test} from './fixtures.js';
-import {signInAtConsole} from './support/console.js';
+import {openConsole} from './support/console.js';
+import {chooseImportFile} from './support/imports.js';
 import {
   button,
   field,
@@ -19,12 +20,7 @@ const PHARMACY_LIST = `Nome;Endereço;Cidade;UF;Horário
 Farmácia do Frevo;Rua do Sol, 10;Olinda;PE;24 horas`;
 
 const importList = async (page, text, adjust) => {
-  await button(page, 'Import').click();
-  await page.locator('input[type=file]').setInputFiles({
-    name: 'lista.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(text),
-  });
+  await chooseImportFile(page, text);
   await adjust?.();
   await button(page, 'Import 1 row').click();
   await button(page, 'Done').click();
@@ -89,8 +85,7 @@ test("an imported price reaches the counter and the member's savings", async ({
   open,
   server,
 }) => {
-  const admin = await open('/console/');
-  await signInAtConsole(admin, server.url, 'admin');
+  const admin = await openConsole({open, server}, 'admin');
   await admin.getByRole('link', {name: /^Catalogue/}).click();
   await importList(admin, PRICE_LIST, async () => {
     await admin.getByLabel('Discount for new medicines').fill('25');
@@ -194,8 +189,7 @@ test('an administrator adds a pharmacy, sets its weekly hours, and the history s
   open,
   server,
 }) => {
-  const page = await open('/console/');
-  await signInAtConsole(page, server.url, 'admin');
+  const page = await openConsole({open, server}, 'admin');
   await page.getByRole('link', {name: /^Catalogue/}).click();
   await openTab(page, 'Pharmacies');
   await button(page, 'Add pharmacy').click();

@@ -2,7 +2,7 @@ import {Menu, UnstyledButton} from '@mantine/core';
 import {IconChevronDown, IconLock, IconLogout} from '@tabler/icons-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../components/Dialog.jsx';
+import {ConfirmDialog} from '../components/ConfirmDialog.jsx';
 import {useDesk} from '../desk/context.js';
 import {useMe} from '../hooks/useMe.js';
 import {signOut} from '../services/api.js';

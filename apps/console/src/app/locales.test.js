@@ -27,20 +27,29 @@ const textsIn = async (language) => {
 const [en, pt] = await Promise.all(['en', 'pt'].map(textsIn));
 const keys = en.map(([key]) => key.replace(PLURAL, ''));
 
-// Each quoted key in the code, as a pattern: `chat.${name}` stands for any name,
-// and 'content.categories' for every key under it.
+// Each quoted key in the code, as a pattern. In `chat.notes.${name}` any name
+// fits, but in `chat.${name}` only a word that the same file quotes, or no text
+// of that area could ever be found unused. 'content.categories' stands for
+// every key under it.
 const QUOTED_KEY = new RegExp(`['\`]((?:${areas.join('|')})\\.[^'\`]+)`, 'g');
+const SOCKET_EVENTS = ['call.signal', 'call.changed'];
+const patternsIn = (code) => {
+  const words = code.match(/(?<=['"])\w+(?=['"])/g)?.join('|');
+  return [...code.matchAll(QUOTED_KEY)]
+    .map(([, key]) => key)
+    .filter((key) => !SOCKET_EVENTS.includes(key))
+    .map((key) =>
+      key
+        .replace(/^(?!fields)(\w+\.)\$\{.*?\}/, `$1(${words})`)
+        .replace(/\$\{.*?\}/g, '\\w+')
+        .replaceAll('.', '\\.'),
+    )
+    .map((key) => new RegExp(`^${key}(\\.\\w+)?$`));
+};
 const patterns = readdirSync(SOURCE, {recursive: true})
   .filter((file) => /(?<!\.test)\.jsx?$/.test(file))
-  .flatMap((file) => [
-    ...readFileSync(path.join(SOURCE, file), 'utf8')
-      .replace(/^\s*\/\/.*/gm, '')
-      .matchAll(QUOTED_KEY),
-  ])
-  .map(([, key]) => key)
-  .filter((key) => !/^call\.(signal|changed)$/.test(key))
-  .map((key) => key.replaceAll('.', '\\.').replace(/\$\{.*?\}/g, '\\w+'))
-  .map((key) => new RegExp(`^${key}(\\.\\w+)?$`));
+  .map((file) => readFileSync(path.join(SOURCE, file), 'utf8'))
+  .flatMap((code) => patternsIn(code.replace(/^\s*\/\/.*/gm, '')));
 
 // A singular may spell out its 1, so a plural is compared by its general form.
 const shapeOf = (texts) =>

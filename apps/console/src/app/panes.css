@@ -1,6 +1,6 @@
 .panes {
   display: grid;
-  grid-template-columns: clamp(17rem, 24vw, 22rem) minmax(0, 1fr) clamp(
+  grid-template-columns: clamp(18rem, 24vw, 22rem) minmax(0, 1fr) clamp(
       20rem,
       28vw,
       28rem
@@ -43,7 +43,7 @@
 /* At 200% zoom the open item stays beside the list, and the member goes below. */
 @media (max-width: 62em) {
   .panes {
-    grid-template-columns: 17rem minmax(0, 1fr);
+    grid-template-columns: 18rem minmax(0, 1fr);
   }
 
   .panes:has(> .pane-side) {

@@ -40,6 +40,10 @@ const MANTINE_TOKENS = {
   'default-hover': 'surface',
   'default-color': 'text',
   'default-border': 'line',
+  // Menus, notices and hovered rows in the dark.
+  'dark-4': 'line',
+  'dark-5': 'wash',
+  'dark-6': 'surface',
 };
 
 const paletteVariables = ([name, [text, wash, filled]]) =>

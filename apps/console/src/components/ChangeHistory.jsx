@@ -1,31 +1,15 @@
-import {Button, Stack, Text} from '@mantine/core';
-import {useInfiniteQuery} from '@tanstack/react-query';
-import {formatMoney} from '@telehealth/rules/money';
+import {Text} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
+import {useGrowingList} from '../hooks/useGrowingList.js';
 import {api} from '../services/api.js';
 import {formatDateTime} from '../utils/format.js';
-import {PagedTable} from './PagedTable.jsx';
+import {Dialog} from './Dialog.jsx';
+import {FieldChanges} from './FieldChanges.jsx';
+import {GrowingTable} from './GrowingTable.jsx';
 
-// Each subject's texts name its `fields` and any `actions` of its own.
-const TEXTS = {
-  medicine: 'medicines',
-  pharmacy: 'pharmacies',
-  member: 'members',
-};
-
-const formatValue = (t, field, value) => {
-  if (typeof value === 'boolean') {
-    return t(`history.${value}`);
-  }
-  if (field.endsWith('Cents')) {
-    return formatMoney(value);
-  }
-  return field.endsWith('Pct') ? `${value}%` : [value].flat().join(', ') || '—';
-};
-
-const WhatChanged = ({change: {subject, action, details, former = null}}) => {
+const WhatChanged = ({change: {action, details, former = null}}) => {
   const {t} = useTranslation();
-  const texts = TEXTS[subject];
+
   // One medicine's share of a bulk discount.
   const fields =
     former === null
@@ -34,15 +18,10 @@ const WhatChanged = ({change: {subject, action, details, former = null}}) => {
   return (
     <>
       {action !== 'edited' &&
-        t([`${texts}.actions.${action}`, `history.actions.${action}`], {
+        t(`history.actions.${action}`, {
           replace: details,
         })}
-      {Object.entries(fields ?? {}).map(([field, {from, to}]) => (
-        <div key={field}>
-          <b>{t(`${texts}.fields.${field}`, field)}:</b>{' '}
-          {formatValue(t, field, from)} → {formatValue(t, field, to)}
-        </div>
-      ))}
+      {fields && <FieldChanges changes={fields} />}
     </>
   );
 };
@@ -76,31 +55,33 @@ const columnsFor = (t, subjectId) =>
 // Who changed what, for a whole kind of thing or for the one with `subjectId`.
 export const ChangeHistory = ({subject, subjectId}) => {
   const {t} = useTranslation();
-  const query = useInfiniteQuery({
+  const query = useGrowingList({
     queryKey: ['changes', subject, subjectId],
-    queryFn: ({pageParam: before}) =>
+    load: (before) =>
       api.get('/api/admin/changes', {subject, subjectId, before}),
-    initialPageParam: undefined,
-    getNextPageParam: ({nextBefore}) => nextBefore,
-    select: ({pages}) => ({items: pages.flatMap(({items}) => items)}),
+    next: 'nextBefore',
     gcTime: 0,
   });
   return (
-    <Stack>
-      <PagedTable
-        query={query}
-        label={t('history.title')}
-        columns={columnsFor(t, subjectId)}
-        empty={t('history.empty')}
-      />
-      {query.hasNextPage && (
-        <Button
-          variant="outline"
-          loading={query.isFetchingNextPage}
-          onClick={() => query.fetchNextPage()}>
-          {t('history.older')}
-        </Button>
-      )}
-    </Stack>
+    <GrowingTable
+      query={query}
+      label={t('history.title')}
+      columns={columnsFor(t, subjectId)}
+      empty={t('history.empty')}
+      moreLabel={t('history.older')}
+    />
+  );
+};
+
+// `item` is a medicine or a pharmacy; without one, it shows them all.
+export const HistoryDialog = ({subject, item, onClose}) => {
+  const {t} = useTranslation();
+  return (
+    <Dialog
+      size={1000}
+      title={item ? t('history.of', {name: item.name}) : t('history.title')}
+      onClose={onClose}>
+      <ChangeHistory subject={subject} subjectId={item?.id} />
+    </Dialog>
   );
 };

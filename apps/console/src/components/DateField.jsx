@@ -1,6 +1,6 @@
 import {maskTypedDate} from '@telehealth/rules/dates';
 import {useTranslation} from 'react-i18next';
-import {Field} from './Form.jsx';
+import {Field} from './Field.jsx';
 
 // Holds DD/MM/YYYY as typed; the `calendarDate` schema reads it.
 export const DateField = (props) => {

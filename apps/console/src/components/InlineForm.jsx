@@ -1,5 +1,5 @@
 import {useLeaving} from '../hooks/useLeaving.js';
-import {DiscardDialog} from './Dialog.jsx';
+import {DiscardDialog} from './ConfirmDialog.jsx';
 import {Form} from './Form.jsx';
 
 // A <Form> within a page, whose Cancel asks before dropping what was typed.

@@ -1,9 +1,10 @@
 import {Group, Pagination, Table, Text} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import {formatNumber} from '../utils/format.js';
-import {Empty, QueryState} from './QueryState.jsx';
+import {Empty} from './Empty.jsx';
+import {QueryState} from './QueryState.jsx';
 
-const Pager = ({total, page, pageSize, onPage}) => {
+const Pager = ({total, pageSize, filter}) => {
   const {t} = useTranslation();
   return (
     <Group justify="space-between">
@@ -13,17 +14,21 @@ const Pager = ({total, page, pageSize, onPage}) => {
       <Pagination
         hideWithOnePage
         total={Math.ceil(total / pageSize)}
-        value={page}
-        onChange={onPage}
-        getControlProps={(control) => ({'aria-label': t(`common.${control}`)})}
-        getItemProps={(number) => ({'aria-label': t('common.page', {number})})}
+        value={filter.page}
+        onChange={(page) => filter.change({page})}
+        getControlProps={(control) => ({
+          'aria-label': t(`common.pager.${control}`),
+        })}
+        getItemProps={(number) => ({
+          'aria-label': t('common.pager.page', {number}),
+        })}
       />
     </Group>
   );
 };
 
 // `query.data` is {items, total?} and `columns` are {title, cell(item), ...cell props}.
-// With `total`, it pages by `page` (from 1), `pageSize` and `onPage`.
+// With `total`, it pages by `pageSize` and the `filter` of useListFilter.
 export const PagedTable = ({query, label, columns, empty, ...paging}) => (
   <QueryState query={query}>
     {({items, total}) =>
@@ -32,7 +37,11 @@ export const PagedTable = ({query, label, columns, empty, ...paging}) => (
       ) : (
         <>
           <Table.ScrollContainer minWidth={640} type="native">
-            <Table aria-label={label} highlightOnHover>
+            <Table
+              aria-label={label}
+              aria-busy={query.isPlaceholderData}
+              opacity={query.isPlaceholderData ? 0.5 : 1}
+              highlightOnHover>
               <Table.Thead bg="var(--surface)">
                 <Table.Tr>
                   {columns.map(({title, cell, ...props}, index) => (

@@ -2,7 +2,7 @@ import {Stack, Text, Title, UnstyledButton} from '@mantine/core';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../components/Dialog.jsx';
+import {ConfirmDialog} from '../components/ConfirmDialog.jsx';
 import {ProblemAlert} from '../components/ProblemAlert.jsx';
 import {QueryState} from '../components/QueryState.jsx';
 import {TopBar} from '../components/TopBar.jsx';

@@ -2,7 +2,8 @@ import {Stack, Text, Title} from '@mantine/core';
 import {Problem} from '@telehealth/rules/problems';
 import {counterSignInInput} from '@telehealth/rules/schemas/counter';
 import {useTranslation} from 'react-i18next';
-import {Field, Form} from '../components/Form.jsx';
+import {Field} from '../components/Field.jsx';
+import {Form} from '../components/Form.jsx';
 import {useApiForm} from '../hooks/useApiForm.js';
 import {api, setKey} from './api.js';
 

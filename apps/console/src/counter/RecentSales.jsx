@@ -1,11 +1,11 @@
 import {Badge, Button, Stack, Title} from '@mantine/core';
-import {useInfiniteQuery} from '@tanstack/react-query';
 import {formatMoney} from '@telehealth/rules/money';
 import {REVERSAL_DAYS, saleCode} from '@telehealth/rules/sales';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../components/Dialog.jsx';
-import {PagedTable} from '../components/PagedTable.jsx';
+import {ConfirmDialog} from '../components/ConfirmDialog.jsx';
+import {GrowingTable} from '../components/GrowingTable.jsx';
+import {useGrowingList} from '../hooks/useGrowingList.js';
 import {formatDateTime} from '../utils/format.js';
 import {api} from './api.js';
 
@@ -38,33 +38,21 @@ const saleColumns = (t, onReverse) => [
 export const RecentSales = () => {
   const {t} = useTranslation();
   const [reversing, setReversing] = useState(null);
-  const query = useInfiniteQuery({
+  const query = useGrowingList({
     queryKey: ['sales'],
-    queryFn: ({pageParam}) =>
-      api.get('/api/counter/sales', {offset: pageParam}),
-    initialPageParam: 0,
-    getNextPageParam: ({nextOffset}) => nextOffset,
-    select: ({pages}) => ({items: pages.flatMap(({items}) => items)}),
+    load: (offset) => api.get('/api/counter/sales', {offset}),
     refetchOnWindowFocus: true,
   });
   return (
     <Stack gap="sm" mt="md">
       <Title order={2}>{t('counter.recent')}</Title>
-      <PagedTable
+      <GrowingTable
         query={query}
         label={t('counter.recent')}
         columns={saleColumns(t, setReversing)}
         empty={t('counter.noSales', {days: REVERSAL_DAYS})}
+        moreLabel={t('counter.older')}
       />
-      {query.hasNextPage && (
-        <Button
-          variant="outline"
-          mx="auto"
-          loading={query.isFetchingNextPage}
-          onClick={() => query.fetchNextPage()}>
-          {t('counter.older')}
-        </Button>
-      )}
       {reversing && (
         <ConfirmDialog
           danger

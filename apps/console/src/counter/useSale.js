@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {discountedPriceCents} from '@telehealth/rules/money';
 import {MOST_PACKS} from '@telehealth/rules/sales';
 import {useState} from 'react';
-import {queryClient} from '../services/queryClient.js';
+import {refetch} from '../services/queryClient.js';
 import {api} from './api.js';
 
 // One customer's sale. Its id is fixed, so sending it again never sells twice.
@@ -41,7 +41,7 @@ export const useSale = (onRecorded) => {
       }
     },
     onSettled: () => {
-      queryClient.invalidateQueries({queryKey: ['sales']});
+      refetch('sales');
     },
   });
   // The server may have stored it, so it must be sent again exactly as it was.

@@ -2,7 +2,7 @@ import {Switch, UnstyledButton} from '@mantine/core';
 import {IconVolume, IconVolumeOff} from '@tabler/icons-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../components/Dialog.jsx';
+import {ConfirmDialog} from '../components/ConfirmDialog.jsx';
 import {useAction} from '../hooks/useAction.js';
 import {useMe} from '../hooks/useMe.js';
 import {chime} from './chime.js';

@@ -2,8 +2,9 @@ import {Box} from '@mantine/core';
 import {IconLock} from '@tabler/icons-react';
 import {unlockInput} from '@telehealth/rules/schemas/accounts';
 import {useTranslation} from 'react-i18next';
-import {Field, Form} from '../components/Form.jsx';
-import {Empty} from '../components/QueryState.jsx';
+import {Empty} from '../components/Empty.jsx';
+import {Field} from '../components/Field.jsx';
+import {Form} from '../components/Form.jsx';
 import {useApiForm} from '../hooks/useApiForm.js';
 import {api} from '../services/api.js';
 

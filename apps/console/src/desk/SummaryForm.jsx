@@ -2,11 +2,11 @@ import {Textarea} from '@mantine/core';
 import {getHotkeyHandler} from '@mantine/hooks';
 import {signInput} from '@telehealth/rules/schemas/care';
 import {useTranslation} from 'react-i18next';
-import {Field} from '../components/Form.jsx';
+import {Field} from '../components/Field.jsx';
 import {InlineForm} from '../components/InlineForm.jsx';
 import {useDraftForm} from '../hooks/useDraftForm.js';
-import {refetch} from '../hooks/useLiveData.js';
 import {useMe} from '../hooks/useMe.js';
+import {refetch} from '../services/queryClient.js';
 import {notifyDone} from '../utils/notify.js';
 
 // Without `submit` it only keeps the draft. Key it by `draftKey`.

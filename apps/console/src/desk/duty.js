@@ -1,5 +1,5 @@
-import {refetch} from '../hooks/useLiveData.js';
 import {api} from '../services/api.js';
+import {refetch} from '../services/queryClient.js';
 
 export const setDuty = async (onDuty) => {
   await api.put('/api/me/duty', {onDuty});

@@ -21,6 +21,6 @@ export const useTakeWork = () => {
         line.answerHere(work.id);
       }
     },
-    {refresh: ['queue']},
+    {refresh: 'queue'},
   );
 };

@@ -1,8 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
-import {queryClient} from '../services/queryClient.js';
+import {refetch} from '../services/queryClient.js';
 import {notifyDone, notifyProblem} from '../utils/notify.js';
 
-// A button's request: shows its failure, and refetches the `refresh` query key either way.
+// A button's request: shows its failure, and refetches the queries named `refresh` either way.
 export const useAction = (mutationFn, {refresh, done, onSuccess} = {}) =>
   useMutation({
     mutationFn,
@@ -13,6 +13,5 @@ export const useAction = (mutationFn, {refresh, done, onSuccess} = {}) =>
       }
       return onSuccess?.(...result);
     },
-    onSettled: () =>
-      refresh && queryClient.invalidateQueries({queryKey: refresh}),
+    onSettled: () => refresh && refetch(refresh),
   });

@@ -1,10 +1,7 @@
 import {useWindowEvent} from '@mantine/hooks';
 import {useEffect} from 'react';
-import {queryClient} from '../services/queryClient.js';
+import {refetch} from '../services/queryClient.js';
 import {socket} from '../services/socket.js';
-
-export const refetch = (name) =>
-  queryClient.invalidateQueries({queryKey: [name]});
 
 // Not the record or files: each read of those is logged for the member to see.
 const REFETCHED_ON_CONNECT = ['me', 'queue', 'sessions', 'deletionRequests'];

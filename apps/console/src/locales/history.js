@@ -1,6 +1,7 @@
 export default {
   en: {
     title: 'History',
+    of: 'History of {{name}}',
     when: 'When',
     who: 'Who',
     item: 'Item',
@@ -8,15 +9,17 @@ export default {
     commandLine: 'Command line',
     empty: 'No changes have been recorded.',
     older: 'Show older changes',
-    true: 'yes',
-    false: 'no',
     actions: {
       created: 'Added',
       imported: 'Imported: {{created}} added, {{updated}} updated',
+      discounted: 'Bulk discount of {{discountPct}}% (medicines: {{updated}})',
+      keyIssued: 'Issued the counter key “{{label}}”',
+      keyRevoked: 'Revoked the counter key “{{label}}”',
     },
   },
   pt: {
     title: 'Histórico',
+    of: 'Histórico de {{name}}',
     when: 'Quando',
     who: 'Quem',
     item: 'Item',
@@ -24,11 +27,13 @@ export default {
     commandLine: 'Linha de comando',
     empty: 'Nenhuma alteração registrada.',
     older: 'Mostrar alterações anteriores',
-    true: 'sim',
-    false: 'não',
     actions: {
       created: 'Cadastro',
       imported: 'Importação (novos: {{created}}, atualizados: {{updated}})',
+      discounted:
+        'Desconto em lote de {{discountPct}}% (medicamentos: {{updated}})',
+      keyIssued: 'Emitiu a chave de balcão “{{label}}”',
+      keyRevoked: 'Revogou a chave de balcão “{{label}}”',
     },
   },
 };

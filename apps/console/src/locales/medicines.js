@@ -1,7 +1,6 @@
 export default {
   en: {
     search: 'Name, ingredient, laboratory or barcode',
-    show: 'Show',
     statuses: {all: 'All', active: 'Active', inactive: 'Inactive'},
     inactive: 'Inactive',
     nearMatch: 'Nothing matches exactly. These are near matches.',
@@ -16,17 +15,6 @@ export default {
     activate: 'Activate',
     deactivated: 'Deactivated. Members and pharmacies no longer find it.',
     activated: 'Activated',
-    fields: {
-      name: 'Name',
-      activeIngredient: 'Active ingredient',
-      presentation: 'Presentation',
-      laboratory: 'Laboratory',
-      ggrem: 'GGREM code',
-      barcodes: 'Barcodes',
-      maxPriceCents: 'Maximum price',
-      discountPct: 'Discount',
-      active: 'Active',
-    },
     hints: {
       activeIngredient: 'Separate several with a semicolon.',
       presentation:
@@ -35,9 +23,6 @@ export default {
       barcodes: 'Separate several with a space.',
     },
     membersSee: 'Members see',
-    actions: {
-      discounted: 'Bulk discount of {{discountPct}}% (medicines: {{updated}})',
-    },
     bulk: {
       title: 'Bulk discount',
       by: 'Choose medicines by',
@@ -60,7 +45,6 @@ export default {
   },
   pt: {
     search: 'Nome, princípio ativo, laboratório ou código',
-    show: 'Mostrar',
     statuses: {all: 'Todos', active: 'Ativos', inactive: 'Inativos'},
     inactive: 'Inativo',
     nearMatch: 'Nenhum resultado exato. Estes são aproximados.',
@@ -75,17 +59,6 @@ export default {
     activate: 'Ativar',
     deactivated: 'Desativado. Associados e farmácias não o encontram mais.',
     activated: 'Ativado',
-    fields: {
-      name: 'Nome',
-      activeIngredient: 'Princípio ativo',
-      presentation: 'Apresentação',
-      laboratory: 'Laboratório',
-      ggrem: 'Código GGREM',
-      barcodes: 'Códigos de barras',
-      maxPriceCents: 'Preço máximo',
-      discountPct: 'Desconto',
-      active: 'Ativo',
-    },
     hints: {
       activeIngredient: 'Se houver mais de um, separe com ponto e vírgula.',
       presentation:
@@ -94,10 +67,6 @@ export default {
       barcodes: 'Separe com espaço.',
     },
     membersSee: 'O associado vê',
-    actions: {
-      discounted:
-        'Desconto em lote de {{discountPct}}% (medicamentos: {{updated}})',
-    },
     bulk: {
       title: 'Desconto em lote',
       by: 'Escolher medicamentos por',

@@ -1,9 +1,6 @@
-import imports from './imports.js';
-
 export default {
   en: {
     search: 'Name, address, city or CNPJ',
-    show: 'Show',
     only: {
       all: 'All pharmacies',
       accredited: 'Accredited',
@@ -13,8 +10,6 @@ export default {
     add: 'Add pharmacy',
     edit: 'Edit {{name}}',
     none: 'No pharmacy found. Change the search, add one or import a list.',
-    history: 'History',
-    historyOf: 'History of {{name}}',
     accredit: '{{name}} is accredited',
     withdrawTitle: 'End the accreditation of {{name}}?',
     withdrawText:
@@ -25,11 +20,6 @@ export default {
       'Without coordinates, members find it only by city or postcode.',
     fromPostcode: 'From the postcode',
     fromState: 'From the state',
-    fields: imports.en.fields,
-    actions: {
-      keyIssued: 'Issued the counter key “{{label}}”',
-      keyRevoked: 'Revoked the counter key “{{label}}”',
-    },
     hours: {
       hint: 'Type or paste them, as in “Seg a sex, 8h às 18h”, or set each day.',
       notUnderstood: 'Not understood',
@@ -79,7 +69,6 @@ export default {
   },
   pt: {
     search: 'Nome, endereço, cidade ou CNPJ',
-    show: 'Mostrar',
     only: {
       all: 'Todas as farmácias',
       accredited: 'Credenciadas',
@@ -89,8 +78,6 @@ export default {
     add: 'Adicionar farmácia',
     edit: 'Editar {{name}}',
     none: 'Nenhuma farmácia encontrada. Mude a busca, adicione uma ou importe uma lista.',
-    history: 'Histórico',
-    historyOf: 'Histórico de {{name}}',
     accredit: '{{name}} está credenciada',
     withdrawTitle: 'Descredenciar {{name}}?',
     withdrawText:
@@ -101,11 +88,6 @@ export default {
       'Sem coordenadas, os associados só a encontram por cidade ou CEP.',
     fromPostcode: 'Pelo CEP',
     fromState: 'Pela UF',
-    fields: imports.pt.fields,
-    actions: {
-      keyIssued: 'Emitiu a chave de balcão “{{label}}”',
-      keyRevoked: 'Revogou a chave de balcão “{{label}}”',
-    },
     hours: {
       hint: 'Digite ou cole, como em “Seg a sex, 8h às 18h”, ou defina cada dia.',
       notUnderstood: 'Não reconhecido',

@@ -12,3 +12,6 @@ export const queryClient = new QueryClient({
     mutations: {networkMode: 'always'},
   },
 });
+
+export const refetch = (name) =>
+  queryClient.invalidateQueries({queryKey: [name]});

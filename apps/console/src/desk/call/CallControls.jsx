@@ -29,7 +29,7 @@ export const CallControls = () => {
   const {call, connection} = useDesk().line;
   const media = useStore(connection);
   const hangUp = useAction(() => api.post(`/api/calls/${call.id}/hang-up`), {
-    refresh: ['queue'],
+    refresh: 'queue',
   });
   return (
     <Group gap="sm" justify="center">

@@ -2,11 +2,11 @@ import {Button, Textarea} from '@mantine/core';
 import {addendumInput} from '@telehealth/rules/schemas/care';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
 import {InlineForm} from '../../components/InlineForm.jsx';
 import {useDraftForm} from '../../hooks/useDraftForm.js';
-import {refetch} from '../../hooks/useLiveData.js';
 import {api} from '../../services/api.js';
+import {refetch} from '../../services/queryClient.js';
 import {readDraft} from '../../services/tabStorage.js';
 
 const AddendumForm = ({contact, draftKey, onClose}) => {

@@ -4,9 +4,9 @@ import {formatCpf} from '@telehealth/rules/cpf';
 import {formatCalendarDate} from '@telehealth/rules/dates';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../../components/Dialog.jsx';
-import {refetch} from '../../hooks/useLiveData.js';
+import {ConfirmDialog} from '../../components/ConfirmDialog.jsx';
 import {api} from '../../services/api.js';
+import {refetch} from '../../services/queryClient.js';
 
 export const ConfirmIdentity = ({call, member}) => {
   const {t} = useTranslation();

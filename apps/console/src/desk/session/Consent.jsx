@@ -4,7 +4,7 @@ import {consentInput} from '@telehealth/rules/schemas/psychology';
 import {CONSENT_VERSION} from '@telehealth/rules/sessions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
 import {InlineForm} from '../../components/InlineForm.jsx';
 import {formatDate} from '../../utils/format.js';
 import {usePersonalForm} from './usePersonalForm.js';

@@ -2,7 +2,7 @@ import {Button, Group, Paper, Text} from '@mantine/core';
 import {emergencyContactInput} from '@telehealth/rules/schemas/psychology';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
 import {InlineForm} from '../../components/InlineForm.jsx';
 import {PhoneLink} from '../../components/PhoneLink.jsx';
 import {usePersonalForm} from './usePersonalForm.js';

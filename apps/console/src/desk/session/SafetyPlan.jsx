@@ -5,7 +5,8 @@ import {
   safetyPlanInput,
 } from '@telehealth/rules/schemas/psychology';
 import {useTranslation} from 'react-i18next';
-import {Field, Form} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
+import {Form} from '../../components/Form.jsx';
 import {formatDateTime} from '../../utils/format.js';
 import {notifyDone} from '../../utils/notify.js';
 import {usePersonalForm} from './usePersonalForm.js';

@@ -1,6 +1,7 @@
-import {Stack, Tabs, Text} from '@mantine/core';
+import {Stack, Text} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import {QueryState} from '../../components/QueryState.jsx';
+import {TabSet} from '../../components/TabSet.jsx';
 import {MemberPanel} from '../member/MemberPanel.jsx';
 import {BookNext} from './BookNext.jsx';
 import {Consent} from './Consent.jsx';
@@ -50,20 +51,14 @@ const TreatingPanel = ({session, sessions, call, withNotes}) => {
         )}
       </QueryState>
       <BookNext session={session} />
-      <Tabs defaultValue={Object.keys(tabs)[0]} keepMounted={false}>
-        <Tabs.List grow mb="sm">
-          {Object.keys(tabs).map((name) => (
-            <Tabs.Tab key={name} value={name} px="xs">
-              {t(`session.tabs.${name}`)}
-            </Tabs.Tab>
-          ))}
-        </Tabs.List>
-        {Object.entries(tabs).map(([name, content]) => (
-          <Tabs.Panel key={name} value={name}>
-            <Stack>{content}</Stack>
-          </Tabs.Panel>
-        ))}
-      </Tabs>
+      <TabSet
+        grow
+        tabs={Object.entries(tabs).map(([name, content]) => ({
+          name,
+          content,
+          label: t(`session.tabs.${name}`),
+        }))}
+      />
     </>
   );
 };

@@ -1,6 +1,6 @@
 import {useDraftForm} from '../../hooks/useDraftForm.js';
-import {refetch} from '../../hooks/useLiveData.js';
 import {api} from '../../services/api.js';
+import {refetch} from '../../services/queryClient.js';
 import {personalPath} from './queries.js';
 
 // `item` is 'consent', 'emergency-contact' or 'safety-plan'.

@@ -1,11 +1,11 @@
 import {NativeSelect, SimpleGrid, Textarea} from '@mantine/core';
 import {scheduleInput} from '@telehealth/rules/schemas/psychology';
 import {useTranslation} from 'react-i18next';
-import {FormDialog} from '../../components/Dialog.jsx';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
+import {FormDialog} from '../../components/FormDialog.jsx';
 import {useApiForm} from '../../hooks/useApiForm.js';
-import {refetch} from '../../hooks/useLiveData.js';
 import {api} from '../../services/api.js';
+import {refetch} from '../../services/queryClient.js';
 import {notifyDone} from '../../utils/notify.js';
 import {TIME_ZONE_CHOICES} from '../../utils/timeZones.js';
 import {DaysOff} from './DaysOff.jsx';

@@ -3,13 +3,14 @@ import {cancelInput} from '@telehealth/rules/schemas/psychology';
 import {isLiveSession} from '@telehealth/rules/sessions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormDialog} from '../../components/Dialog.jsx';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
+import {FormDialog} from '../../components/FormDialog.jsx';
 import {describeWhen} from '../../desk/session/sessions.js';
 import {useAction} from '../../hooks/useAction.js';
 import {useApiForm} from '../../hooks/useApiForm.js';
-import {refetch} from '../../hooks/useLiveData.js';
 import {api} from '../../services/api.js';
+import {refetch} from '../../services/queryClient.js';
+import {choicesOf} from '../../utils/fields.js';
 
 const CancelDialog = ({session, title, onClose}) => {
   const {t} = useTranslation();
@@ -41,10 +42,7 @@ const CancelDialog = ({session, title, onClose}) => {
           name="scope"
           as={NativeSelect}
           label={t('agenda.scope')}
-          data={['one', 'series'].map((value) => ({
-            value,
-            label: t(`agenda.scopes.${value}`),
-          }))}
+          data={choicesOf('agenda.scopes', ['one', 'series'])}
         />
       )}
       <Field
@@ -67,7 +65,7 @@ export const BookingActions = ({session}) => {
   const [cancelling, setCancelling] = useState(false);
   const confirm = useAction(
     () => api.post(`/api/sessions/${session.id}/confirm`),
-    {refresh: ['sessions'], done: t('agenda.confirmed')},
+    {refresh: 'sessions', done: t('agenda.confirmed')},
   );
   const isRequest = session.state === 'requested';
   const cancelLabel = t(isRequest ? 'agenda.decline' : 'agenda.cancel');

@@ -28,7 +28,7 @@ export const Door = ({session}) => {
   );
   const take = useTakeWork();
   const enter = useAction(() => api.post(`/api/sessions/${session.id}/join`), {
-    refresh: ['sessions'],
+    refresh: 'sessions',
   });
 
   if (item?.waiting) {

@@ -4,7 +4,7 @@ import {digitsOf} from '@telehealth/rules/text';
 import dayjs from 'dayjs';
 import {useFieldArray, useFormContext, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
 import {ProblemAlert} from '../../components/ProblemAlert.jsx';
 import {formatInstant} from '../../utils/format.js';

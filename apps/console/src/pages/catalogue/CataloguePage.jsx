@@ -1,7 +1,7 @@
-import {Tabs} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import {useNavigate, useParams} from 'react-router';
 import {Page} from '../../components/Page.jsx';
+import {TabSet} from '../../components/TabSet.jsx';
 import {MedicinesTab} from '../medicines/MedicinesTab.jsx';
 import {PharmaciesTab} from '../pharmacies/PharmaciesTab.jsx';
 
@@ -13,23 +13,15 @@ const CataloguePage = () => {
   const tab = useParams()['*'] === 'pharmacies' ? 'pharmacies' : 'medicines';
   return (
     <Page title={t('shell.pages.catalogue')}>
-      <Tabs
+      <TabSet
         value={tab}
         onChange={(name) => navigate(`/catalogue/${name}`)}
-        keepMounted={false}>
-        <Tabs.List mb="md">
-          {Object.keys(TABS).map((name) => (
-            <Tabs.Tab key={name} value={name}>
-              {t(`shell.tabs.${name}`)}
-            </Tabs.Tab>
-          ))}
-        </Tabs.List>
-        {Object.entries(TABS).map(([name, Tab]) => (
-          <Tabs.Panel key={name} value={name}>
-            <Tab />
-          </Tabs.Panel>
-        ))}
-      </Tabs>
+        tabs={Object.entries(TABS).map(([name, Tab]) => ({
+          name,
+          label: t(`shell.tabs.${name}`),
+          content: <Tab />,
+        }))}
+      />
     </Page>
   );
 };

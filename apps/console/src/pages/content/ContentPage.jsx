@@ -1,15 +1,17 @@
-import {Badge, Button, Group, Stack, Text} from '@mantine/core';
-import {IconPencil, IconPlus} from '@tabler/icons-react';
-import {useInfiniteQuery} from '@tanstack/react-query';
+import {Badge, Button, Group} from '@mantine/core';
+import {IconPencil} from '@tabler/icons-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AddButton} from '../../components/AddButton.jsx';
+import {GrowingTable} from '../../components/GrowingTable.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
 import {Page} from '../../components/Page.jsx';
-import {PagedTable} from '../../components/PagedTable.jsx';
+import {TwoLines} from '../../components/TwoLines.jsx';
 import {useAction} from '../../hooks/useAction.js';
+import {useGrowingList} from '../../hooks/useGrowingList.js';
 import {formatDateTime} from '../../utils/format.js';
+import {listNews, NEWS_KEY, setPublished} from './news.js';
 import {NewsDialog} from './NewsDialog.jsx';
-import {NEWS_KEY, listNews, setPublished} from './news.js';
 
 const PublishButton = ({item: {id, title, published}}) => {
   const {t} = useTranslation();
@@ -34,14 +36,13 @@ const PublishButton = ({item: {id, title, published}}) => {
 const columnsFor = (t, onEdit) => [
   {
     title: t('content.fields.title'),
+    miw: 220,
     cell: ({title, authorRole, mediaType}) => (
-      <>
-        <Text fw={700}>{title}</Text>
-        <Text size="xs" c="dimmed">
-          {t(`content.authorRoles.${authorRole}`)} ·{' '}
-          {t(`content.mediaTypes.${mediaType}`)}
-        </Text>
-      </>
+      <TwoLines
+        fw={700}
+        first={title}
+        second={`${t(`content.authorRoles.${authorRole}`)} · ${t(`content.mediaTypes.${mediaType}`)}`}
+      />
     ),
   },
   {
@@ -82,38 +83,19 @@ const columnsFor = (t, onEdit) => [
 const ContentPage = () => {
   const {t} = useTranslation();
   const [editing, setEditing] = useState(null);
-  const query = useInfiniteQuery({
-    queryKey: NEWS_KEY,
-    queryFn: ({pageParam}) => listNews(pageParam),
-    initialPageParam: 0,
-    getNextPageParam: ({nextOffset}) => nextOffset,
-    select: ({pages}) => ({items: pages.flatMap(({items}) => items)}),
-  });
+  const query = useGrowingList({queryKey: [NEWS_KEY], load: listNews});
   const write = (
-    <Button
-      leftSection={<IconPlus size={18} aria-hidden />}
-      onClick={() => setEditing({})}>
-      {t('content.write')}
-    </Button>
+    <AddButton onClick={() => setEditing({})}>{t('content.write')}</AddButton>
   );
   return (
     <Page title={t('shell.pages.content')} actions={write}>
-      <Stack>
-        <PagedTable
-          query={query}
-          label={t('content.list')}
-          columns={columnsFor(t, setEditing)}
-          empty={t('content.none')}
-        />
-        {query.hasNextPage && (
-          <Button
-            variant="outline"
-            loading={query.isFetchingNextPage}
-            onClick={() => query.fetchNextPage()}>
-            {t('content.older')}
-          </Button>
-        )}
-      </Stack>
+      <GrowingTable
+        query={query}
+        label={t('content.list')}
+        columns={columnsFor(t, setEditing)}
+        empty={t('content.none')}
+        moreLabel={t('content.older')}
+      />
       {editing && (
         <NewsDialog item={editing} onClose={() => setEditing(null)} />
       )}

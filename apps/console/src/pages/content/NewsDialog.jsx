@@ -13,15 +13,16 @@ import {
 } from '@telehealth/rules/schemas/news';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormDialog} from '../../components/Dialog.jsx';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
+import {FormDialog} from '../../components/FormDialog.jsx';
 import {useDraftForm} from '../../hooks/useDraftForm.js';
-import {queryClient} from '../../services/queryClient.js';
-import {saveDraft} from '../../services/tabStorage.js';
+import {refetch} from '../../services/queryClient.js';
+import {choicesOf} from '../../utils/fields.js';
 import {notifyDone} from '../../utils/notify.js';
-import {MediaField, useMediaUpload} from './MediaField.jsx';
-import {NewsPreview} from './NewsPreview.jsx';
+import {MediaField} from './MediaField.jsx';
 import {NEWS_KEY, saveNews, setPublished} from './news.js';
+import {NewsPreview} from './NewsPreview.jsx';
+import {useMediaUpload} from './useMediaUpload.js';
 
 const BLANK = {
   title: '',
@@ -68,10 +69,7 @@ export const NewsDialog = ({item, onClose}) => {
   const upload = useMediaUpload(form);
 
   const close = () => {
-    if (form.formState.isDirty) {
-      saveDraft(draftKey, null);
-    }
-    queryClient.invalidateQueries({queryKey: NEWS_KEY});
+    refetch(NEWS_KEY);
     onClose();
   };
   const field = (name) => ({
@@ -81,7 +79,7 @@ export const NewsDialog = ({item, onClose}) => {
   });
   const choices = (texts, values) => [
     {value: '', label: t('content.choose'), disabled: true},
-    ...values.map((value) => ({value, label: t(`content.${texts}.${value}`)})),
+    ...choicesOf(texts, values),
   ];
 
   return (
@@ -98,12 +96,12 @@ export const NewsDialog = ({item, onClose}) => {
               <Field
                 {...field('category')}
                 as={NativeSelect}
-                data={choices('categories', NEWS_CATEGORIES)}
+                data={choices('content.categories', NEWS_CATEGORIES)}
               />
               <Field
                 {...field('authorRole')}
                 as={NativeSelect}
-                data={choices('authorRoles', AUTHOR_ROLES)}
+                data={choices('content.authorRoles', AUTHOR_ROLES)}
               />
             </SimpleGrid>
             <Field

@@ -87,7 +87,7 @@ export const NewsPreview = ({item}) => {
           <Text size="xs" c="dimmed">
             {byline.filter(Boolean).join(' · ')}
           </Text>
-          <Text style={{whiteSpace: 'pre-wrap'}}>{body}</Text>
+          <Text className="typed">{body}</Text>
         </Stack>
       </Box>
     </Paper>

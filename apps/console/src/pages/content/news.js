@@ -1,11 +1,11 @@
-import {Problem} from '@telehealth/rules/problems';
 import {NEWS_MEDIA_MAX_BYTES} from '@telehealth/rules/schemas/news';
 import {api} from '../../services/api.js';
+import {sizeProblem} from '../../utils/sizeProblem.js';
 
 const NEWS = '/api/editor/news';
 const MEDIA = '/api/editor/media';
 
-export const NEWS_KEY = ['editorNews'];
+export const NEWS_KEY = 'editorNews';
 
 export const listNews = (offset) => api.get(NEWS, {offset});
 
@@ -19,10 +19,9 @@ export const downloadMedia = (id, signal) =>
   api.download(`${MEDIA}/${id}`, {signal, timeout: 0});
 
 export const uploadMedia = async (file, onProgress) => {
-  if (file.size > NEWS_MEDIA_MAX_BYTES) {
-    throw new Problem('file_too_large', {
-      details: {megabytes: NEWS_MEDIA_MAX_BYTES / 1024 ** 2},
-    });
+  const tooLarge = sizeProblem(file, NEWS_MEDIA_MAX_BYTES);
+  if (tooLarge) {
+    throw tooLarge;
   }
   return api.upload(MEDIA, {}, file, {
     timeout: 0,

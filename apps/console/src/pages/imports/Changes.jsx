@@ -1,9 +1,10 @@
-import {Stack, Tabs, Text} from '@mantine/core';
-import {formatCalendarDate, isCalendarDate} from '@telehealth/rules/dates';
-import {formatMoney} from '@telehealth/rules/money';
-import {useState} from 'react';
+import {Text} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
+import {FieldChanges} from '../../components/FieldChanges.jsx';
 import {PagedTable} from '../../components/PagedTable.jsx';
+import {TabSet} from '../../components/TabSet.jsx';
+import {useListFilter} from '../../hooks/useListFilter.js';
+import {describeValue} from '../../utils/fields.js';
 import {describeProblem, formatNumber} from '../../utils/format.js';
 
 const PAGE_SIZE = 8;
@@ -13,30 +14,15 @@ const SHOWN_WHEN_NEW = {
   members: ['birthDate', 'planName', 'cardValidUntil', 'status'],
 };
 
-const describeValue = (t, field, value) => {
-  if (typeof value === 'boolean') {
-    return t(value ? 'imports.yes' : 'imports.no');
-  }
-  const text = Array.isArray(value) ? value.join(', ') : String(value ?? '');
-  const describe = {
-    maxPriceCents: formatMoney,
-    discountPct: (pct) => `${pct}%`,
-    status: (status) => t(`common.statuses.${status}`),
-  }[field];
-  return (
-    describe?.(value) ??
-    (isCalendarDate(text) ? formatCalendarDate(text) : text || '—')
-  );
-};
-
 const Rows = ({label, rows, total, columns, children}) => {
   const {t} = useTranslation();
-  const [page, setPage] = useState(1);
+  const filter = useListFilter();
+  const {page} = filter;
   const items = rows
     .slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE)
     .map((item) => ({...item, id: item.row}));
   return (
-    <Stack gap="sm" pt="sm">
+    <>
       {children}
       <PagedTable
         label={label}
@@ -45,9 +31,8 @@ const Rows = ({label, rows, total, columns, children}) => {
           {title: t('imports.row'), cell: ({row}) => row, w: 80},
           ...columns,
         ]}
-        page={page}
+        filter={filter}
         pageSize={PAGE_SIZE}
-        onPage={setPage}
       />
       {total > rows.length && (
         <Text size="xs" c="dimmed">
@@ -57,14 +42,14 @@ const Rows = ({label, rows, total, columns, children}) => {
           })}
         </Text>
       )}
-    </Stack>
+    </>
   );
 };
 
 // A preview's errors, changes and new rows.
 export const Changes = ({job: {kind, result}}) => {
   const {t} = useTranslation();
-  const nameOf = (field) => t(`imports.fields.${field}`);
+  const nameOf = (field) => t(`fields.${field}`);
   const what = {title: t(`imports.subjects.${kind}`), cell: ({label}) => label};
   const tabs = Object.entries({
     errorCount: {
@@ -82,13 +67,7 @@ export const Changes = ({job: {kind, result}}) => {
         {
           title: t('imports.change'),
           w: '45%',
-          cell: ({changes}) =>
-            Object.entries(changes).map(([field, {from, to}]) => (
-              <div key={field}>
-                {nameOf(field)}: {describeValue(t, field, from)} →{' '}
-                <b>{describeValue(t, field, to)}</b>
-              </div>
-            )),
+          cell: ({changes}) => <FieldChanges changes={changes} />,
         },
       ],
       children: (
@@ -106,7 +85,7 @@ export const Changes = ({job: {kind, result}}) => {
         ...SHOWN_WHEN_NEW[kind].map((field) => ({
           title: nameOf(field),
           miw: 130,
-          cell: ({values}) => describeValue(t, field, values[field]),
+          cell: ({values}) => describeValue(field, values[field]),
         })),
       ],
     },
@@ -114,24 +93,16 @@ export const Changes = ({job: {kind, result}}) => {
 
   return (
     tabs.length > 0 && (
-      <Tabs defaultValue={tabs[0][0]}>
-        <Tabs.List>
-          {tabs.map(([name]) => (
-            <Tabs.Tab key={name} value={name}>
-              {t(`imports.counts.${name}`)}
-            </Tabs.Tab>
-          ))}
-        </Tabs.List>
-        {tabs.map(([name, table]) => (
-          <Tabs.Panel key={name} value={name}>
-            <Rows
-              label={t(`imports.counts.${name}`)}
-              total={result[name]}
-              {...table}
-            />
-          </Tabs.Panel>
-        ))}
-      </Tabs>
+      <TabSet
+        tabs={tabs.map(([name, table]) => {
+          const label = t(`imports.counts.${name}`);
+          return {
+            name,
+            label,
+            content: <Rows label={label} total={result[name]} {...table} />,
+          };
+        })}
+      />
     )
   );
 };

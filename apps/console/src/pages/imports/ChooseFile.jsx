@@ -1,7 +1,7 @@
 import {Button, FileButton, Paper, Stack, Text} from '@mantine/core';
 import {IconFileSpreadsheet} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import {Empty} from '../../components/QueryState.jsx';
+import {Empty} from '../../components/Empty.jsx';
 
 export const ChooseFile = ({kind, onFile}) => {
   const {t} = useTranslation();

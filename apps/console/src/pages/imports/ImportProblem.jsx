@@ -33,7 +33,7 @@ export const ImportProblem = ({problem, job: {layout}, onRetry}) => {
   return (
     <Alert color="yellow" p="sm">
       {t(`imports.questions.${problem.code}`, {
-        fields: fields.map((field) => t(`imports.fields.${field}`)).join(', '),
+        fields: fields.map((field) => t(`fields.${field}`)).join(', '),
       })}
     </Alert>
   );

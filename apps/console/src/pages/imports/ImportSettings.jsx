@@ -25,7 +25,7 @@ const ColumnSelect = ({
   const others = headings.filter((heading) => !likely.includes(heading));
   return (
     <NativeSelect
-      label={t(`imports.fields.${field}`)}
+      label={t(`fields.${field}`)}
       withAsterisk={required}
       value={value}
       onChange={(event) => onChoose({[field]: event.target.value || null})}

@@ -1,12 +1,9 @@
-import {Problem} from '@telehealth/rules/problems';
-import {
-  MAX_IMPORT_BYTES,
-  MAX_IMPORT_MEGABYTES,
-} from '@telehealth/rules/schemas/imports';
 import {useMutation, useQuery} from '@tanstack/react-query';
+import {MAX_IMPORT_BYTES} from '@telehealth/rules/schemas/imports';
 import {useEffect, useRef, useState} from 'react';
 import {api} from '../../services/api.js';
-import {queryClient} from '../../services/queryClient.js';
+import {queryClient, refetch} from '../../services/queryClient.js';
+import {sizeProblem} from '../../utils/sizeProblem.js';
 
 const IMPORTS = '/api/admin/imports';
 const POLL_MS = 400;
@@ -42,16 +39,15 @@ export const useImport = (kind, onImported) => {
       setId(job.id);
     },
     // The server may have taken the step although its answer was lost.
-    onError: () => queryClient.invalidateQueries({queryKey: ['import']}),
+    onError: () => refetch('import'),
   });
 
   useEffect(() => () => aborter.current?.abort(), []);
 
   const send = async (file) => {
-    if (file.size > MAX_IMPORT_BYTES) {
-      throw new Problem('file_too_large', {
-        details: {megabytes: MAX_IMPORT_MEGABYTES},
-      });
+    const tooLarge = sizeProblem(file, MAX_IMPORT_BYTES);
+    if (tooLarge) {
+      throw tooLarge;
     }
     setUploaded(0);
     aborter.current = new AbortController();

@@ -2,16 +2,17 @@ import {MultiSelect, NativeSelect} from '@mantine/core';
 import {useDebouncedValue} from '@mantine/hooks';
 import {useQuery} from '@tanstack/react-query';
 import {
+  bulkDiscountFormSchema,
   DISCOUNT_GROUPINGS,
   MAX_QUERY_LENGTH,
-  bulkDiscountFormSchema,
 } from '@telehealth/rules/schemas/medicines';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormDialog} from '../../components/Dialog.jsx';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
+import {FormDialog} from '../../components/FormDialog.jsx';
 import {useApiForm} from '../../hooks/useApiForm.js';
+import {choicesOf} from '../../utils/fields.js';
 import {describeProblem, formatNumber} from '../../utils/format.js';
 import {discountGroupsQuery} from './catalogue.js';
 import {DiscountPreview} from './DiscountPreview.jsx';
@@ -81,10 +82,7 @@ export const DiscountDialog = ({onClose}) => {
         name="by"
         as={NativeSelect}
         label={t('medicines.bulk.by')}
-        data={DISCOUNT_GROUPINGS.map((value) => ({
-          value,
-          label: t(`medicines.fields.${value}`),
-        }))}
+        data={choicesOf('fields', DISCOUNT_GROUPINGS)}
         onChange={chooseGrouping}
       />
       <GroupsField />

@@ -42,7 +42,7 @@ const columnsFor = (t, discountPct) => [
     cell: (medicine) => <MedicineName medicine={medicine} />,
   },
   {
-    title: t('medicines.fields.discountPct'),
+    title: t('fields.discountPct'),
     w: 130,
     cell: (medicine) => `${medicine.discountPct}% → ${discountPct}%`,
   },

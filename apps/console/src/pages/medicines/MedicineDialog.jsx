@@ -8,11 +8,16 @@ import {describePresentation} from '@telehealth/rules/presentation';
 import {medicineFormSchema} from '@telehealth/rules/schemas/medicines';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormDialog} from '../../components/Dialog.jsx';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
+import {FormDialog} from '../../components/FormDialog.jsx';
 import {useApiForm} from '../../hooks/useApiForm.js';
+import {editsTo} from '../../utils/fields.js';
 import {notifyDone} from '../../utils/notify.js';
 import {addMedicine, editMedicine, refreshCatalogue} from './catalogue.js';
+
+const REQUIRED = Object.keys(medicineFormSchema.shape).filter(
+  (name) => !medicineFormSchema.shape[name].safeParse('').success,
+);
 
 const offerSchema = medicineFormSchema.pick({
   presentation: true,
@@ -31,14 +36,6 @@ const asTyped = (medicine) => ({
   discountPct: String(medicine?.discountPct ?? ''),
   active: medicine?.active ?? true,
 });
-
-// Only what was edited is sent, so that a price imported meanwhile stays.
-const editsTo = (medicine, values) =>
-  Object.fromEntries(
-    Object.entries(values).filter(
-      ([field, value]) => String(value) !== String(medicine[field]),
-    ),
-  );
 
 const WhatMembersSee = () => {
   const {t, i18n} = useTranslation();
@@ -73,8 +70,9 @@ export const MedicineDialog = ({medicine, onClose}) => {
   const field = (name, props) => (
     <Field
       name={name}
-      label={t(`medicines.fields.${name}`)}
+      label={t(`fields.${name}`)}
       description={t(`medicines.hints.${name}`, '') || undefined}
+      withAsterisk={REQUIRED.includes(name)}
       autoComplete="off"
       {...props}
     />

@@ -10,10 +10,10 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton.jsx';
 import {PagedTable} from '../../components/PagedTable.jsx';
 import {useAction} from '../../hooks/useAction.js';
-import {CATALOGUE_KEY, PAGE_SIZE, editMedicine} from './catalogue.js';
+import {CATALOGUE_KEY, editMedicine, PAGE_SIZE} from './catalogue.js';
 import {MedicineName} from './MedicineName.jsx';
 
-const FIGURE = {ta: 'right', style: {whiteSpace: 'nowrap'}};
+const FIGURE = {ta: 'right', className: 'figures'};
 
 const RowActions = ({medicine, onEdit, onHistory}) => {
   const {t} = useTranslation();
@@ -23,7 +23,7 @@ const RowActions = ({medicine, onEdit, onHistory}) => {
     done: t(active ? 'medicines.deactivated' : 'medicines.activated'),
   });
   return (
-    <Group gap={0} wrap="nowrap">
+    <Group gap={0} justify="flex-end" wrap="nowrap">
       <IconButton
         icon={IconPencil}
         label={`${t('common.edit')}: ${name}`}
@@ -31,7 +31,7 @@ const RowActions = ({medicine, onEdit, onHistory}) => {
       />
       <IconButton
         icon={IconHistory}
-        label={`${t('history.title')}: ${name}`}
+        label={t('history.of', {name})}
         onClick={() => onHistory(medicine)}
       />
       <IconButton
@@ -46,7 +46,7 @@ const RowActions = ({medicine, onEdit, onHistory}) => {
 
 const columnsFor = (t, onEdit, onHistory) => {
   const words = (field) => ({
-    title: t(`medicines.fields.${field}`),
+    title: t(`fields.${field}`),
     cell: (medicine) => (
       <Text size="sm" lineClamp={2} title={medicine[field]}>
         {medicine[field]}
@@ -57,18 +57,19 @@ const columnsFor = (t, onEdit, onHistory) => {
     {
       title: t('medicines.medicine'),
       w: '30%',
+      miw: 200,
       cell: (medicine) => <MedicineName medicine={medicine} />,
     },
     words('activeIngredient'),
     words('laboratory'),
     {
       ...FIGURE,
-      title: t('medicines.fields.maxPriceCents'),
+      title: t('fields.maxPriceCents'),
       cell: ({maxPriceCents}) => formatMoney(maxPriceCents),
     },
     {
       ...FIGURE,
-      title: t('medicines.fields.discountPct'),
+      title: t('fields.discountPct'),
       cell: ({discountPct}) => `${discountPct}%`,
     },
     {
@@ -79,6 +80,7 @@ const columnsFor = (t, onEdit, onHistory) => {
     },
     {
       title: t('common.actions'),
+      ta: 'right',
       w: 150,
       cell: (medicine) => (
         <RowActions medicine={medicine} onEdit={onEdit} onHistory={onHistory} />

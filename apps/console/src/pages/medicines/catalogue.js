@@ -1,22 +1,21 @@
 import {keepPreviousData} from '@tanstack/react-query';
 import {api} from '../../services/api.js';
-import {queryClient} from '../../services/queryClient.js';
+import {refetch} from '../../services/queryClient.js';
 
 const MEDICINES = '/api/admin/medicines';
 const DISCOUNTS = '/api/admin/discounts';
 
-export const CATALOGUE_KEY = ['medicines'];
+export const CATALOGUE_KEY = 'medicines';
 export const PAGE_SIZE = 25;
 
-export const refreshCatalogue = () =>
-  queryClient.invalidateQueries({queryKey: CATALOGUE_KEY});
+export const refreshCatalogue = () => refetch(CATALOGUE_KEY);
 
-export const catalogueQuery = ({q, status, page}) => ({
-  queryKey: [...CATALOGUE_KEY, q, status, page],
+export const catalogueQuery = ({q, show, page}) => ({
+  queryKey: [CATALOGUE_KEY, q, show, page],
   queryFn: () =>
     api.get(MEDICINES, {
       q,
-      status,
+      status: show || 'all',
       offset: (page - 1) * PAGE_SIZE,
       limit: PAGE_SIZE,
     }),

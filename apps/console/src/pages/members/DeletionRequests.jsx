@@ -2,7 +2,7 @@ import {Alert, Badge, Button, Stack, Text} from '@mantine/core';
 import {formatCpf} from '@telehealth/rules/cpf';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../../components/Dialog.jsx';
+import {ConfirmDialog} from '../../components/ConfirmDialog.jsx';
 import {PagedTable} from '../../components/PagedTable.jsx';
 import {api} from '../../services/api.js';
 import {formatDateTime} from '../../utils/format.js';
@@ -10,9 +10,13 @@ import {notifyDone} from '../../utils/notify.js';
 import {refreshMembers} from './queries.js';
 
 const columnsFor = (t, onChoose) => [
-  {title: t('members.fields.name'), cell: ({name}) => <b>{name}</b>},
-  {title: t('members.fields.cpf'), cell: ({cpf}) => formatCpf(cpf)},
-  {title: t('members.fields.phone'), cell: ({phone}) => phone},
+  {title: t('fields.name'), miw: 180, cell: ({name}) => <b>{name}</b>},
+  {
+    title: t('fields.cpf'),
+    className: 'figures',
+    cell: ({cpf}) => formatCpf(cpf),
+  },
+  {title: t('fields.phone'), className: 'figures', cell: ({phone}) => phone},
   {
     title: t('members.deletions.requestedAt'),
     cell: ({requestedAt}) => formatDateTime(requestedAt),

@@ -4,10 +4,11 @@ import {formatCalendarDate} from '@telehealth/rules/dates';
 import {MEMBER_STATUSES, memberInput} from '@telehealth/rules/schemas/members';
 import {useTranslation} from 'react-i18next';
 import {DateField} from '../../components/DateField.jsx';
-import {FormDialog} from '../../components/Dialog.jsx';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
+import {FormDialog} from '../../components/FormDialog.jsx';
 import {useApiForm} from '../../hooks/useApiForm.js';
 import {api} from '../../services/api.js';
+import {choicesOf, editsTo} from '../../utils/fields.js';
 import {describeProblem} from '../../utils/format.js';
 import {notifyDone} from '../../utils/notify.js';
 import {MEMBERS, refreshMembers} from './queries.js';
@@ -19,12 +20,6 @@ const BLANK = {
   status: 'active',
 };
 
-export const statusChoices = (t) =>
-  MEMBER_STATUSES.map((value) => ({
-    value,
-    label: t(`common.statuses.${value}`),
-  }));
-
 const asTyped = (member) => ({
   ...member,
   cpf: formatCpf(member.cpf),
@@ -32,17 +27,9 @@ const asTyped = (member) => ({
   cardValidUntil: formatCalendarDate(member.cardValidUntil),
 });
 
-// Only what was changed is sent, so that a colleague's edit meanwhile stands.
 const save = (member, values) =>
   member
-    ? api.patch(
-        `${MEMBERS}/${member.id}`,
-        Object.fromEntries(
-          Object.entries(values).filter(
-            ([field, value]) => value !== member[field],
-          ),
-        ),
-      )
+    ? api.patch(`${MEMBERS}/${member.id}`, editsTo(member, values))
     : api.post(MEMBERS, values);
 
 export const MemberDialog = ({member, onClose}) => {
@@ -61,7 +48,7 @@ export const MemberDialog = ({member, onClose}) => {
   const field = (name, withAsterisk = true) => ({
     name,
     withAsterisk,
-    label: t(`members.fields.${name}`),
+    label: t(`fields.${name}`),
     autoComplete: 'off',
   });
   const locked = member?.identityLocked && {
@@ -97,7 +84,7 @@ export const MemberDialog = ({member, onClose}) => {
         <Field
           {...field('status', false)}
           as={NativeSelect}
-          data={statusChoices(t)}
+          data={choicesOf('common.statuses', MEMBER_STATUSES)}
         />
         <Field {...field('cardNumber')} />
         <DateField {...field('cardValidUntil')} />

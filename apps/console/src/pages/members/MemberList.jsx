@@ -1,35 +1,32 @@
-import {Badge, Group, NativeSelect, Stack, Text} from '@mantine/core';
+import {Badge, Group, Loader, Stack, Text} from '@mantine/core';
 import {IconPencil} from '@tabler/icons-react';
 import {cardStanding, formatCardNumber} from '@telehealth/rules/card';
 import {formatCpf} from '@telehealth/rules/cpf';
 import {formatCalendarDate} from '@telehealth/rules/dates';
-import {MEMBERS_PER_PAGE} from '@telehealth/rules/schemas/members';
+import {
+  MEMBER_STATUSES,
+  MEMBERS_PER_PAGE,
+} from '@telehealth/rules/schemas/members';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton.jsx';
+import {ListFilter} from '../../components/ListFilter.jsx';
 import {PagedTable} from '../../components/PagedTable.jsx';
-import {SearchInput} from '../../components/SearchInput.jsx';
 import {StatusBadge} from '../../components/StatusBadge.jsx';
+import {TwoLines} from '../../components/TwoLines.jsx';
 import {useAction} from '../../hooks/useAction.js';
+import {useListFilter} from '../../hooks/useListFilter.js';
 import {api, serverNow} from '../../services/api.js';
-import {MemberDialog, statusChoices} from './MemberDialog.jsx';
-import {StatusMenu} from './StatusMenu.jsx';
+import {choicesOf} from '../../utils/fields.js';
+import {MemberDialog} from './MemberDialog.jsx';
 import {MEMBERS, useMembers} from './queries.js';
+import {StatusMenu} from './StatusMenu.jsx';
 
-const Lines = ({first, second, ...props}) => (
-  <>
-    <Text {...props}>{first}</Text>
-    <Text size="xs" c="dimmed">
-      {second}
-    </Text>
-  </>
-);
-
-const columnsFor = (t, onEdit) => [
+const columnsFor = (t, open) => [
   {
-    title: t('members.fields.name'),
+    title: t('fields.name'),
     cell: ({name, email, phone}) => (
-      <Lines
+      <TwoLines
         fw={700}
         first={name}
         second={[phone, email].filter(Boolean).join(' · ')}
@@ -37,10 +34,10 @@ const columnsFor = (t, onEdit) => [
     ),
   },
   {
-    title: t('members.fields.cpf'),
+    title: t('fields.cpf'),
     miw: 160,
     cell: ({cpf, birthDate}) => (
-      <Lines
+      <TwoLines
         first={formatCpf(cpf)}
         second={t('members.born', {date: formatCalendarDate(birthDate)})}
       />
@@ -50,11 +47,11 @@ const columnsFor = (t, onEdit) => [
     title: t('members.card'),
     miw: 200,
     cell: ({cardNumber, planName}) => (
-      <Lines first={formatCardNumber(cardNumber)} second={planName} />
+      <TwoLines first={formatCardNumber(cardNumber)} second={planName} />
     ),
   },
   {
-    title: t('members.fields.cardValidUntil'),
+    title: t('fields.cardValidUntil'),
     cell: (member) => (
       <>
         <Text>{formatCalendarDate(member.cardValidUntil)}</Text>
@@ -67,7 +64,7 @@ const columnsFor = (t, onEdit) => [
     ),
   },
   {
-    title: t('members.fields.status'),
+    title: t('fields.status'),
     miw: 130,
     cell: ({status, erasedAt}) =>
       erasedAt ? (
@@ -78,14 +75,17 @@ const columnsFor = (t, onEdit) => [
   },
   {
     title: t('common.actions'),
+    ta: 'right',
     w: 112,
     cell: (member) =>
       !member.erasedAt && (
-        <Group gap={0} wrap="nowrap">
+        <Group gap={0} justify="flex-end" wrap="nowrap">
           <IconButton
-            icon={IconPencil}
+            icon={
+              open.isPending && open.variables === member ? Loader : IconPencil
+            }
             label={t('members.editName', {name: member.name})}
-            onClick={() => onEdit(member)}
+            onClick={() => open.mutate(member)}
           />
           <StatusMenu member={member} />
         </Group>
@@ -95,43 +95,28 @@ const columnsFor = (t, onEdit) => [
 
 export const MemberList = () => {
   const {t} = useTranslation();
-  const [filter, setFilter] = useState({q: '', status: '', page: 1});
+  const filter = useListFilter();
   const [editing, setEditing] = useState(null);
   const query = useMembers(filter);
   const open = useAction(({id}) => api.get(`${MEMBERS}/${id}`), {
     onSuccess: setEditing,
   });
-  const narrow = (changes) =>
-    setFilter((current) => ({...current, page: 1, ...changes}));
 
   return (
     <Stack>
-      <Group gap="sm">
-        <SearchInput
-          flex="1 1 280px"
-          label={t('members.search')}
-          onSearch={(q) => narrow({q})}
-        />
-        <NativeSelect
-          aria-label={t('members.filter')}
-          data={[
-            {value: '', label: t('members.anyStatus')},
-            ...statusChoices(t),
-          ]}
-          value={filter.status}
-          onChange={(event) => narrow({status: event.target.value})}
-        />
-      </Group>
+      <ListFilter
+        filter={filter}
+        searchLabel={t('members.search')}
+        allLabel={t('members.anyStatus')}
+        choices={choicesOf('common.statuses', MEMBER_STATUSES)}
+      />
       <PagedTable
         query={query}
         label={t('shell.pages.members')}
-        columns={columnsFor(t, open.mutate)}
-        empty={t(
-          filter.q || filter.status ? 'members.noMatch' : 'members.none',
-        )}
-        page={filter.page}
+        columns={columnsFor(t, open)}
+        empty={t(filter.isSet ? 'members.noMatch' : 'members.none')}
+        filter={filter}
         pageSize={MEMBERS_PER_PAGE}
-        onPage={(page) => narrow({page})}
       />
       {query.data?.more && (
         <Text size="xs" c="dimmed" role="status">

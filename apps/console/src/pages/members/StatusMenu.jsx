@@ -3,7 +3,7 @@ import {IconUserCog} from '@tabler/icons-react';
 import {MEMBER_STATUSES} from '@telehealth/rules/schemas/members';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../../components/Dialog.jsx';
+import {ConfirmDialog} from '../../components/ConfirmDialog.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
 import {api} from '../../services/api.js';
 import {notifyDone} from '../../utils/notify.js';
@@ -20,7 +20,7 @@ export const StatusMenu = ({member}) => {
   };
   return (
     <>
-      <Menu position="bottom-end">
+      <Menu>
         <Menu.Target>
           <IconButton
             icon={IconUserCog}

@@ -1,11 +1,11 @@
-import {MEMBERS_PER_PAGE} from '@telehealth/rules/schemas/members';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
-import {refetch} from '../../hooks/useLiveData.js';
+import {MEMBERS_PER_PAGE} from '@telehealth/rules/schemas/members';
 import {api} from '../../services/api.js';
+import {refetch} from '../../services/queryClient.js';
 
 export const MEMBERS = '/api/admin/members';
 
-export const useMembers = ({q, status, page}) =>
+export const useMembers = ({q, show: status, page}) =>
   useQuery({
     queryKey: ['adminMembers', q, status, page],
     queryFn: ({signal}) =>

@@ -4,7 +4,7 @@ import {writeOpeningHours} from '@telehealth/rules/hours/write';
 import {useState} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
 import {WeeklyHours} from './WeeklyHours.jsx';
 
 const STARTING_HOURS = 'Mo-Sa 08:00-18:00';
@@ -29,7 +29,7 @@ export const HoursField = () => {
     <Stack gap="sm">
       <Field
         name="openingHours"
-        label={t('pharmacies.fields.openingHours')}
+        label={t('fields.openingHours')}
         description={t('pharmacies.hours.hint')}
       />
       {!schedule && text.trim() && (

@@ -10,11 +10,11 @@ import {
   pharmacyInput,
 } from '@telehealth/rules/schemas/pharmacies';
 import {useTranslation} from 'react-i18next';
-import {FormDialog} from '../../components/Dialog.jsx';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
+import {FormDialog} from '../../components/FormDialog.jsx';
 import {useApiForm} from '../../hooks/useApiForm.js';
 import {api} from '../../services/api.js';
-import {queryClient} from '../../services/queryClient.js';
+import {refetch} from '../../services/queryClient.js';
 import {notifyDone} from '../../utils/notify.js';
 import {TIME_ZONE_CHOICES} from '../../utils/timeZones.js';
 import {HoursField} from './HoursField.jsx';
@@ -47,14 +47,14 @@ export const PharmacyDialog = ({pharmacy = {}, onClose}) => {
         ? api.put(`/api/admin/pharmacies/${pharmacy.id}`, values)
         : api.post('/api/admin/pharmacies', values),
     onSuccess: async () => {
-      await queryClient.invalidateQueries({queryKey: ['pharmacies']});
+      await refetch('pharmacies');
       notifyDone(t('common.saved'));
       onClose();
     },
   });
   const field = (name, span, props) => (
     <Grid.Col span={{base: 12, sm: span}}>
-      <Field name={name} label={t(`pharmacies.fields.${name}`)} {...props} />
+      <Field name={name} label={t(`fields.${name}`)} {...props} />
     </Grid.Col>
   );
   const choice = (blank, values) => ({
@@ -99,11 +99,7 @@ export const PharmacyDialog = ({pharmacy = {}, onClose}) => {
         {t('pharmacies.coordinatesHint')}
       </Text>
       <HoursField />
-      <Field
-        name="accredited"
-        as={Checkbox}
-        label={t('pharmacies.fields.accredited')}
-      />
+      <Field name="accredited" as={Checkbox} label={t('fields.accredited')} />
     </FormDialog>
   );
 };

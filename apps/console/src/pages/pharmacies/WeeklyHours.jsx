@@ -16,6 +16,7 @@ import {clockTime, isAllDay} from '@telehealth/rules/hours/write';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton.jsx';
+import {choicesOf} from '../../utils/fields.js';
 
 const FRIDAY = 4;
 const PERIODS_BY_KIND = {
@@ -117,10 +118,7 @@ export const WeeklyHours = ({schedule, onChange}) => {
               w={170}
               py={4}
               aria-label={day}
-              data={kinds.map((value) => ({
-                value,
-                label: t(`pharmacies.hours.kinds.${value}`),
-              }))}
+              data={choicesOf('pharmacies.hours.kinds', kinds)}
               value={kindOf(periods)}
               onChange={({target}) => setDay(PERIODS_BY_KIND[target.value])}
             />

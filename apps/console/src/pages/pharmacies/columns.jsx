@@ -1,31 +1,22 @@
-import {Badge, Group, Switch, Text} from '@mantine/core';
+import {Badge, Group, Switch} from '@mantine/core';
 import {IconHistory, IconKey, IconPencil} from '@tabler/icons-react';
 import {formatCnpj, townOf} from '@telehealth/rules/places';
 import {IconButton} from '../../components/IconButton.jsx';
+import {TwoLines} from '../../components/TwoLines.jsx';
 import {HoursSummary} from './HoursSummary.jsx';
 
 export const pharmacyColumns = (t, {open, accredit}) => [
   {
-    title: t('pharmacies.fields.name'),
+    title: t('fields.name'),
     cell: ({name, cnpj}) => (
-      <>
-        <Text fw={700}>{name}</Text>
-        {cnpj && (
-          <Text size="xs" c="dimmed">
-            {formatCnpj(cnpj)}
-          </Text>
-        )}
-      </>
+      <TwoLines fw={700} first={name} second={cnpj && formatCnpj(cnpj)} />
     ),
   },
   {
-    title: t('pharmacies.fields.address'),
+    title: t('fields.address'),
     cell: (pharmacy) => (
       <>
-        <Text>{townOf(pharmacy)}</Text>
-        <Text size="xs" c="dimmed">
-          {pharmacy.address}
-        </Text>
+        <TwoLines first={townOf(pharmacy)} second={pharmacy.address} />
         {pharmacy.lat === null && (
           <Badge color="gray">{t('pharmacies.notOnMap')}</Badge>
         )}
@@ -33,12 +24,12 @@ export const pharmacyColumns = (t, {open, accredit}) => [
     ),
   },
   {
-    title: t('pharmacies.fields.openingHours'),
+    title: t('fields.openingHours'),
     maw: 300,
     cell: ({openingHours}) => <HoursSummary text={openingHours} />,
   },
   {
-    title: t('pharmacies.fields.accredited'),
+    title: t('fields.accredited'),
     cell: (pharmacy) => (
       <Switch
         size="md"
@@ -67,7 +58,7 @@ export const pharmacyColumns = (t, {open, accredit}) => [
         />
         <IconButton
           icon={IconHistory}
-          label={t('pharmacies.historyOf', {name: pharmacy.name})}
+          label={t('history.of', {name: pharmacy.name})}
           onClick={() => open('history', pharmacy)}
         />
       </Group>

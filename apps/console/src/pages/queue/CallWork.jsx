@@ -1,7 +1,7 @@
 import {Paper, Text} from '@mantine/core';
 import {IconVideo} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import {Empty} from '../../components/QueryState.jsx';
+import {Empty} from '../../components/Empty.jsx';
 import {CallStage} from '../../desk/call/CallStage.jsx';
 import {ChatPanel} from '../../desk/chat/ChatPanel.jsx';
 import {useChat} from '../../desk/chat/useChat.js';

@@ -4,7 +4,7 @@ import {isLiveSession} from '@telehealth/rules/sessions';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link, useNavigate} from 'react-router';
-import {Empty} from '../../components/QueryState.jsx';
+import {Empty} from '../../components/Empty.jsx';
 import {ChatPanel} from '../../desk/chat/ChatPanel.jsx';
 import {useChat} from '../../desk/chat/useChat.js';
 import {useDesk} from '../../desk/context.js';

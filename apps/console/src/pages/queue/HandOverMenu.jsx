@@ -13,7 +13,7 @@ export const HandOverMenu = ({thread, disabled}) => {
   const handOver = useAction(
     (staffId) => api.post(`/api/threads/${thread.id}/hand-over`, {staffId}),
     {
-      refresh: ['queue'],
+      refresh: 'queue',
       done: t('chat.handedOver'),
       onSuccess: () => navigate('/queue'),
     },

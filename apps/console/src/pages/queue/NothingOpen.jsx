@@ -2,7 +2,7 @@ import {Group, Kbd, Stack, Text} from '@mantine/core';
 import {IconHeadset, IconMoon} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
-import {Empty} from '../../components/QueryState.jsx';
+import {Empty} from '../../components/Empty.jsx';
 import {useDesk} from '../../desk/context.js';
 import {setDuty} from '../../desk/duty.js';
 import {useAction} from '../../hooks/useAction.js';
@@ -25,7 +25,7 @@ export const NothingOpen = () => {
     <Stack
       className="pane-main"
       align="center"
-      justify="center"
+      justify="safe center"
       bg="var(--surface)"
       p="lg">
       {me.onDuty ? (

@@ -1,7 +1,7 @@
 import {Stack, Text, Textarea} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
 import {summaryDraftKey} from '../../desk/draftKeys.js';
 import {SummaryForm} from '../../desk/SummaryForm.jsx';
 import {api} from '../../services/api.js';

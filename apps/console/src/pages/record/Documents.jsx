@@ -3,8 +3,9 @@ import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DatedCard} from '../../components/DatedCard.jsx';
-import {Empty, QueryState} from '../../components/QueryState.jsx';
+import {Empty} from '../../components/Empty.jsx';
 import {FileViewer} from '../../components/FileViewer.jsx';
+import {QueryState} from '../../components/QueryState.jsx';
 import {useAction} from '../../hooks/useAction.js';
 import {api} from '../../services/api.js';
 

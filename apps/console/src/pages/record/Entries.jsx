@@ -1,15 +1,15 @@
 import {Badge, Button, Group, Text} from '@mantine/core';
-import {IconPlus} from '@tabler/icons-react';
 import {serviceDate} from '@telehealth/rules/dates';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AddButton} from '../../components/AddButton.jsx';
+import {ConfirmDialog} from '../../components/ConfirmDialog.jsx';
 import {DatedCard} from '../../components/DatedCard.jsx';
-import {ConfirmDialog} from '../../components/Dialog.jsx';
-import {Empty} from '../../components/QueryState.jsx';
+import {Empty} from '../../components/Empty.jsx';
 import {describePerson} from '../../desk/member/describe.js';
-import {refetch} from '../../hooks/useLiveData.js';
 import {useMe} from '../../hooks/useMe.js';
 import {api, serverNow} from '../../services/api.js';
+import {refetch} from '../../services/queryClient.js';
 import {EntryDialog} from './EntryDialog.jsx';
 
 export const Entries = ({memberId, kind, entries}) => {
@@ -33,13 +33,13 @@ export const Entries = ({memberId, kind, entries}) => {
   };
   return (
     <>
-      <Button
+      <AddButton
         variant="light"
         mr="auto"
-        leftSection={<IconPlus size={18} aria-hidden />}
+
         onClick={add}>
         {t(`record.add.${kind}`)}
-      </Button>
+      </AddButton>
       {entries.length === 0 && <Empty>{t(`record.empty.${kind}`)}</Empty>}
       {entries.map((entry) => (
         <DatedCard key={entry.id} on={entry.date}>

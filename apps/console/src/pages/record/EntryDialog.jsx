@@ -3,11 +3,11 @@ import {formatCalendarDate} from '@telehealth/rules/dates';
 import {entryInput} from '@telehealth/rules/schemas/record';
 import {useTranslation} from 'react-i18next';
 import {DateField} from '../../components/DateField.jsx';
-import {FormDialog} from '../../components/Dialog.jsx';
-import {Field} from '../../components/Form.jsx';
+import {Field} from '../../components/Field.jsx';
+import {FormDialog} from '../../components/FormDialog.jsx';
 import {useApiForm} from '../../hooks/useApiForm.js';
-import {refetch} from '../../hooks/useLiveData.js';
 import {api} from '../../services/api.js';
+import {refetch} from '../../services/queryClient.js';
 
 // A new entry already has its id, so a retry adds it once.
 export const EntryDialog = ({

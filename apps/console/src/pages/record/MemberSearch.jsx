@@ -1,4 +1,4 @@
-import {Stack, Text, Title} from '@mantine/core';
+import {Stack, Title} from '@mantine/core';
 import {useQuery} from '@tanstack/react-query';
 import {formatCpf} from '@telehealth/rules/cpf';
 import {useState} from 'react';
@@ -7,6 +7,7 @@ import {NavLink} from 'react-router';
 import {QueryState} from '../../components/QueryState.jsx';
 import {SearchInput} from '../../components/SearchInput.jsx';
 import {StatusBadge} from '../../components/StatusBadge.jsx';
+import {TwoLines} from '../../components/TwoLines.jsx';
 import {describeAge} from '../../desk/member/describe.js';
 import {api} from '../../services/api.js';
 
@@ -33,10 +34,11 @@ const Results = ({q}) => {
               to={`/record/${member.id}`}
               className="list-row">
               <Stack gap={0} flex={1} miw={0}>
-                <Text fw={700}>{member.name}</Text>
-                <Text size="xs" c="dimmed">
-                  {formatCpf(member.cpf)} · {describeAge(member)}
-                </Text>
+                <TwoLines
+                  fw={700}
+                  first={member.name}
+                  second={`${formatCpf(member.cpf)} · ${describeAge(member)}`}
+                />
               </Stack>
               {member.status !== 'active' && (
                 <StatusBadge status={member.status} />

@@ -2,7 +2,7 @@ import {Center} from '@mantine/core';
 import {IconUserSearch} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
-import {Empty} from '../../components/QueryState.jsx';
+import {Empty} from '../../components/Empty.jsx';
 import {MemberRecord} from './MemberRecord.jsx';
 import {MemberSearch} from './MemberSearch.jsx';
 

@@ -1,7 +1,8 @@
-import {Stack, Tabs} from '@mantine/core';
 import {ENTRY_KINDS} from '@telehealth/rules/schemas/record';
 import {useTranslation} from 'react-i18next';
-import {Empty, QueryState} from '../../components/QueryState.jsx';
+import {Empty} from '../../components/Empty.jsx';
+import {QueryState} from '../../components/QueryState.jsx';
+import {TabSet} from '../../components/TabSet.jsx';
 import {ContactCard} from '../../desk/member/ContactCard.jsx';
 import {useRecord} from '../../desk/member/queries.js';
 import {Documents} from './Documents.jsx';
@@ -40,25 +41,15 @@ export const RecordTabs = ({memberId}) => {
   const {t} = useTranslation();
   return (
     <QueryState query={useRecord(memberId, {staleTime: 0})}>
-      {(record) => {
-        const sections = sectionsOf(memberId, record);
-        return (
-          <Tabs defaultValue="contacts" keepMounted={false}>
-            <Tabs.List mb="md">
-              {sections.map(({name, count}) => (
-                <Tabs.Tab key={name} value={name}>
-                  {t(`record.tabs.${name}`)} {count > 0 && `(${count})`}
-                </Tabs.Tab>
-              ))}
-            </Tabs.List>
-            {sections.map(({name, content}) => (
-              <Tabs.Panel key={name} value={name}>
-                <Stack gap="sm">{content}</Stack>
-              </Tabs.Panel>
-            ))}
-          </Tabs>
-        );
-      }}
+      {(record) => (
+        <TabSet
+          tabs={sectionsOf(memberId, record).map(({name, count, content}) => ({
+            name,
+            content,
+            label: t(`record.tabs.${name}`) + (count ? ` (${count})` : ''),
+          }))}
+        />
+      )}
     </QueryState>
   );
 };

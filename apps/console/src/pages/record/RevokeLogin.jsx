@@ -1,9 +1,9 @@
 import {Button} from '@mantine/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog} from '../../components/Dialog.jsx';
-import {refetch} from '../../hooks/useLiveData.js';
+import {ConfirmDialog} from '../../components/ConfirmDialog.jsx';
 import {api} from '../../services/api.js';
+import {refetch} from '../../services/queryClient.js';
 import {notifyDone} from '../../utils/notify.js';
 
 export const RevokeLogin = ({member}) => {
