@@ -4,7 +4,7 @@ import {DAY, MINUTE} from '@telehealth/rules/dates';
 export const MEDICINE = {
   id: 'losartan',
   name: 'Losartana Potássica',
-  activeIngredient: 'Losartana Potássica',
+  activeIngredient: 'Losartana',
   presentation: '50 MG COM REV CT BL AL PLAS INC X 30',
   laboratory: 'Ipê',
   barcodes: [],

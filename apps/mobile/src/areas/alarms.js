@@ -7,7 +7,6 @@ import {
 import NextAlarm from '../components/Alarms/NextAlarm';
 import {remindersSet, selectBook} from '../store/alarms';
 import {changeAlarms, eraseAlarms} from '../store/alarms/actions';
-import {ALARM_ROUTES} from '../variables/alarms';
 import {ROUTES} from '../variables/routes';
 
 const forAnyone = (name, load) => ({name, load, access: 'anyone'});
@@ -20,11 +19,11 @@ export default {
       () => require('../screen/AlarmEditor').default,
     ),
     forAnyone(
-      ALARM_ROUTES.HISTORY,
+      ROUTES.ALARM_HISTORY,
       () => require('../screen/AlarmHistory').default,
     ),
     forAnyone(
-      ALARM_ROUTES.SETTINGS,
+      ROUTES.ALARM_SETTINGS,
       () => require('../screen/AlarmSettings').default,
     ),
   ],

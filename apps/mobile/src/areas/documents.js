@@ -1,6 +1,5 @@
 import DocumentsRow from '../components/Documents/DocumentsRow';
 import DocumentSync from '../components/Documents/DocumentSync';
-import {DOCUMENT, NEW_DOCUMENT} from '../components/Documents/routes';
 import {wipeAccountFiles} from '../services/device/files';
 import {forgetPictures} from '../services/device/Picture';
 import {ROUTES} from '../variables/routes';
@@ -11,8 +10,11 @@ export default {
       name: ROUTES.DOCUMENTS,
       load: () => require('../screen/Documents').default,
     },
-    {name: NEW_DOCUMENT, load: () => require('../screen/NewDocument').default},
-    {name: DOCUMENT, load: () => require('../screen/Document').default},
+    {
+      name: ROUTES.NEW_DOCUMENT,
+      load: () => require('../screen/NewDocument').default,
+    },
+    {name: ROUTES.DOCUMENT, load: () => require('../screen/Document').default},
   ],
   layers: [DocumentSync],
   healthRows: [DocumentsRow],

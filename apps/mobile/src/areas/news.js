@@ -1,12 +1,11 @@
 import LatestNews from '../components/News/LatestNews';
 import NewsRow from '../components/News/NewsRow';
-import {NEWS_ITEM} from '../components/News/routes';
 import {ROUTES} from '../variables/routes';
 
 export default {
   routes: [
     {name: ROUTES.NEWS, load: () => require('../screen/News').default},
-    {name: NEWS_ITEM, load: () => require('../screen/NewsItem').default},
+    {name: ROUTES.NEWS_ITEM, load: () => require('../screen/NewsItem').default},
   ],
   homeSections: [LatestNews],
   moreRows: [NewsRow],

@@ -70,7 +70,8 @@ export default {
       findPharmacy: 'Find pharmacy',
       limited: 'Confirm your identity to see your purchases',
       limitedHint:
-        'Your discounts already work. Purchases are health data, so first show a photo ID to a professional on a video call.',
+        'Purchases are health data, so first show a photo ID to a professional on a video call. Discounts do not depend on it.',
+      openCare: 'Go to Care',
     },
   },
   pt: {
@@ -144,7 +145,8 @@ export default {
       findPharmacy: 'Encontrar farmácia',
       limited: 'Confirme sua identidade para ver suas compras',
       limitedHint:
-        'Seus descontos já valem. Compras são dados de saúde, então antes mostre um documento com foto a um profissional em uma videochamada.',
+        'Compras são dados de saúde, então antes mostre um documento com foto a um profissional em uma videochamada. Os descontos não dependem disso.',
+      openCare: 'Ir para Cuidado',
     },
   },
 };

@@ -16,3 +16,6 @@ export const unitPriceText = (medicine) => {
     price: cents > 0 ? formatMoney(cents) : `< ${formatMoney(1)}`,
   });
 };
+
+// Any larger, and a name as long as Hidroclorotiazida breaks across lines.
+export const NAME_MAX_SCALE = 1.6;

@@ -1,8 +1,3 @@
-export const ALARM_ROUTES = {
-  HISTORY: 'AlarmHistory',
-  SETTINGS: 'AlarmSettings',
-};
-
 export const RESULT_TONES = {
   done: 'success',
   snoozed: 'warning',

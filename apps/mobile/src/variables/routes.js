@@ -39,6 +39,11 @@ export const ROUTES = {
   PURCHASES: 'Purchases',
   ALARMS: 'Alarms',
   ALARM_EDITOR: 'AlarmEditor',
+  ALARM_HISTORY: 'AlarmHistory',
+  ALARM_SETTINGS: 'AlarmSettings',
   DOCUMENTS: 'Documents',
+  NEW_DOCUMENT: 'NewDocument',
+  DOCUMENT: 'Document',
   NEWS: 'News',
+  NEWS_ITEM: 'NewsItem',
 };

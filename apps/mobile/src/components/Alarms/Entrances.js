@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {openScreen} from '../../utils/navigation';
-import {ALARM_ROUTES} from '../../variables/alarms';
 import {ROUTES} from '../../variables/routes';
 import {Button, ListRow} from '../Common';
 
 export const openAlarms = () => openScreen(ROUTES.ALARMS);
-export const openAlarmSettings = () => openScreen(ALARM_ROUTES.SETTINGS);
+export const openAlarmSettings = () => openScreen(ROUTES.ALARM_SETTINGS);
 
 export const AlarmsButton = () => {
   const {t} = useTranslation();

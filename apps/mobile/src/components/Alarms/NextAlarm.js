@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import layout from '../../assets/styles/partials/layout';
 import {useBook, useMoment} from '../../hook/useAlarms';
 import {describeWall} from '../../utils/alarmWords';
-import {Card, Icon, Pill, Text} from '../Common';
+import {LinkCard, Pill, Text} from '../Common';
 import {openAlarms} from './Entrances';
 import {useRingTrouble} from './RingNotice';
 
@@ -19,9 +19,8 @@ const NextAlarm = () => {
   const [first] = doses;
   const title = first && alarmById(book, first.alarmId).title;
   return (
-    <Card style={layout.row} onPress={openAlarms}>
-      <Icon name={isDue ? 'bell-ring' : 'alarm'} size={44} color="heading" />
-      <View style={[layout.fill, layout.tight]}>
+    <LinkCard icon={isDue ? 'bell-ring' : 'alarm'} onPress={openAlarms}>
+      <View style={layout.tight}>
         <View>
           {first && (
             <Text variant="label">
@@ -46,8 +45,7 @@ const NextAlarm = () => {
           <Pill tone="warning" label={t('alarms.runningLow')} />
         )}
       </View>
-      <Icon name="chevron-right" color="muted" />
-    </Card>
+    </LinkCard>
   );
 };
 

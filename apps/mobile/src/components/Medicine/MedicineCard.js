@@ -3,13 +3,15 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import layout from '../../assets/styles/partials/layout';
-import {presentationOf} from '../../utils/medicines';
+import {useLargeText} from '../../hook/useLargeText';
+import {NAME_MAX_SCALE, presentationOf} from '../../utils/medicines';
 import {ROUTES} from '../../variables/routes';
 import {Card, Icon, Pill, Text} from '../Common';
 import MedicinePrice from './MedicinePrice';
 
 const MedicineCard = ({medicine, onOpen}) => {
   const {t} = useTranslation();
+  const largeText = useLargeText();
   const navigation = useNavigation();
   const open = () => {
     onOpen?.();
@@ -22,7 +24,10 @@ const MedicineCard = ({medicine, onOpen}) => {
       )}
       <View style={layout.row}>
         <View style={layout.fill}>
-          <Text variant="heading" color="text">
+          <Text
+            variant="heading"
+            color="text"
+            maxFontSizeMultiplier={NAME_MAX_SCALE}>
             {medicine.name}
           </Text>
           <Text>{presentationOf(medicine)}</Text>
@@ -33,7 +38,7 @@ const MedicineCard = ({medicine, onOpen}) => {
             <Text variant="caption">{medicine.laboratory}</Text>
           ) : null}
         </View>
-        <Icon name="chevron-right" color="muted" />
+        {!largeText && <Icon name="chevron-right" color="muted" />}
       </View>
       <MedicinePrice medicine={medicine} />
     </Card>

@@ -6,8 +6,8 @@ import {makeStyles} from '../../assets/styles/theme';
 import {RADIUS, SPACE} from '../../assets/styles/variables';
 import {Picture} from '../../services/device/Picture';
 import {mediaAddress} from '../../services/news';
+import {ROUTES} from '../../variables/routes';
 import {Card, Icon, Text} from '../Common';
-import {NEWS_ITEM} from './routes';
 
 const THUMBNAIL = 72;
 const CATEGORY_ICONS = {
@@ -37,7 +37,7 @@ const NewsCard = ({item}) => {
   return (
     <Card
       style={[layout.row, styles.card]}
-      onPress={() => navigation.navigate(NEWS_ITEM, {item})}>
+      onPress={() => navigation.navigate(ROUTES.NEWS_ITEM, {item})}>
       <View style={[layout.centered, styles.thumbnail]}>
         <Icon
           name={isVideo ? 'play-circle' : CATEGORY_ICONS[category]}

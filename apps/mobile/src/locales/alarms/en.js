@@ -179,7 +179,7 @@ export default {
     readings: 'Readings',
     chart:
       'Chart of this month’s readings ({{count}}). The calendar lists each one.',
-    chartKey: '● Top number   ○ Bottom number (mmHg)',
+    chartKey: '● Top number (mmHg)\n○ Bottom number (mmHg)',
     lastReading: '{{date}}: {{reading}}',
     share: 'Share as a spreadsheet',
     separator: ',',

@@ -179,7 +179,7 @@ export default {
     readings: 'Medidas',
     chart:
       'Gráfico das medidas do mês ({{count}}). O calendário lista cada uma.',
-    chartKey: '● Número de cima   ○ Número de baixo (mmHg)',
+    chartKey: '● Número de cima (mmHg)\n○ Número de baixo (mmHg)',
     lastReading: '{{date}}: {{reading}}',
     share: 'Compartilhar como planilha',
     separator: ';',

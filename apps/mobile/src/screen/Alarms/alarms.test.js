@@ -17,7 +17,6 @@ import {openStore} from '../../store';
 import {alarmSaved} from '../../store/alarms';
 import {changeAlarms, eraseAlarms} from '../../store/alarms/actions';
 import {currentBook} from '../../store/alarms/sync';
-import {ALARM_ROUTES} from '../../variables/alarms';
 import {ROUTES} from '../../variables/routes';
 
 const isAndroid = Platform.OS === 'android';
@@ -104,8 +103,8 @@ test('a pressure alarm takes the reading on Done, and its history shows it', asy
   type('Top number (SYS)', '128');
   await press('Save reading');
   await sees('128/82 mmHg');
-  await openRoute(ALARM_ROUTES.HISTORY, {id: 'a'});
-  await press('01/03/2027: 1 of 1 done');
+  await openRoute(ROUTES.ALARM_HISTORY, {id: 'a'});
+  await press('Monday, 1 March: 1 of 1 done');
   await sees('08:00 · Done at 08:02 · 128/82 mmHg');
 });
 
@@ -183,7 +182,7 @@ test('triggers that the system refuses are not passed over in silence', async ()
 test('"Will my alarms ring?" rings a test, and on Android leads to each fix', async () => {
   allowExactAlarms(false);
   Object.assign(system, {channelBlocked: true, batteryRestricted: true});
-  await openAlarms([], {route: ALARM_ROUTES.SETTINGS});
+  await openAlarms([], {route: ROUTES.ALARM_SETTINGS});
   await sees('Notifications are on');
   for (const fix of isAndroid
     ? ['Unblock alarms', 'Allow exact alarms', 'Open battery settings']
@@ -213,7 +212,7 @@ test('on Android, the first alarm explains exact alarms and offers their setting
 });
 
 test('a wrong file is refused and changes nothing', async () => {
-  await openAlarms([{}], {route: ALARM_ROUTES.SETTINGS});
+  await openAlarms([{}], {route: ROUTES.ALARM_SETTINGS});
   const {alarms, log} = currentBook();
   documentPicker.next = {
     name: 'list.json',

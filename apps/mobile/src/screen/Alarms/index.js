@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../assets/styles/variables';
 import {openAlarmSettings} from '../../components/Alarms/Entrances';
 import {Button, Chips, Header, Screen} from '../../components/Common';
+import {useLargeText} from '../../hook/useLargeText';
 import {useBook} from '../../hook/useAlarms';
 import {currentMoment} from '../../services/alarms/moment';
 import {ROUTES} from '../../variables/routes';
@@ -23,6 +24,7 @@ const styles = StyleSheet.create({
 
 const Alarms = ({navigation, route}) => {
   const {t} = useTranslation();
+  const largeText = useLargeText();
   const book = useBook();
   const tab = route.params?.tab ?? 'today';
   const isEmpty = listedAlarms(book).length === 0;
@@ -32,6 +34,17 @@ const Alarms = ({navigation, route}) => {
   };
   const showsList = tab === 'list' || (tab === 'today' && isEmpty);
 
+  const tabs = book.alarms.length > 0 && (
+    <Chips
+      label={t('alarms.views')}
+      options={TABS.map((value) => ({value, label: t(`alarms.tabs.${value}`)}))}
+      value={tab}
+      onChange={(value) => navigation.setParams({tab: value})}
+      chipStyle={styles.tab}
+    />
+  );
+  // In large text they take two rows, so they scroll away with the content.
+  const scrollingTabs = largeText && tabs;
   const header = (
     <View>
       <Header
@@ -46,27 +59,14 @@ const Alarms = ({navigation, route}) => {
             : {...add, label: t('alarms.add')},
         ]}
       />
-      {book.alarms.length > 0 && (
-        <View style={styles.tabs}>
-          <Chips
-            label={t('alarms.views')}
-            options={TABS.map((value) => ({
-              value,
-              label: t(`alarms.tabs.${value}`),
-            }))}
-            value={tab}
-            onChange={(value) => navigation.setParams({tab: value})}
-            chipStyle={styles.tab}
-          />
-        </View>
-      )}
+      {tabs && !largeText && <View style={styles.tabs}>{tabs}</View>}
     </View>
   );
 
   if (tab === 'log') {
     return (
       <Screen header={header} scroll={false}>
-        <Log />
+        <Log above={scrollingTabs} />
       </Screen>
     );
   }
@@ -87,6 +87,7 @@ const Alarms = ({navigation, route}) => {
       footer={
         showsList ? <Button {...add} title={t('alarms.add')} /> : refills
       }>
+      {scrollingTabs}
       <Notices />
       {showsList ? <AlarmList /> : <Today />}
     </Screen>

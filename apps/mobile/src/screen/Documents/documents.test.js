@@ -31,7 +31,10 @@ const document = (id, changes) => ({
 const keepUpload = ({body}) => {
   const id = body.get('id');
   if (!stored.has(id)) {
-    stored.set(id, document(id, {title: body.get('title')}));
+    stored.set(
+      id,
+      document(id, {title: body.get('title'), mime: 'image/jpeg'}),
+    );
     server.on(`PATCH /api/documents/${id}`, ({body: changes}) =>
       Object.assign(stored.get(id), changes),
     );

@@ -5,10 +5,10 @@ import {
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Chips, QueryList, Screen} from '../../components/Common';
-import {NEW_DOCUMENT} from '../../components/Documents/routes';
 import {useDocuments} from '../../hook/useDocuments';
 import {ask} from '../../utils/feedback';
 import {problemMessage} from '../../utils/problems';
+import {ROUTES} from '../../variables/routes';
 import DocumentCard from './_Partials/DocumentCard';
 
 const renderItem = ({item}) => <DocumentCard document={item} />;
@@ -21,7 +21,7 @@ const Documents = ({navigation}) => {
   const add = () =>
     documents.length >= MAX_DOCUMENTS
       ? ask({title: problemMessage({code: 'too_many_documents'})})
-      : navigation.navigate(NEW_DOCUMENT, {
+      : navigation.navigate(ROUTES.NEW_DOCUMENT, {
           kind: kind === 'all' ? DOCUMENT_KINDS[0] : kind,
         });
 

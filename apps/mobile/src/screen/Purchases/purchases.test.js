@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {renderApp} from '../../../testing/render';
+import {expectText, press, renderApp} from '../../../testing/render';
 import {server} from '../../../testing/server';
 import {socket} from '../../services/socket';
 import {ROUTES} from '../../variables/routes';
@@ -15,6 +15,13 @@ test.each([
   await renderApp({route: ROUTES.PURCHASES});
   expect(await screen.findByText(text)).toBeOnTheScreen();
   expect(screen.queryByText('Total saved')).toBeNull();
+});
+
+test('an unconfirmed member is led to Care, where the video call starts', async () => {
+  server.on('GET /api/purchases', {items: [], limited: true});
+  await renderApp({route: ROUTES.PURCHASES});
+  await press('Go to Care');
+  await expectText('SAMU 192');
 });
 
 test('what changed while the phone was away appears when it reconnects', async () => {

@@ -15,6 +15,7 @@ import {
   describeReading,
   weekdayName,
 } from '../../../utils/alarmWords';
+import {formatAs} from '../../../utils/format';
 
 const MARKS = {
   all: {tone: 'success', icon: 'check'},
@@ -56,7 +57,7 @@ const Day = ({date, counted, isChosen, onPress}) => {
   const [ink, wash] = TONES[tone];
   return (
     <Touchable
-      aria-label={`${formatCalendarDate(date)}: ${t('alarms.doneOf', counted)}`}
+      aria-label={`${formatAs(date, t('format.day'))}: ${t('alarms.doneOf', counted)}`}
       aria-expanded={isChosen}
       onPress={onPress}
       style={[

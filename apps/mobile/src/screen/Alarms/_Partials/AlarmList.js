@@ -26,7 +26,6 @@ import {
 } from '../../../utils/alarmWords';
 import {openScreen} from '../../../utils/navigation';
 import {toastProblem} from '../../../utils/problems';
-import {ALARM_ROUTES} from '../../../variables/alarms';
 import {ROUTES} from '../../../variables/routes';
 import AlarmHeading from './AlarmHeading';
 import RefillWarning from './RefillWarning';
@@ -99,7 +98,7 @@ const AlarmCard = ({alarm, next, moment}) => {
         {action(
           t('alarmHistory.title'),
           'calendar-check',
-          ALARM_ROUTES.HISTORY,
+          ROUTES.ALARM_HISTORY,
         )}
         {action(t('common.edit'), 'pencil-outline', ROUTES.ALARM_EDITOR)}
       </View>

@@ -9,6 +9,9 @@ import {formatUnits} from '../../../utils/alarmWords';
 import {openScreen} from '../../../utils/navigation';
 import {ROUTES} from '../../../variables/routes';
 
+// It stays in view under Today, and must leave room for the doses.
+const MAX_SCALE = 1.3;
+
 const useStyles = makeStyles(({colors}) => ({
   warning: {padding: SPACE.sm, backgroundColor: colors.warningWash},
 }));
@@ -42,10 +45,16 @@ const RefillWarning = ({alarms, onSeeAll}) => {
     <Card style={[layout.row, styles.warning]} onPress={onPress}>
       <Icon name="pill" color="warning" />
       <View style={layout.fill}>
-        <Text variant="strong" color="warning" numberOfLines={3}>
+        <Text
+          variant="strong"
+          color="warning"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_SCALE}>
           {title}
         </Text>
-        <Text color="warning">{hint}</Text>
+        <Text color="warning" maxFontSizeMultiplier={MAX_SCALE}>
+          {hint}
+        </Text>
       </View>
       {onPress && <Icon name="chevron-right" color="warning" />}
     </Card>

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
 import {Card, Icon, Text} from '../../../components/Common';
+import {useLargeText} from '../../../hook/useLargeText';
 
 const useStyles = makeStyles(({colors}) => ({
   entry: {
@@ -15,9 +16,10 @@ const useStyles = makeStyles(({colors}) => ({
 const SearchEntry = ({onPress}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const largeText = useLargeText();
   return (
     <Card style={[layout.row, styles.entry]} onPress={onPress}>
-      <Icon name="magnify" size={44} />
+      {!largeText && <Icon name="magnify" size={44} />}
       <View style={layout.fill}>
         <Text variant="heading">{t('medicines.search.title')}</Text>
         <Text variant="caption">{t('medicines.search.entryHint')}</Text>

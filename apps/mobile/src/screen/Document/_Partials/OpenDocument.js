@@ -3,7 +3,7 @@ import {useQuery} from '@tanstack/react-query';
 import {extensionOf} from '@telehealth/rules/documentFile';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {useColors} from '../../../assets/styles/theme';
 import {
@@ -12,6 +12,7 @@ import {
   QueryState,
   Screen,
 } from '../../../components/Common';
+import {useLargeText} from '../../../hook/useLargeText';
 import {shareFile} from '../../../services/device/share';
 import {documentFileQuery, fileNameOf} from '../../../services/documents';
 import {removeDocument} from '../../../store/documents/actions';
@@ -21,8 +22,11 @@ import Details from './Details';
 import FileView from './FileView';
 import RenameSheet from './RenameSheet';
 
+const styles = StyleSheet.create({actions: {justifyContent: 'space-around'}});
+
 const OpenDocument = ({document}) => {
   const {t} = useTranslation();
+  const largeText = useLargeText();
   const navigation = useNavigation();
   const file = useQuery(documentFileQuery(document));
   const [renaming, setRenaming] = useState(false);
@@ -33,6 +37,12 @@ const OpenDocument = ({document}) => {
       shownName: `${title}.${extensionOf(document)}`,
       type: mime,
     }).catch(toastProblem);
+
+  const sharing = {
+    icon: 'share-variant-outline',
+    disabled: !file.data,
+    onPress: share,
+  };
 
   const remove = async () => {
     const confirmed = await confirm({
@@ -52,14 +62,16 @@ const OpenDocument = ({document}) => {
       title={title}
       scroll={false}
       footer={
-        <View style={layout.row}>
-          <Button
-            icon="share-variant-outline"
-            title={t('documents.share')}
-            disabled={!file.data}
-            style={layout.fill}
-            onPress={share}
-          />
+        <View style={[layout.row, styles.actions]}>
+          {largeText ? (
+            <IconButton label={t('documents.share')} {...sharing} />
+          ) : (
+            <Button
+              title={t('documents.share')}
+              style={layout.fill}
+              {...sharing}
+            />
+          )}
           <IconButton
             icon="pencil-outline"
             label={t('documents.rename')}

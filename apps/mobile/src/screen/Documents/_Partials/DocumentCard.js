@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {DatedCard, Text} from '../../../components/Common';
-import {DOCUMENT} from '../../../components/Documents/routes';
 import {problemMessage} from '../../../utils/problems';
+import {ROUTES} from '../../../variables/routes';
 
 const DocumentCard = ({document}) => {
   const {t} = useTranslation();
@@ -17,7 +17,7 @@ const DocumentCard = ({document}) => {
         .filter(Boolean)
         .join(' · ')}
       pill={notSynced && {label: t('documents.notSynced'), tone: 'warning'}}
-      onPress={() => navigation.navigate(DOCUMENT, {id})}>
+      onPress={() => navigation.navigate(ROUTES.DOCUMENT, {id})}>
       {refusal && (
         <Text variant="label" color="danger">
           {problemMessage(refusal)}

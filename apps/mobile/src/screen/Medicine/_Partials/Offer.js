@@ -6,7 +6,7 @@ import {Card, Notice, Text} from '../../../components/Common';
 import MedicinePrice from '../../../components/Medicine/MedicinePrice';
 import {useCard} from '../../../hook/useCard';
 import {formatDate} from '../../../utils/format';
-import {presentationOf} from '../../../utils/medicines';
+import {NAME_MAX_SCALE, presentationOf} from '../../../utils/medicines';
 
 const Offer = ({medicine}) => {
   const {t} = useTranslation();
@@ -15,7 +15,12 @@ const Offer = ({medicine}) => {
   return (
     <View style={layout.stack}>
       <View>
-        <Text role="heading" aria-level={2} variant="display" selectable>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="display"
+          maxFontSizeMultiplier={NAME_MAX_SCALE}
+          selectable>
           {medicine.name}
         </Text>
         <Text variant="large">{presentationOf(medicine)}</Text>

@@ -6,22 +6,24 @@ import layout from '../../../assets/styles/partials/layout';
 import {QueryList, Text} from '../../../components/Common';
 import MedicineCard from '../../../components/Medicine/MedicineCard';
 import ShowMore from '../../../components/ShowMore';
+import {useAnnouncement} from '../../../hook/useAnnouncement';
 import {medicineSearchQuery} from '../../../services/medicines';
 
 const Summary = ({items, total, outdated}) => {
   const {t} = useTranslation();
+  const count = t('medicines.search.results', {count: total});
+  const warning = items[0].nearMatch && t('medicines.search.noExact');
+  useAnnouncement(!outdated && (warning || count));
   return (
-    <View style={layout.tight} aria-live="polite">
-      {items[0].nearMatch && !outdated && (
+    <View style={layout.tight}>
+      {warning && !outdated && (
         <Text variant="label" color="warning">
-          {t('medicines.search.noExact')}
+          {warning}
         </Text>
       )}
       <View style={layout.row}>
         <Text variant="label">
-          {outdated
-            ? t('medicines.search.searching')
-            : t('medicines.search.results', {count: total})}
+          {outdated ? t('medicines.search.searching') : count}
         </Text>
         {outdated && <ActivityIndicator aria-hidden size={16} />}
       </View>

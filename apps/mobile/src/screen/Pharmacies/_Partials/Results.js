@@ -4,7 +4,7 @@ import {NEARBY_KM} from '@telehealth/rules/geo';
 import {townOf} from '@telehealth/rules/places';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {Chips, EmptyState, QueryState, Text} from '../../../components/Common';
 import ShowMore from '../../../components/ShowMore';
@@ -15,6 +15,8 @@ import PharmacyMap, {numberForMap} from './PharmacyMap';
 
 const STATUS_LASTS_MS = 5 * MINUTE;
 const ENOUGH_OPEN = 10;
+
+const styles = StyleSheet.create({count: {flexGrow: 1, flexShrink: 1}});
 
 const TownChoice = ({towns, onSearch}) => {
   const {t} = useTranslation();
@@ -61,8 +63,8 @@ const Found = ({query, position, onSearch}) => {
       ) : (
         <PharmacyMap pharmacies={shown} position={position} />
       )}
-      <View style={layout.row}>
-        <Text variant="label" aria-live="polite" style={layout.fill}>
+      <View style={layout.wrap}>
+        <Text variant="label" aria-live="polite" style={styles.count}>
           {t(`pharmacies.${onlyOpen ? 'foundOpen' : `found.${by}`}`, {
             count: onlyOpen ? shown.length : total,
             listed: items.length,

@@ -1,2 +1,0 @@
-export const NEW_DOCUMENT = 'NewDocument';
-export const DOCUMENT = 'Document';
