@@ -21,7 +21,6 @@ create table members (
 create index members_by_email on members (email);
 create index members_by_phone on members (phone_tail);
 create index members_by_name on members (search_name);
-create index members_by_words on members using gin (to_tsvector('simple', search_name));
 
 create table staff (
   id uuid primary key default gen_random_uuid(),

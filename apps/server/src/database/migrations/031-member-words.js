@@ -27,7 +27,5 @@ create function rename_member_words() returns trigger language plpgsql as $$ beg
 create trigger member_words_renamed after update on members
   for each row when (old.search_name <> new.search_name) execute function rename_member_words();
 
-insert into member_words select words_of(search_name), search_name, id from members;
 create index members_by_status on members (status, search_name);
-drop index if exists members_by_words;
 `;
