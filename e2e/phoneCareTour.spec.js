@@ -2,9 +2,16 @@ import {QUEUE_LIMIT_MS} from '@telehealth/rules/calls';
 import {expect, test} from './fixtures.js';
 import {expectAccessible} from './support/axe.js';
 import {MARIA, openConsoleOnDuty, writeInChat} from './support/calls.js';
-import {acceptCall, reply, takeChat} from './support/console.js';
+import {
+  acceptCall,
+  photoFile,
+  reply,
+  replyWithPhoto,
+  takeChat,
+} from './support/console.js';
 import {
   button,
+  choose,
   field,
   goBack,
   openPhone,
@@ -33,8 +40,6 @@ const press = async (phone, name, text) => {
   await button(phone, name).click();
   await check(phone, text);
 };
-
-const choose = (phone, name) => phone.getByRole('radio', {name}).click();
 
 test('axe passes sign-in, the card, the record and More', async ({open}) => {
   const phone = await open('/app/');
@@ -89,7 +94,11 @@ test('axe passes the chat and the video call', async ({open, server}) => {
   const nurse = await openConsoleOnDuty({open, server}, 'nurse');
   await takeChat(nurse, MARIA);
   await reply(nurse, 'Since when?');
+  await replyWithPhoto(nurse, await photoFile());
   await check(phone, 'Since when?');
+  await button(phone, 'Open photo').first().click();
+  await check(phone, /^Photo$/);
+  await goBack(phone);
   await goBack(phone);
   await button(phone, 'Join the queue again').click();
   await shownText(phone, 'You are next in the queue').waitFor();
@@ -138,13 +147,22 @@ test('axe passes the screens that stand in the way', async ({open, server}) => {
   await check(phone, 'Try again');
   server.faults.failing = false;
 
+  const answerWith = (path, json) =>
+    phone.route(`**/api/${path}`, (route) =>
+      route.fulfill({
+        json,
+        headers: {'x-server-time': String(+server.clock.now())},
+      }),
+    );
+  const card = await (await server.as('suspended')).get('/api/card');
+  // A name that is not text makes the card fail as it is drawn.
+  await answerWith('card', {...card, name: {}});
+  await phone.reload();
+  await openRow(phone, 'Member card');
+  await check(phone, 'Something went wrong');
+
   const config = await server.anonymous.get('/api/config');
-  await phone.route('**/api/config', (route) =>
-    route.fulfill({
-      json: {...config, minimumAppVersion: '99.0.0'},
-      headers: {'x-server-time': String(+server.clock.now())},
-    }),
-  );
+  await answerWith('config', {...config, minimumAppVersion: '99.0.0'});
   await phone.reload();
   await check(phone, 'Update the app');
 

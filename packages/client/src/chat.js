@@ -2,7 +2,7 @@ import {SECOND} from '@telehealth/rules/dates';
 import {createObservable, ignoreFailure} from './observable.js';
 
 export const TYPING_SHOWN_MS = 5 * SECOND;
-export const TYPING_TOLD_EVERY_MS = 3 * SECOND;
+const TYPING_TOLD_EVERY_MS = 3 * SECOND;
 export const SYNC_RETRY_MS = 5 * SECOND;
 const CATCH_UP_LIMIT = 200;
 

@@ -21,7 +21,7 @@ const explainRefusal = async (device) => {
     choices: [
       {label: i18n.t('common.openSettings'), value: openSettings, icon: 'cog'},
       {
-        label: i18n.t('call.useChat'),
+        label: i18n.t('call.care.chat'),
         value: showCareChat,
         icon: 'chat',
         variant: 'outline',

@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import i18n from '../locales';
 import {threadQuery} from '../services/chat';
 import {queryClient} from '../services/queries';
@@ -8,13 +9,21 @@ import {toast} from '../utils/feedback';
 import {ROUTES} from '../variables/routes';
 import {useMember} from './useAccount';
 
-// The chat shows the message itself, and the call a badge.
-const QUIET_ROUTES = [ROUTES.CHAT, ROUTES.CALL];
-
 const noteThread = async (thread) => {
   const {queryKey} = threadQuery(thread.id);
   await queryClient.cancelQueries({queryKey});
   queryClient.setQueryData(queryKey, thread);
+};
+
+// The chat shows the message itself, and the call only a badge.
+const tellOfReply = (name, inCareChat) => {
+  const news = i18n.t('chat.newMessage', {name});
+  const route = currentRouteName();
+  if (route === ROUTES.CALL) {
+    AccessibilityInfo.announceForAccessibility(news);
+  } else if (inCareChat && route !== ROUTES.CHAT) {
+    toast(news, {label: i18n.t('chat.read'), onPress: showCareChat});
+  }
 };
 
 // Keeps unread counts true, and tells of a reply on whatever screen is open.
@@ -27,15 +36,8 @@ export const useChatNews = () => {
         'message.new': ({threadId, senderName: name, senderRole}) => {
           const {queryKey} = threadQuery(threadId);
           queryClient.invalidateQueries({queryKey});
-          if (
-            threadId === careThreadId &&
-            senderRole !== 'member' &&
-            !QUIET_ROUTES.includes(currentRouteName())
-          ) {
-            toast(i18n.t('chat.newMessage', {name}), {
-              label: i18n.t('chat.read'),
-              onPress: showCareChat,
-            });
+          if (senderRole !== 'member') {
+            tellOfReply(name, threadId === careThreadId);
           }
         },
       }),

@@ -38,7 +38,6 @@ export default {
         bothWhy:
           'The professional needs them to see and hear you. Allow them in Settings, or use the chat.',
       },
-      useChat: 'Use the chat',
       nurseChat: 'Nurse chat',
       withoutCamera: 'Call without the camera',
       offlineHint: 'A video call needs the internet. A phone call does not.',
@@ -131,7 +130,6 @@ export default {
         bothWhy:
           'O profissional precisa deles para ver e ouvir você. Libere nos Ajustes ou use o chat.',
       },
-      useChat: 'Usar o chat',
       nurseChat: 'Enfermagem',
       withoutCamera: 'Ligar sem a câmera',
       offlineHint: 'A videochamada precisa de internet. Uma ligação, não.',

@@ -211,6 +211,12 @@ test('each change is announced, and Back only minimises the call', async () => {
   nurseAccepts();
   await screen.findByTestId('remote-video');
   await expectAnnounced('In a call with Ana Lima');
+  socket.announce('message.new', {
+    threadId: call.threadId,
+    senderName: NURSE.name,
+    senderRole: NURSE.role,
+  });
+  await expectAnnounced('New message from Ana Lima');
   await goBack('Minimise the call');
   await expectText('Tap to return');
   expect(capturing()).toEqual(['audio', 'video']);

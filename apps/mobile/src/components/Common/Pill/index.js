@@ -14,8 +14,11 @@ const styles = StyleSheet.create({
   },
 });
 
+// The info tone's own wash would vanish on a card.
+const PILL_TONES = {...TONES, info: ['heading', 'tint']};
+
 const Pill = ({label, tone = 'info', style}) => {
-  const [ink, wash] = TONES[tone];
+  const [ink, wash] = PILL_TONES[tone];
   return (
     <View style={[styles.pill, {backgroundColor: useColors()[wash]}, style]}>
       <Text variant="label" color={ink}>

@@ -56,7 +56,7 @@ const Unanswered = ({kind}) => {
       <View style={layout.stack}>
         <Button
           icon="chat"
-          title={t('call.nurseChat')}
+          title={t(kind === 'care' ? 'call.care.chat' : 'call.nurseChat')}
           onPress={showCareChat}
         />
         <Button
