@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import {MINUTE} from '@telehealth/rules/dates';
 import {DEMO_COUNTER_KEY} from '../apps/server/src/demo/pharmacies.js';
 import {expect, test} from './fixtures.js';
+import {expectAccessible} from './support/axe.js';
 import {
   acceptCall,
   button,
@@ -34,15 +34,13 @@ const openTab = (page, name) => page.getByRole('tab', {name}).click();
 
 const check = async (page, name) => {
   await expect(page.getByRole('status', {name: 'Loading'})).toHaveCount(0);
-  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
-  const serious = violations
-    .filter(({impact}) => ['serious', 'critical'].includes(impact))
-    .flatMap(({id, nodes}) => nodes.map(({html}) => `${id}: ${html}`));
-  expect.soft(serious, name).toEqual([]);
+  const covered = await dialog(page).isVisible();
+  await expectAccessible(page, name, covered ? '[role=dialog]' : undefined);
 };
 
 // Opens a dialog and closes it by keyboard, which must bring the focus back.
 const checkDialog = async (page, name, role = 'button') => {
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   const opener = page.getByRole(role, {name}).first();
   await opener.press('Space');
   await expect(dialog(page).locator(':focus')).toBeAttached();

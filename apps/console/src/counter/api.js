@@ -4,7 +4,7 @@ import {queryClient} from '../services/queryClient.js';
 // localStorage: the key belongs to the till, and outlives each shift.
 const STORED_KEY = 'counterKey';
 
-export const storedKey = () => localStorage.getItem(STORED_KEY);
+const storedKey = () => localStorage.getItem(STORED_KEY);
 
 export const setKey = (key) => {
   if (key) {

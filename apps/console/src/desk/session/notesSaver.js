@@ -1,7 +1,7 @@
 import {createObservable} from '@telehealth/client/observable';
 import {SECOND} from '@telehealth/rules/dates';
 
-export const PAUSE_MS = 0.7 * SECOND;
+const PAUSE_MS = 0.7 * SECOND;
 export const RETRY_MS = 5 * SECOND;
 
 // Saves notes as they are typed, one request at a time. `stored` is the
