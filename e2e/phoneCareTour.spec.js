@@ -86,7 +86,7 @@ test('axe passes the chat and the video call', async ({open, server}) => {
   await press(phone, 'I understand', 'You are next in the queue');
   await server.advance(QUEUE_LIMIT_MS);
   await check(phone, 'No one could answer');
-  await press(phone, 'Nurse chat', 'Before you chat');
+  await press(phone, 'Use the chat', 'Before you chat');
   await button(phone, 'I understand').click();
   await writeInChat(phone, 'I feel dizzy when I stand up');
   await check(phone, 'Your message stays in the queue.');

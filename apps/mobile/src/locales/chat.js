@@ -39,7 +39,7 @@ export default {
       messages: 'Messages',
       earlier: 'Earlier messages',
       message: 'Message',
-      placeholder: 'Write a message',
+      placeholder: 'Write here',
       send: 'Send',
       state: {sending: 'sending', sent: 'sent', failed: 'not sent'},
       retry: 'Retry',
