@@ -38,6 +38,7 @@ export const Composer = ({chat, memberName}) => {
   useEffect(() => {
     if (!document.activeElement.matches('textarea, input[type=text]')) {
       field.current.focus();
+      field.current.scrollIntoView({block: 'nearest'});
     }
   }, []);
 
