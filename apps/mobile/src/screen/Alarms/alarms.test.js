@@ -11,7 +11,7 @@ import {
   runUntil,
   system,
 } from '../../../testing/notifee/system';
-import {openRoute, renderApp} from '../../../testing/render';
+import {expectText, openRoute, renderApp} from '../../../testing/render';
 import '../../background/alarms';
 import {openStore} from '../../store';
 import {alarmSaved} from '../../store/alarms';
@@ -28,8 +28,6 @@ const press = async (name, role = 'button') => {
 };
 const type = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
-const sees = async (text) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 const moveTo = (time) =>
   act(async () => {
     await runUntil(local(`2027-03-01T${time}`));
@@ -59,20 +57,20 @@ test('check 5: an alarm made in the editor rings, snoozes, rings again and is lo
   type('Title', 'Losartan');
   await press('Time');
   act(() => turnDialTo('08:00'));
-  await sees('Every day at 08:00');
-  await sees('Tomorrow at 08:00');
+  await expectText('Every day at 08:00');
+  await expectText('Tomorrow at 08:00');
   await press('Save');
-  await sees('Later today');
+  await expectText('Later today');
 
   await moveTo('08:00');
   await act(() => pressNotification(system.rung[0].id, 'Snooze 10 min'));
-  await sees('Snoozed until 08:10');
+  await expectText('Snoozed until 08:10');
   await moveTo('08:11');
   expect(
     system.rung.map(({at}) => Math.floor((at - system.rung[0].at) / 60_000)),
   ).toEqual([0, 10]);
   await press('Log', 'radio');
-  await sees('snoozed');
+  await expectText('snoozed');
 });
 
 test('each dose of a group has its own Done, with late Done and undo', async () => {
@@ -81,15 +79,15 @@ test('each dose of a group has its own Done, with late Done and undo', async () 
   });
   await moveTo('08:02');
   await press('Done: Losartan, 08:00');
-  await sees('Done at 08:02');
-  await sees('Due now');
+  await expectText('Done at 08:02');
+  await expectText('Due now');
   await moveTo('09:30');
-  await sees('Missed');
+  await expectText('Missed');
   await press('Done: Metformin, 08:00');
-  await sees('Done at 09:30');
+  await expectText('Done at 09:30');
   await press('Undo: Losartan, 08:00');
   await press('Mark as not done');
-  await sees('1 of 2 done');
+  await expectText('1 of 2 done');
 });
 
 test('a pressure alarm takes the reading on Done, and its history shows it', async () => {
@@ -99,33 +97,35 @@ test('a pressure alarm takes the reading on Done, and its history shows it', asy
   type('Top number (SYS)', '12');
   type('Bottom number (DIA)', '82');
   await press('Save reading');
-  await sees(/from 50 to 300/);
+  await expectText(/from 50 to 300/);
   type('Top number (SYS)', '128');
   await press('Save reading');
-  await sees('128/82 mmHg');
+  await expectText('128/82 mmHg');
   await openRoute(ROUTES.ALARM_HISTORY, {id: 'a'});
   await press('Monday, 1 March: 1 of 1 done');
-  await sees('08:00 · Done at 08:02 · 128/82 mmHg');
+  await expectText('08:00 · Done at 08:02 · 128/82 mmHg');
 });
 
 test('the editor puts errors beside their fields, and a failed save loses nothing', async () => {
   await openAlarms([], {route: ROUTES.ALARM_EDITOR});
   await press('Custom days', 'radio');
   await press('Save');
-  await sees('Say what the alarm is for.');
-  await sees('Choose at least one day.');
+  await expectText('Say what the alarm is for.');
+  await expectText('Choose at least one day.');
 
   type('Title', 'Amoxicillin');
   await press('Every few hours', 'radio');
   await press('For some days', 'radio');
-  await sees('Every 8 hours, starting at 08:00, for 7 days, from 01/03/2027');
+  await expectText(
+    'Every 8 hours, starting at 08:00, for 7 days, from 01/03/2027',
+  );
   jest.spyOn(console, 'error').mockImplementation(() => {});
   disk.full = true;
   await press('Save');
-  await sees(/^The phone could not save this/);
+  await expectText(/^The phone could not save this/);
   disk.full = false;
   await press('Save');
-  await sees('Saved. Next: Today at 08:00');
+  await expectText('Saved. Next: Today at 08:00');
   expect(currentBook().alarms).toMatchObject([{everyHours: 8, courseDays: 7}]);
 });
 
@@ -147,19 +147,19 @@ test('the list shows title, type, time and repeat, and its switch silences the a
   await openAlarms([{title: 'Knee', type: 'dressing', repeat: 'weekdays'}], {
     params: {tab: 'list'},
   });
-  await sees('Dressing');
-  await sees('Monday to Friday at 08:00');
+  await expectText('Dressing');
+  await expectText('Monday to Friday at 08:00');
   await press('Knee', 'switch');
-  await sees('Off');
+  await expectText('Off');
   await waitFor(() => expect(system.triggers.size).toBe(0));
 });
 
 test('Home shows the next alarm, and the list a banner until notifications are allowed', async () => {
   system.allowed = false;
   await openAlarms([{title: 'Losartan'}], {member: {}, route: null});
-  await sees('Today at 08:00');
+  await expectText('Today at 08:00');
   await openRoute(ROUTES.ALARMS);
-  await sees('Your alarms cannot ring until you allow them.');
+  await expectText('Your alarms cannot ring until you allow them.');
   system.grantsWhenAsked = true;
   await press('Allow notifications');
   await waitFor(() =>
@@ -170,7 +170,7 @@ test('Home shows the next alarm, and the list a banner until notifications are a
 test('triggers that the system refuses are not passed over in silence', async () => {
   system.refusesTriggers = true;
   await openAlarms([{}]);
-  await sees('Some alarms could not be set');
+  await expectText('Some alarms could not be set');
   system.refusesTriggers = false;
   await press('Try again');
   await waitFor(() =>
@@ -183,7 +183,7 @@ test('"Will my alarms ring?" rings a test, and on Android leads to each fix', as
   allowExactAlarms(false);
   Object.assign(system, {channelBlocked: true, batteryRestricted: true});
   await openAlarms([], {route: ROUTES.ALARM_SETTINGS});
-  await sees('Notifications are on');
+  await expectText('Notifications are on');
   for (const fix of isAndroid
     ? ['Unblock alarms', 'Allow exact alarms', 'Open battery settings']
     : []) {
@@ -205,7 +205,7 @@ test('on Android, the first alarm explains exact alarms and offers their setting
   await openAlarms([], {route: ROUTES.ALARM_EDITOR});
   type('Title', 'Losartan');
   await press('Save');
-  await sees(/^Saved/);
+  await expectText(/^Saved/);
   expect(screen.queryAllByText('Alarms may be late').length > 0).toBe(
     isAndroid,
   );
@@ -220,6 +220,6 @@ test('a wrong file is refused and changes nothing', async () => {
     content: '{"alarms": []}',
   };
   await press('Import alarms');
-  await sees(/^This is not an alarms file/);
+  await expectText(/^This is not an alarms file/);
   expect(currentBook()).toMatchObject({alarms, log});
 });

@@ -1,3 +1,4 @@
+import {disk} from '@dr.pogodin/react-native-fs';
 import {screen, waitFor} from '@testing-library/react-native';
 import {MESSAGE_MAX_LENGTH} from '@telehealth/rules/schemas/care';
 import {AccessibilityInfo} from 'react-native';
@@ -6,7 +7,6 @@ import {expectText, fillIn, press, renderApp} from '../../../testing/render';
 import {MEMBER, server} from '../../../testing/server';
 import {fromAreas} from '../../areas';
 import {offlineHistory} from '../../services/chat';
-import {listFiles} from '../../services/device/files';
 import {socket} from '../../services/socket';
 import {store} from '../../store';
 import {formatTime} from '../../utils/format';
@@ -18,6 +18,9 @@ jest.mock('../../utils/format', () => {
 });
 
 let thread;
+const keptPhotos = () =>
+  [...disk.files.keys()].filter((path) => path.includes('/chat/'));
+
 beforeEach(() => {
   thread = scriptCareThread();
 });
@@ -97,12 +100,12 @@ test('an unsent photo is kept and counted for sign-out, and deleted once sent', 
     count(store.getState()),
   );
   expect(unsent).toContain(1);
-  expect(await listFiles('chat')).toHaveLength(1);
+  expect(keptPhotos()).toHaveLength(1);
 
   socket.goOnline();
   await screen.findByLabelText('sent');
   expect(thread.stored).toMatchObject([{imageUrl: '/api/images/image-1'}]);
-  await waitFor(async () => expect(await listFiles('chat')).toEqual([]));
+  await waitFor(() => expect(keptPhotos()).toEqual([]));
 });
 
 test('an unsent message can be deleted, and then never goes', async () => {

@@ -43,8 +43,6 @@ const listFolder = async (path) =>
 
 export const hasFile = (name) => fs.exists(pathOf(name));
 
-export const listFiles = (folder) => listFolder(pathOf(folder));
-
 export const removeFile = (name) => removePath(pathOf(name));
 
 export const fileUri = async (name) => toUri(pathOf(name));
@@ -77,9 +75,6 @@ export const inspectPicked = async (picked, byteCount = 16) => {
 
 export const readPickedText = (picked) =>
   fs.readFile(toPath(picked.uri), 'utf8');
-
-export const readText = async (name) =>
-  (await hasFile(name)) ? fs.readFile(pathOf(name), 'utf8') : null;
 
 export const writeText = async (name, text) =>
   fs.writeFile(await makeFolderFor(pathOf(name)), text, 'utf8');

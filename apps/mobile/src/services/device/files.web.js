@@ -41,11 +41,6 @@ const pickedBlob = async (picked) => (await fetch(picked.uri)).blob();
 
 export const hasFile = async (name) => Boolean(await find(name));
 
-export const listFiles = async (folder) =>
-  (await allNames())
-    .filter((name) => name.startsWith(`${folder}/`))
-    .map((name) => name.slice(folder.length + 1));
-
 export const removeFile = (name) =>
   removeWhere((other) => other === name || other.startsWith(`${name}/`));
 
@@ -76,8 +71,6 @@ export const inspectPicked = async (picked, byteCount = 16) => {
 
 export const readPickedText = async (picked) =>
   (await pickedBlob(picked)).text();
-
-export const readText = async (name) => (await find(name))?.text() ?? null;
 
 export const writeText = save;
 

@@ -10,6 +10,7 @@ import {doseAnswered} from '../../../store/alarms';
 import {changeAlarms} from '../../../store/alarms/actions';
 import {describeInstant, describeReading} from '../../../utils/alarmWords';
 import {confirm} from '../../../utils/feedback';
+import {NAME_MAX_SCALE} from '../../../utils/medicines';
 import {toastProblem} from '../../../utils/problems';
 import {STATUS_LOOKS} from '../../../variables/alarms';
 import AlarmHeading from './AlarmHeading';
@@ -66,7 +67,11 @@ const DoseCard = ({dose, zone, onMeasure}) => {
       <AlarmHeading alarm={alarm} subtitle={alarm.note} />
       <View style={layout.row} aria-live="polite">
         <Icon name={icon} color={ink} size={28} />
-        <Text variant="title" color={ink} style={layout.fill}>
+        <Text
+          variant="title"
+          color={ink}
+          maxFontSizeMultiplier={NAME_MAX_SCALE}
+          style={layout.fill}>
           {t(`alarms.statuses.${status}`, {time})}
         </Text>
       </View>
