@@ -47,7 +47,7 @@
   }
 
   .panes:has(> .pane-side) {
-    grid-template-rows: calc(100% - 2rem) max-content;
+    grid-template-rows: 100% max-content;
   }
 
   .pane-main:last-child {

@@ -51,7 +51,7 @@ export const ChatPanel = ({chat, member, mayOpen}) => {
   }, [chat, isReading, messages]);
 
   return (
-    <Stack gap={0} flex={1} mih={250}>
+    <Stack gap={0} flex={1} mih={215}>
       <Messages chat={chat} state={state} />
       <Text
         size="xs"

@@ -38,7 +38,6 @@ export const Composer = ({chat, memberName}) => {
   useEffect(() => {
     if (!document.activeElement.matches('textarea, input[type=text]')) {
       field.current.focus();
-      field.current.scrollIntoView({block: 'nearest'});
     }
   }, []);
 
