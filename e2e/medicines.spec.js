@@ -85,7 +85,7 @@ test('an administrator edits, discounts in bulk and deactivates, and members see
   await button(dialog, 'Apply discount').click();
   await expect(dialog).toBeHidden();
 
-  await button(admin, 'History: Pressalva').click();
+  await button(admin, 'History of Pressalva').click();
   await expect(dialog).toContainText('Discount: 20% → 50%');
   await expect(dialog).toContainText('Maximum price: R$ 80,00 → R$ 1.100,00');
   await expect(dialog).toContainText('Carla Fontes');
