@@ -108,10 +108,11 @@ export const bookSession = atomic(async (context, actor, input) => {
       .where('id', '=', input.id)
       .executeTakeFirst())
   ) {
-    return {
-      ...showSession(await ownSession(context, actor, input.id)),
-      skipped: [],
-    };
+    const earlier = await ownSession(context, actor, input.id);
+    if (Boolean(earlier.seriesId) !== input.weekly) {
+      throw new Problem('member_busy');
+    }
+    return {...showSession(earlier), skipped: []};
   }
   const session = await takeSlot(context, actor, input);
   const singles = await liveSessions(db, {

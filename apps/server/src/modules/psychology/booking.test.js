@@ -98,6 +98,7 @@ test('a member cannot be with two psychologists at once, nor book outside the ho
   });
   const id = randomUUID();
   assert.deepEqual([(await book({id})).id, (await book({id})).id], [id, id]);
+  await assert.rejects(book({id, weekly: true}), {code: 'member_busy'});
   await assert.rejects(
     book({psychologistId: other.id, startsAt: later(HOUR / 2)}),
     {code: 'member_busy'},
