@@ -34,7 +34,7 @@ export const startPostgres = async ({durable = false} = {}) => {
       cwd: folder,
       ...user,
     });
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c fsync=${durable ? 'on' : 'off'}`;
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c wal_init_zero=off -c fsync=${durable ? 'on' : 'off'}`;
   const control = (...args) =>
     tool(
       'pg_ctl',

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {atomic} from '../../database/transaction.js';
 import {refuseOn} from '../../database/errors.js';
 
@@ -21,6 +22,8 @@ export const loginsNamed = (db, cpfOrEmail) => {
       .selectFrom('logins')
       .innerJoin(table, `${table}.id`, column)
       .select('logins.id')
+      // Only live logins are indexed by their owner.
+      .where('revokedAt', 'is', null)
       .where(`${table}.email`, '=', cpfOrEmail);
   const named = through('staff', 'staffId')
     .union(through('members', 'memberId'))
@@ -30,8 +33,9 @@ export const loginsNamed = (db, cpfOrEmail) => {
         .select('id')
         .where('recoveryEmail', '=', cpfOrEmail),
     );
+  // As an array: the planner expects thousands of staff logins, and would scan.
   return liveLogins(db)
-    .where('logins.id', 'in', named)
+    .where('logins.id', '=', sql`any(array(${named}))`)
     .orderBy('staffId')
     .limit(MAX_SHARING_AN_EMAIL)
     .execute();
