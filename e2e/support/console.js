@@ -79,16 +79,6 @@ export const sessionRequest = (page, memberName) =>
     .getByRole('article')
     .filter({hasText: memberName});
 
-// Confirms the member's request in the Agenda, and returns to the Queue.
-export const confirmRequest = async (page, memberName) => {
-  await page.getByRole('link', {name: /^Agenda/}).click();
-  await sessionRequest(page, memberName)
-    .getByRole('button', {name: 'Confirm'})
-    .click();
-  await page.getByText('Session confirmed').waitFor();
-  await page.getByRole('link', {name: /^Queue/}).click();
-};
-
 export const findMember = async (page, text, memberName) => {
   await page.getByRole('link', {name: 'Member record'}).click();
   await page.getByRole('searchbox').fill(text);
