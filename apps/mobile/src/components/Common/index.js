@@ -14,6 +14,7 @@ export {default as IconButton} from './IconButton';
 export {default as IconDisc} from './IconDisc';
 export {default as Input} from './Input';
 export {default as LabelBand} from './LabelBand';
+export {default as Labelled} from './Labelled';
 export {default as LinkCard} from './LinkCard';
 export {default as ListRow} from './ListRow';
 export {default as Loading} from './Loading';

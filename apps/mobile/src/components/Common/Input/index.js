@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
-import layout from '../../../assets/styles/partials/layout';
 import {makeStyles, useColors} from '../../../assets/styles/theme';
 import {
   FONT,
@@ -10,10 +9,9 @@ import {
   SPACE,
   TOUCH_TARGET,
 } from '../../../assets/styles/variables';
-import {useAnnouncement} from '../../../hook/useAnnouncement';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
-import Text from '../Text';
+import Labelled from '../Labelled';
 
 const useStyles = makeStyles(({colors}) => ({
   box: {
@@ -59,14 +57,8 @@ const Input = ({
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  useAnnouncement(error);
   return (
-    <View style={layout.tight}>
-      {!hideLabel && (
-        <Text variant="strong" aria-hidden>
-          {label}
-        </Text>
-      )}
+    <Labelled label={!hideLabel && label} hint={hint} error={error}>
       <View
         style={[
           styles.box,
@@ -100,13 +92,7 @@ const Input = ({
         )}
         {right}
       </View>
-      {error ? (
-        <Text role="alert" variant="label" color="danger">
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
-    </View>
+    </Labelled>
   );
 };
 
