@@ -30,6 +30,9 @@ export const CONFIG = {
 
 const routes = new Map();
 
+const answerOf = async (script, request) =>
+  typeof script === 'function' ? script(request) : script;
+
 // Scripted answers behind axios, so that the app's own API client still runs.
 export const server = {
   requests: [],
@@ -38,6 +41,15 @@ export const server = {
   // on('GET /api/card', answer): a body, a Problem, or a function of
   // {body, params, headers} that returns or throws one.
   on: (route, answer) => routes.set(route, answer),
+  // Keeps the route's answer back, as a slow network does, until `release()`.
+  hold: (route) => {
+    const script = routes.get(route);
+    const {promise, resolve: release} = Promise.withResolvers();
+    routes.set(route, (request) =>
+      promise.then(() => answerOf(script, request)),
+    );
+    return {release};
+  },
   sentTo: (route) =>
     server.requests.filter((request) => request.route === route),
 
@@ -63,10 +75,7 @@ export const server = {
     };
     server.requests.push(request);
     const script = routes.get(request.route) ?? new Problem('not_found');
-    const answer = await (async () =>
-      typeof script === 'function' ? script(request) : script)().catch(
-      (error) => error,
-    );
+    const answer = await answerOf(script, request).catch((error) => error);
     const headers = {'x-server-time': String(Date.now())};
     if (answer instanceof Error) {
       throw Object.assign(new Error(answer.message), {

@@ -28,8 +28,7 @@ export const createApi = ({
     token ? {Authorization: `Bearer ${token}`} : {};
 
   const request = async (method, url, options) => {
-    const token = getToken();
-    const headers = {...authHeaders(token), ...options?.headers};
+    const headers = {...authHeaders(), ...options?.headers};
     let response;
     try {
       response = await http.request({method, url, ...options, headers});
@@ -45,7 +44,13 @@ export const createApi = ({
         error.response.data = await new Response(error.response.data).json();
       }
       const problem = toProblem(error);
-      if (problem.code === 'not_signed_in' && token && token === getToken()) {
+      // The refusal of an earlier token says nothing of the current one.
+      const sent = headers.Authorization;
+      if (
+        problem.code === 'not_signed_in' &&
+        sent &&
+        sent === authHeaders().Authorization
+      ) {
         onSignedOut?.();
       }
       throw problem;

@@ -2,7 +2,6 @@ import CallLayer from '../components/CallLayer';
 import ChatAction from '../components/CareActions/ChatAction';
 import VideoAction from '../components/CareActions/VideoAction';
 import LiveLink from '../components/LiveLink';
-import {useCareUnread} from '../hook/useUnread';
 import {chatPhotos} from '../services/chat';
 import {ROUTES} from '../variables/routes';
 
@@ -21,7 +20,7 @@ export default {
   ],
   layers: [LiveLink, CallLayer],
   careActions: [ChatAction, VideoAction],
-  useCareBadge: useCareUnread,
+
   countUnsent: (state) => state.chat.outbox.length,
   wipe: chatPhotos.discardAll,
 };

@@ -10,7 +10,7 @@ import psychology from './psychology';
 // An area plugs into the shell by exporting any of these. It is evaluated at
 // start-up, so it leaves screens and heavy libraries to a route's `load`.
 //
-//   routes          [{name, load, access, options}]: see AppNavigation
+//   routes          [{name, load, access}]: see AppNavigation
 //   layers          components above navigation while signed in
 //   deviceLayers    the same, signed in or not
 //   signInRows      components on Sign-in
@@ -21,7 +21,6 @@ import psychology from './psychology';
 //   healthRows      components on My Health
 //   moreRows        components on More
 //   cardSections    components below the member card
-//   useCareBadge    a hook: the number on the Care tab
 //   countUnsent     (state) => how many things a sign-out would lose
 //   wipe            removes the account's data that is outside the store,
 //                   the query cache and the account vault

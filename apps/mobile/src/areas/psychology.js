@@ -2,23 +2,41 @@ import {PsychologyCard, PsychologyRow} from '../components/Sessions/Entrances';
 import SessionKeeper from '../components/Sessions/SessionKeeper';
 import {ROUTES} from '../variables/routes';
 
-const SCREENS = {
-  [ROUTES.PSYCHOLOGY]: () => require('../screen/Psychology'),
-  [ROUTES.SESSIONS]: () => require('../screen/Psychology/Sessions'),
-  [ROUTES.SESSION]: () => require('../screen/Psychology/Session'),
-  [ROUTES.BOOK_SESSION]: () => require('../screen/Psychology/Book'),
-  [ROUTES.DEVICE_CHECK]: () => require('../screen/Psychology/DeviceCheck'),
-  [ROUTES.CONSENT]: () => require('../screen/Psychology/Consent'),
-  [ROUTES.SAFETY_PLAN]: () => require('../screen/Psychology/SafetyPlan'),
-  [ROUTES.EMERGENCY_CONTACT]: () =>
-    require('../screen/Psychology/EmergencyContact'),
-};
-
 export default {
-  routes: Object.entries(SCREENS).map(([name, load]) => ({
-    name,
-    load: () => load().default,
-  })),
+  routes: [
+    {
+      name: ROUTES.PSYCHOLOGY,
+      load: () => require('../screen/Psychology').default,
+    },
+    {
+      name: ROUTES.SESSIONS,
+      load: () => require('../screen/Psychology/Sessions').default,
+    },
+    {
+      name: ROUTES.SESSION,
+      load: () => require('../screen/Psychology/Session').default,
+    },
+    {
+      name: ROUTES.BOOK_SESSION,
+      load: () => require('../screen/Psychology/Book').default,
+    },
+    {
+      name: ROUTES.DEVICE_CHECK,
+      load: () => require('../screen/Psychology/DeviceCheck').default,
+    },
+    {
+      name: ROUTES.CONSENT,
+      load: () => require('../screen/Psychology/Consent').default,
+    },
+    {
+      name: ROUTES.SAFETY_PLAN,
+      load: () => require('../screen/Psychology/SafetyPlan').default,
+    },
+    {
+      name: ROUTES.EMERGENCY_CONTACT,
+      load: () => require('../screen/Psychology/EmergencyContact').default,
+    },
+  ],
   layers: [SessionKeeper],
   careRows: [PsychologyRow],
   homeSections: [PsychologyCard],

@@ -3,6 +3,7 @@ import {SECOND} from '@telehealth/rules/dates';
 import {useEffect} from 'react';
 import {cardQuery, configQuery, memberQuery} from '../services/account';
 import {serverAnswers} from '../services/connection';
+import {revokeEndedToken} from '../services/endedToken';
 import {queryClient} from '../services/queries';
 import {useSignedIn} from './useAccount';
 import {useSignal} from './useSignal';
@@ -14,7 +15,10 @@ const PROBE_INTERVAL = 5 * SECOND;
 export const useAccountRefresh = () => {
   const enabled = useSignedIn();
   const answers = useSignal(serverAnswers);
-  useQuery({...configQuery, refetchInterval: !answers && PROBE_INTERVAL});
+  const {dataUpdatedAt} = useQuery({
+    ...configQuery,
+    refetchInterval: !answers && PROBE_INTERVAL,
+  });
   useQuery({...memberQuery, enabled});
   useQuery({...cardQuery, enabled});
 
@@ -26,4 +30,9 @@ export const useAccountRefresh = () => {
       );
     }
   }, [answers]);
+
+  // Each fresh config shows that the server can be reached.
+  useEffect(() => {
+    revokeEndedToken();
+  }, [dataUpdatedAt]);
 };

@@ -3,36 +3,42 @@ import {Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
 import i18n from '../locales';
 import {ring} from '../services/device/callAudio';
+import {store} from '../store';
 import {answerCall} from '../store/call/actions';
 import {showCall} from '../utils/careNavigation';
 import {dismissDialog, toast} from '../utils/feedback';
-import {toastProblem} from '../utils/problems';
 import {useForeground} from './useForeground';
 
 const NEEDS_THE_MEMBER = ['ringing', 'dropped', 'missed', 'cancelled'];
-
-export const answerOrExplain = () => answerCall().catch(toastProblem);
 
 // A member who is watching the queue goes straight into the call. Anywhere else
 // the phone rings and waits, so the camera never comes on unexpectedly.
 export const useCallAlerts = (call, phase, onCallScreen) => {
   const inFront = useForeground();
-  const left = useSelector((state) => state.call.left);
+  const {left, answering} = useSelector((state) => state.call);
 
   const alert = useEffectEvent(() => {
     if (phase === 'ringing' && onCallScreen && inFront) {
-      answerOrExplain();
-      return undefined;
-    }
-    if (!left && NEEDS_THE_MEMBER.includes(phase)) {
+      answerCall();
+    } else if (!left && NEEDS_THE_MEMBER.includes(phase)) {
       Keyboard.dismiss();
       dismissDialog();
       showCall();
     } else if (phase === 'ended' && !onCallScreen) {
       toast(i18n.t('call.ended'));
     }
-    return phase === 'ringing' ? ring() : undefined;
   });
 
-  useEffect(() => alert(), [phase, call?.id]);
+  useEffect(() => {
+    alert();
+  }, [phase, call?.id]);
+
+  // Read afresh: the effect above may just have answered.
+  useEffect(
+    () =>
+      phase === 'ringing' && !store.getState().call.answering
+        ? ring()
+        : undefined,
+    [phase, answering],
+  );
 };

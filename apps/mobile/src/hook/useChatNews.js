@@ -4,8 +4,11 @@ import i18n from '../locales';
 import {threadQuery} from '../services/chat';
 import {queryClient} from '../services/queries';
 import {listenTo} from '../services/socket';
-import {currentRouteName, showCareChat} from '../utils/careNavigation';
+import {store} from '../store';
+import {selectIsLive} from '../store/call';
+import {showChatOf} from '../utils/careNavigation';
 import {toast} from '../utils/feedback';
+import {currentRoute} from '../utils/navigation';
 import {ROUTES} from '../variables/routes';
 import {useMember} from './useAccount';
 
@@ -15,14 +18,22 @@ const noteThread = async (thread) => {
   queryClient.setQueryData(queryKey, thread);
 };
 
-// The chat shows the message itself, and the call only a badge.
-const tellOfReply = (name, inCareChat) => {
+// A chat shows its own messages, and a toast would cover a call's controls.
+const tellOfReply = (name, thread) => {
   const news = i18n.t('chat.newMessage', {name});
-  const route = currentRouteName();
-  if (route === ROUTES.CALL) {
+  const route = currentRoute();
+  const inItsChat =
+    thread.kind === 'care'
+      ? route?.name === ROUTES.CHAT
+      : route?.name === ROUTES.SESSION_CHAT &&
+        route.params.threadId === thread.threadId;
+  if (route?.name === ROUTES.CALL && selectIsLive(store.getState())) {
     AccessibilityInfo.announceForAccessibility(news);
-  } else if (inCareChat && route !== ROUTES.CHAT) {
-    toast(news, {label: i18n.t('chat.read'), onPress: showCareChat});
+  } else if (!inItsChat) {
+    toast(news, {
+      label: i18n.t('chat.read'),
+      onPress: () => showChatOf(thread),
+    });
   }
 };
 
@@ -37,7 +48,8 @@ export const useChatNews = () => {
           const {queryKey} = threadQuery(threadId);
           queryClient.invalidateQueries({queryKey});
           if (senderRole !== 'member') {
-            tellOfReply(name, threadId === careThreadId);
+            const kind = threadId === careThreadId ? 'care' : 'psychology';
+            tellOfReply(name, {kind, threadId});
           }
         },
       }),

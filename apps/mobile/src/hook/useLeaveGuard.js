@@ -2,12 +2,14 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {confirm} from '../utils/feedback';
+import {useCloseScreen} from './useCloseScreen';
 
 // Asks before a screen with unsaved input is left. Returns the function that
-// goes back without asking, for after a save.
+// closes it without asking, for after a save.
 export const useLeaveGuard = (unsaved) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const close = useCloseScreen();
   const saved = useRef(false);
 
   usePreventRemove(unsaved, async ({data}) => {
@@ -26,6 +28,6 @@ export const useLeaveGuard = (unsaved) => {
 
   return () => {
     saved.current = true;
-    navigation.goBack();
+    close();
   };
 };

@@ -11,6 +11,8 @@ export default {
       retry: 'Try again',
       loading: 'Loading',
       seeAll: 'See all',
+      showMore: 'Show more',
+      clearSearch: 'Clear the search',
       openSettings: 'Open Settings',
       today: 'Today',
       tomorrow: 'Tomorrow',
@@ -65,6 +67,8 @@ export default {
       crashed: 'Something went wrong',
       crashedHint: 'What you saved is safe. If it happens again, call us.',
       update: 'Update the app',
+      openStore: 'Open the app store',
+      noStore: 'The store did not open. Look for the app there.',
       updateHint:
         'This version no longer works with the service. Update it in your app store. Your card and alarms still work.',
     },
@@ -81,6 +85,8 @@ export default {
       retry: 'Tentar de novo',
       loading: 'Carregando',
       seeAll: 'Ver tudo',
+      showMore: 'Mostrar mais',
+      clearSearch: 'Limpar a busca',
       openSettings: 'Abrir Ajustes',
       today: 'Hoje',
       tomorrow: 'Amanhã',
@@ -136,6 +142,8 @@ export default {
       crashedHint:
         'O que você salvou está guardado. Se acontecer de novo, ligue para nós.',
       update: 'Atualize o aplicativo',
+      openStore: 'Abrir a loja de aplicativos',
+      noStore: 'A loja não abriu. Procure o aplicativo nela.',
       updateHint:
         'Esta versão não funciona mais com o serviço. Atualize na loja de aplicativos. Sua carteirinha e seus alarmes continuam funcionando.',
     },

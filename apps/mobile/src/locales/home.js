@@ -38,7 +38,7 @@ export default {
   pt: {
     tabs: {
       Home: 'Início',
-      Care: 'Cuidado',
+      Care: 'Cuidados',
       Benefits: 'Benefícios',
       MyHealth: 'Saúde',
       More: 'Mais',

@@ -11,9 +11,3 @@ export const showCareChat = () => show(ROUTES.CHAT);
 
 export const showChatOf = ({kind, threadId}) =>
   kind === 'care' ? showCareChat() : show(ROUTES.SESSION_CHAT, {threadId});
-
-export const currentRouteName = () =>
-  navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
-
-export const watchRoute = (listener) =>
-  navigationRef.addListener('state', listener);

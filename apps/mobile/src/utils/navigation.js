@@ -20,3 +20,9 @@ export const openWaitingScreen = () => {
     waiting = null;
   }
 };
+
+export const currentRoute = () =>
+  navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+
+export const watchRoute = (listener) =>
+  navigationRef.addListener('state', listener);

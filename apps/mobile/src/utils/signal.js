@@ -1,18 +1,11 @@
+import {createObservable} from '@telehealth/client/observable';
+
 // A value that code outside React can set and components can watch.
 export const createSignal = (initial) => {
-  let value = initial;
-  const listeners = new Set();
+  const [{getState, subscribe}, update] = createObservable({value: initial});
   return {
-    get: () => value,
-    set: (next) => {
-      if (next !== value) {
-        value = next;
-        listeners.forEach((listener) => listener(value));
-      }
-    },
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    get: () => getState().value,
+    set: (value) => update({value}),
+    subscribe,
   };
 };

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {makeStyles} from '../../assets/styles/theme';
 import {RADIUS, SPACE} from '../../assets/styles/variables';
+import {withUnread} from '../../utils/unread';
 import {Badge, Icon, Text, Touchable} from '../Common';
 
 const useStyles = makeStyles(({colors}) => ({
@@ -37,9 +38,7 @@ const TabBar = ({tabs, state, navigation, insets}) => {
             key={name}
             role="tab"
             aria-selected={current}
-            aria-label={
-              badge > 0 ? t('common.unread', {label, count: badge}) : label
-            }
+            aria-label={withUnread(label, badge)}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}>
             <View style={[styles.icon, current && styles.current]}>

@@ -1,10 +1,12 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {enableScreens, screensEnabled} from 'react-native-screens';
+import {useSelector} from 'react-redux';
 import layout from '../../assets/styles/partials/layout';
 import {useColors} from '../../assets/styles/theme';
 import {useSignedIn} from '../../hook/useAccount';
 import {useOutdated} from '../../hook/useOutdated';
+import {selectIsLive} from '../../store/call';
 import {navigationRef, openWaitingScreen} from '../../utils/navigation';
 
 // Already so on phones. In a browser it takes covered screens out of the tab order.
@@ -15,9 +17,11 @@ if (!screensEnabled()) {
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: layout.fill};
 
+// A call is finished before an update is asked for.
 const useVisitor = () => {
   const signedIn = useSignedIn();
-  if (useOutdated()) {
+  const inCall = useSelector(selectIsLive);
+  if (useOutdated() && !(signedIn && inCall)) {
     return 'outdated';
   }
   return signedIn ? 'member' : 'guest';
@@ -28,7 +32,7 @@ const opensTo =
   ({access = 'member'}) =>
     access === 'anyone' || [access].flat().includes(visitor);
 
-// A route is {name, load, access, options}. `load` is first called when the
+// A route is {name, load, access}. `load` is first called when the
 // screen opens. `access` is 'anyone', or one or more of 'member' (the default),
 // 'guest' and 'outdated'.
 const AppNavigation = ({routes}) => {
@@ -47,14 +51,8 @@ const AppNavigation = ({routes}) => {
       documentTitle={{enabled: false}}
       onReady={openWaitingScreen}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {routes.filter(opensTo(visitor)).map(({name, load, options}) => (
-          <Stack.Screen
-            key={name}
-
-            name={name}
-            getComponent={load}
-            options={options}
-          />
+        {routes.filter(opensTo(visitor)).map(({name, load}) => (
+          <Stack.Screen key={name} name={name} getComponent={load} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -5,7 +5,7 @@ import {useCallAlerts} from '../../hook/useCallAlerts';
 import {useCallSummary} from '../../hook/useCallSummary';
 import {keepScreenOn} from '../../services/device/callAudio';
 import {selectCall, selectIsLive, selectPhase} from '../../store/call';
-import {currentRouteName, watchRoute} from '../../utils/careNavigation';
+import {currentRoute, watchRoute} from '../../utils/navigation';
 import {ROUTES} from '../../variables/routes';
 import CallBar from './_Partials/CallBar';
 
@@ -23,7 +23,7 @@ const CallLayer = () => {
   const live = useSelector(selectIsLive);
   const onCallScreen = useSyncExternalStore(
     watchRoute,
-    () => currentRouteName() === ROUTES.CALL,
+    () => currentRoute()?.name === ROUTES.CALL,
   );
   const summary = useCallSummary(call, phase);
   useAnnouncement(summary);

@@ -4,13 +4,15 @@ import {CareAction, useWhenActive} from '../Common';
 
 const VideoAction = ({tile}) => {
   const {t} = useTranslation();
+  const {start, starting} = useCareCall();
   return (
     <CareAction
       tile={tile}
       icon="video"
       label={t('call.video')}
       hint={t('call.hint')}
-      onPress={useWhenActive()(useCareCall().start)}
+      busy={starting}
+      onPress={useWhenActive()(start)}
     />
   );
 };

@@ -22,7 +22,7 @@ const SearchInput = ({value, onChangeText, ...props}) => {
         value ? (
           <IconButton
             icon="close"
-            label={t('lists.clearSearch')}
+            label={t('common.clearSearch')}
             onPress={clear}
           />
         ) : null

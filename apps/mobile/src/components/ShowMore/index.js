@@ -16,7 +16,7 @@ const ShowMore = ({query}) => {
         )}
         <Button
           variant="outline"
-          title={t('lists.showMore')}
+          title={t('common.showMore')}
           loading={query.isFetchingNextPage}
           onPress={() => query.fetchNextPage()}
         />

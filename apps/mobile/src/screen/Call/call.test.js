@@ -23,9 +23,19 @@ import {
 } from '../../../testing/fakes/react-native-permissions';
 import {webrtc} from '../../../testing/fakes/react-native-webrtc';
 import {system} from '../../../testing/notifee/system';
-import {expectText, press, renderApp} from '../../../testing/render';
-import {MEMBER, server} from '../../../testing/server';
+import {
+  expectText,
+  fillIn,
+  openRoute,
+  press,
+  renderApp,
+} from '../../../testing/render';
+import {CONFIG, MEMBER, server} from '../../../testing/server';
+import {configQuery} from '../../services/account';
+import {queryClient} from '../../services/queries';
 import {socket} from '../../services/socket';
+import {navigationRef} from '../../utils/navigation';
+import {ROUTES} from '../../variables/routes';
 
 const isAndroid = Platform.OS === 'android';
 const CALL = '/api/calls/call-1';
@@ -175,6 +185,60 @@ test('away from the queue the phone rings, and the camera waits for Answer', asy
   move('waiting', {staff: null, queuePos: 1});
   await expectText('You are next in the queue');
   expect(audio.ringing).toBe(false);
+});
+
+test('a slow request and a slow answer each show that they are under way', async () => {
+  const request = server.hold('POST /api/calls');
+  const answer = server.hold(`POST ${CALL}/join`);
+  await renderApp();
+  await press('Video');
+  await press('I understand');
+  await screen.findByRole('button', {name: 'Video', busy: true});
+  request.release();
+  await expectText('Waiting for a professional');
+  await press('Back');
+  await expectText('Tap to return');
+  nurseAccepts();
+  await press('Answer');
+  await expectText('Connecting…');
+  await expectSoon(() => audio.ringing, false);
+  answer.release();
+  await screen.findByTestId('remote-video');
+});
+
+test('a ringing call is neither hidden by a sheet nor closed by a save that ends behind it', async () => {
+  server.on('GET /api/psychologists', {items: []});
+  server.on('POST /api/me/password', '');
+  const save = server.hold('POST /api/me/password');
+  await joinQueue();
+  await press('Back');
+  await openRoute(ROUTES.PASSWORD);
+  await fillIn({'Current password': 'old one', 'New password': 'long enough'});
+  await press('Save new password');
+  await openRoute(ROUTES.BOOK_SESSION);
+  await press(/^First available/);
+  await expectText('Choose a psychologist');
+  nurseAccepts();
+  await expectText('Ana Lima is ready for you');
+  expect(
+    screen.queryByText('Choose a psychologist', {includeHiddenElements: true}),
+  ).toBeNull();
+
+  save.release();
+  await expectSoon(
+    () => navigationRef.getRootState().routes.map(({name}) => name),
+    [ROUTES.TABS, ROUTES.BOOK_SESSION, ROUTES.CALL],
+  );
+});
+
+test('an update is asked for only once the call is over', async () => {
+  await startCall();
+  server.on('GET /api/config', {...CONFIG, minimumAppVersion: '99.0.0'});
+  await queryClient.refetchQueries(configQuery);
+  await press('Mute', 'switch');
+  await expectText('You are muted');
+  await press('Hang up');
+  await expectText('Update the app');
 });
 
 test('hanging up offline stops the camera at once, and is told on reconnecting', async () => {

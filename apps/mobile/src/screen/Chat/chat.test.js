@@ -2,7 +2,11 @@ import {disk} from '@dr.pogodin/react-native-fs';
 import {screen, waitFor} from '@testing-library/react-native';
 import {MESSAGE_MAX_LENGTH} from '@telehealth/rules/schemas/care';
 import {AccessibilityInfo} from 'react-native';
-import {expectSoon, scriptCareThread} from '../../../testing/care';
+import {
+  expectAnnounced,
+  expectSoon,
+  scriptCareThread,
+} from '../../../testing/care';
 import {expectText, fillIn, press, renderApp} from '../../../testing/render';
 import {MEMBER, server} from '../../../testing/server';
 import {fromAreas} from '../../areas';
@@ -88,6 +92,18 @@ test('a reply is read aloud in the chat, and counted as unread outside it', asyn
   await expectSoon(() => thread.reads.at(-1), 3);
 });
 
+test('a psychologist’s reply is told on any screen, and opens its own chat', async () => {
+  await startInChat();
+  socket.announce('message.new', {
+    threadId: 'session-thread',
+    senderName: 'Helena Duarte',
+    senderRole: 'psychologist',
+  });
+  await expectText('New message from Helena Duarte');
+  await press('Read');
+  await expectText('Only you and your psychologist');
+});
+
 test('an unsent photo is kept and counted for sign-out, and deleted once sent', async () => {
   await startInChat();
   socket.goOffline();
@@ -126,6 +142,7 @@ test('a message that is too long says so and stays in the box', async () => {
   const text = 'a'.repeat(MESSAGE_MAX_LENGTH + 1);
   await fillIn({Message: text});
   await expectText('A message can have at most 4,000 characters');
+  await expectAnnounced('A message can have at most 4,000 characters');
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(text);
 });

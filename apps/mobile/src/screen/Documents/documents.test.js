@@ -3,6 +3,7 @@ import {documentPicker} from '@react-native-documents/picker';
 import {Problem} from '@telehealth/rules/problems';
 import {DOCUMENT_MAX_BYTES} from '@telehealth/rules/schemas/documents';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {openSettings, resetPermissions} from 'react-native-permissions';
 import {shareSheet} from 'react-native-share';
 import {openRoute, renderApp} from '../../../testing/render';
@@ -96,6 +97,22 @@ test('an upload whose answer was lost is stored once, under its latest title', a
   expect([...stored.values()].map(({title}) => title)).toEqual([
     'Losartan 50 mg',
   ]);
+});
+
+test('Back asks before it drops a new title', async () => {
+  stored.set('1', document('1'));
+  await renderApp({route: 'Documents'});
+  await openCard('Document 1');
+  await press('Rename');
+  type('Title', 'Losartan');
+  const back = () =>
+    act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
+  await back();
+  await press('Keep editing');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Losartan');
+  await back();
+  await press('Discard');
+  expect(screen.queryByLabelText('Title')).toBeNull();
 });
 
 test('deleting one that seemed unsent deletes it on the server too', async () => {

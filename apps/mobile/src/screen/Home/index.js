@@ -9,6 +9,7 @@ import CardRow from '../../components/MemberCard/CardRow';
 import CallAction from '../../components/ServiceLine/CallAction';
 import {useMember} from '../../hook/useAccount';
 import {queryClient} from '../../services/queries';
+import {firstNameOf} from '../../utils/people';
 import GuidanceNotice from './_Partials/GuidanceNotice';
 import RecoveryInvite from './_Partials/RecoveryInvite';
 
@@ -31,7 +32,7 @@ const useStyles = makeStyles(({colors}) => ({
 const Home = () => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const name = useMember().name.split(' ')[0];
+  const name = firstNameOf(useMember());
   return (
     <View style={layout.fill}>
       <Screen

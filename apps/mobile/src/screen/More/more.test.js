@@ -1,9 +1,17 @@
 import {Problem} from '@telehealth/rules/problems';
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {Linking, Platform} from 'react-native';
+import {keychain} from 'react-native-keychain';
+import {expectSoon} from '../../../testing/care';
 import {expectText, fillIn, press, renderApp} from '../../../testing/render';
-import {MEMBER, server} from '../../../testing/server';
+import {CONFIG, MEMBER, server} from '../../../testing/server';
+import {wipeAreas} from '../../areas';
 import alarms from '../../areas/alarms';
 import documents from '../../areas/documents';
+import {configQuery} from '../../services/account';
+import {queryClient} from '../../services/queries';
+import {token} from '../../services/token';
+import {startSignIn} from '../../store/account/actions';
 import {ROUTES} from '../../variables/routes';
 
 const openSignOut = async () => {
@@ -35,6 +43,43 @@ test.each([
   await expectText('First access');
   expect(screen.queryByText(/Nothing on this phone was lost/)).toBeNull();
   expect(erase).toHaveBeenCalledTimes(erasures);
+});
+
+test('a sign-out with no network is told to the server later, sparing the next sign-in', async () => {
+  const route = 'POST /api/auth/sign-out';
+  const isKept = () => keychain.items.has('telehealth.ended-token');
+  await openSignOut();
+  server.reachable = false;
+  fireEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1));
+  await expectText('First access');
+  await expectSoon(isKept, true);
+
+  server.reachable = true;
+  server.on(route, new Problem('not_signed_in'));
+  await startSignIn('next-token', wipeAreas);
+  await queryClient.refetchQueries(configQuery);
+  await expectSoon(isKept, false);
+  expect(server.sentTo(route).at(-1).headers.Authorization).toBe(
+    'Bearer test-token',
+  );
+  expect(token.get()).toBe('next-token');
+});
+
+test('an old version leads to this phone’s store', async () => {
+  const storeUrls = {
+    android: 'https://play.example/app',
+    ios: 'https://apps.example/app',
+  };
+  server.on('GET /api/config', {
+    ...CONFIG,
+    minimumAppVersion: '99.0.0',
+    storeUrls,
+  });
+  Linking.openURL.mockReset().mockRejectedValue(new Error('No store'));
+  await renderApp();
+  await press('Open the app store');
+  await expectText(/The store did not open/);
+  expect(Linking.openURL).toHaveBeenCalledWith(storeUrls[Platform.OS]);
 });
 
 test('a wrong current password is shown beside its field, and does not sign out', async () => {

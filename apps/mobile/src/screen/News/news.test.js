@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {renderApp} from '../../../testing/render';
+import {openRoute, renderApp} from '../../../testing/render';
 import {NEWS_ITEM} from '../../../testing/samples';
 import {server} from '../../../testing/server';
 
@@ -43,6 +43,13 @@ test('an item opens from Home with no network, and its video waits to be asked f
   await screen.findByText('<b>Drink</b> water');
   expect(screen.getByText('Physical educator · 05/01/2027')).toBeOnTheScreen();
   expect(screen.queryByTestId('video')).toBeNull();
+
+  await press('Watch the video');
+  await openRoute('Profile');
+  expect(
+    screen.queryByTestId('video', {includeHiddenElements: true}),
+  ).toBeNull();
+  fireEvent.press(screen.getByRole('button', {name: 'Back'}));
 
   await press('Watch the video');
   fireEvent(screen.getByTestId('video'), 'error');

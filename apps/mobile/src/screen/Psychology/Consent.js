@@ -10,6 +10,7 @@ import {
   Text,
 } from '../../components/Common';
 import {useMember} from '../../hook/useAccount';
+import {useLeaveGuard} from '../../hook/useLeaveGuard';
 import {useSchemaForm} from '../../hook/useSchemaForm';
 import {usePersonal} from '../../hook/useSessions';
 import {giveConsent} from '../../services/sessions';
@@ -24,6 +25,7 @@ const Consent = () => {
     defaultValues: {version: CONSENT_VERSION, guardianName: ''},
     onSubmit: (values) => giveConsent(memberId, values),
   });
+  useLeaveGuard(Boolean(consentRequired) && form.formState.isDirty);
   return (
     <Screen
       title={t('consent.title')}

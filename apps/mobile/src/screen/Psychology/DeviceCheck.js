@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Button, Notice, Screen, Switch, Text} from '../../components/Common';
+import {useCloseScreen} from '../../hook/useCloseScreen';
 import {usePersonal} from '../../hook/useSessions';
 import {useStartCall} from '../../hook/useStartCall';
 import {joinSession} from '../../services/sessions';
@@ -12,7 +13,7 @@ import DevicePreview from './_Partials/DevicePreview';
 
 // Tries the camera and microphone. With `sessionId` it is the way into that
 // session, and asks for consent first if none is on record.
-const DeviceCheck = ({navigation, route: {params}}) => {
+const DeviceCheck = ({route: {params}}) => {
   const {t} = useTranslation();
   const sessionId = params?.sessionId;
   const consentRequired = usePersonal().data?.consentRequired;
@@ -24,7 +25,7 @@ const DeviceCheck = ({navigation, route: {params}}) => {
       return {audioOnly};
     },
     request: () => joinSession(sessionId),
-    onStarted: navigation.goBack,
+    onStarted: useCloseScreen(),
   });
 
   if (sessionId && consentRequired) {

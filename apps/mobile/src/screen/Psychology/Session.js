@@ -13,6 +13,7 @@ import {
 } from '../../components/Common';
 import {useSession, useSessions} from '../../hook/useSessions';
 import {useTalkNow} from '../../hook/useTalkNow';
+import {useUnread} from '../../hook/useUnread';
 import {serverNow} from '../../services/clock';
 import {addToCalendar} from '../../services/device/calendar';
 import {showChatOf} from '../../utils/careNavigation';
@@ -20,6 +21,7 @@ import {toast} from '../../utils/feedback';
 import {formatDay, formatTime} from '../../utils/format';
 import {credentialsOf} from '../../utils/people';
 import {calendarEventOf} from '../../utils/sessions';
+import {withUnread} from '../../utils/unread';
 import {ROUTES} from '../../variables/routes';
 import SessionActions from './_Partials/SessionActions';
 import SessionCard from './_Partials/SessionCard';
@@ -58,8 +60,9 @@ const Details = ({session, navigation}) => {
     addToCalendar(
       calendarEventOf(session, t('session.calendarTitle'), serverNow()),
     ).catch(() => toast(t('session.noCalendar')));
-  const link = (icon, key, onPress) => (
-    <Button variant="outline" icon={icon} title={t(key)} onPress={onPress} />
+  const unread = useUnread(threadId);
+  const link = (icon, title, onPress) => (
+    <Button variant="outline" icon={icon} title={title} onPress={onPress} />
   );
   return (
     <>
@@ -82,17 +85,17 @@ const Details = ({session, navigation}) => {
       <View style={layout.stack}>
         {live && <SessionActions full session={session} />}
         {state === 'confirmed' &&
-          link('calendar-export', 'session.addToCalendar', saveDate)}
+          link('calendar-export', t('session.addToCalendar'), saveDate)}
         {threadId &&
-          link('chat', 'chat.psychology.title', () =>
+          link('chat', withUnread(t('chat.psychology.title'), unread), () =>
             showChatOf({kind: 'psychology', threadId}),
           )}
         {state === 'done' &&
-          link('clipboard-text', 'call.openRecord', () =>
+          link('clipboard-text', t('call.openRecord'), () =>
             navigation.navigate(ROUTES.RECORD),
           )}
         {!live &&
-          link('calendar-plus', 'book.title', () =>
+          link('calendar-plus', t('book.title'), () =>
             navigation.navigate(ROUTES.BOOK_SESSION),
           )}
       </View>

@@ -126,6 +126,13 @@ test('a weekly request starts with the last psychologist, and its retry is the s
     ).toBeChecked(),
   );
   await press(formatTime(slot.startsAt), 'radio');
+  await press(/^Helena Duarte/);
+  await press(/^First available/, 'radio');
+  await screen.findByRole('button', {name: /^First available/});
+  await screen.findByRole('radio', {
+    name: formatDay(slot.startsAt),
+    checked: true,
+  });
   await press('Repeat every week', 'switch');
   await screen.findByRole('switch', {checked: true});
   await press('Request this time');
@@ -223,4 +230,12 @@ test('the safety plan reads offline, and for an inactive member', async () => {
   expect(screen.queryByText('Talk now')).toBeNull();
   await press(/^My safety plan/);
   await expectText('Breathe.');
+});
+
+test('a session that is not in the list leads to those that are', async () => {
+  announce();
+  await renderApp({route: ROUTES.SESSION, params: {id: 'gone'}});
+  await expectText('This session is no longer in your list');
+  await press('My sessions');
+  await expectText('No upcoming sessions');
 });

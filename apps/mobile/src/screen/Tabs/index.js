@@ -1,5 +1,5 @@
-import {fromAreas} from '../../areas';
 import Tabs from '../../components/AppNavigation/Tabs';
+import {useCareUnread} from '../../hook/useUnread';
 import {ROUTES} from '../../variables/routes';
 
 const TABS = [
@@ -27,11 +27,7 @@ const TABS = [
 ];
 
 const MemberTabs = () => {
-  // The areas never change, so these hooks always run in the same order.
-  const badge = fromAreas('useCareBadge').reduce(
-    (sum, count) => sum + count(),
-    0,
-  );
+  const badge = useCareUnread();
   return (
     <Tabs
       tabs={TABS.map((tab) =>

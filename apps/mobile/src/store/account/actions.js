@@ -1,19 +1,16 @@
 import {Problem} from '@telehealth/rules/problems';
+import {endToken} from '../../services/endedToken';
 import {flushStore, store} from '..';
 import {
   configQuery,
   fetchTokenHolder,
   memberQuery,
-  revokeToken,
 } from '../../services/account';
 import {saveOfflineQueries} from '../../services/offlineQueries';
 import {queryClient} from '../../services/queries';
 import {dropToken, keepToken, token} from '../../services/token';
 import {accountVault} from '../../services/vault';
 import {accountOpened, accountWiped} from '.';
-
-// With no network the server can't be told, and the token is forgotten anyway.
-const revokeQuietly = (value) => revokeToken(value).catch(() => {});
 
 // `wipeAreas` removes what the areas keep outside the store, such as files.
 const wipeAccount = async (wipeAreas) => {
@@ -32,7 +29,7 @@ const wipeAccount = async (wipeAreas) => {
 export const startSignIn = async (newToken, wipeAreas) => {
   const member = await fetchTokenHolder(newToken);
   if (member.role !== 'member') {
-    revokeQuietly(newToken);
+    endToken(newToken);
     throw new Problem('members_only');
   }
   const {loginId} = store.getState().account;
@@ -52,7 +49,7 @@ export const startSignIn = async (newToken, wipeAreas) => {
 // is wiped without waiting for it.
 export const endSignIn = async (wipeAreas, lastRequest) => {
   const ending = token.get();
-  Promise.resolve(lastRequest).then(() => revokeQuietly(ending));
+  Promise.resolve(lastRequest).then(() => ending && endToken(ending));
   try {
     await dropToken();
   } finally {

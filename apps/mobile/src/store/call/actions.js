@@ -1,5 +1,6 @@
 import {ignoreFailure} from '@telehealth/client/observable';
 import {isLiveCall} from '@telehealth/rules/calls';
+import {toastProblem} from '../../utils/problems';
 import {store} from '..';
 import {
   endCall,
@@ -8,7 +9,13 @@ import {
   recordDisclaimer,
 } from '../../services/calls';
 import {createSignal} from '../../utils/signal';
-import {callChanged, callJoined, callLeft, disclaimerMoved} from '.';
+import {
+  answerSettled,
+  callChanged,
+  callJoined,
+  callLeft,
+  disclaimerMoved,
+} from '.';
 
 const current = () => store.getState().call;
 
@@ -38,8 +45,14 @@ export const answerCall = async () => {
   const {id} = current().call;
   // Set first: the announcement of the join may overtake its answer.
   store.dispatch(callJoined());
-  const {iceServers, ...call} = await joinCall(id);
-  noteCall(call);
+  try {
+    const {iceServers, ...call} = await joinCall(id);
+    noteCall(call);
+  } catch (problem) {
+    toastProblem(problem);
+  } finally {
+    store.dispatch(answerSettled());
+  }
 };
 
 export const recordDisclaimers = () =>

@@ -7,6 +7,8 @@ const initialState = {
   // Whether the member has answered it, or hung up, in this run of the app.
   joined: false,
   left: false,
+  // An answer is on its way to the server.
+  answering: false,
   // How the call is to start: {muted, cameraOff, audioOnly}.
   devices: {},
   speaker: true,
@@ -49,6 +51,10 @@ const slice = createSlice({
     },
     callJoined: (state) => {
       state.joined = true;
+      state.answering = true;
+    },
+    answerSettled: (state) => {
+      state.answering = false;
     },
     callLeft: (state) => {
       state.left = true;
@@ -81,6 +87,7 @@ export const {
   callChanged,
   queueMoved,
   callJoined,
+  answerSettled,
   callLeft,
   speakerChosen,
   disclaimerMoved,

@@ -3,7 +3,8 @@ import {View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {useSignal} from '../../../hook/useSignal';
 import {currentDialog} from '../../../utils/feedback';
-import {Button, Sheet, Text} from '../../Common';
+import {Button, Text} from '../../Common';
+import SheetFrame from '../../Common/Sheet/SheetFrame';
 
 const Dialog = () => {
   const {t} = useTranslation();
@@ -13,7 +14,7 @@ const Dialog = () => {
   }
   const {title, message, content, choices, cancelLabel, answer} = dialog;
   return (
-    <Sheet title={title} onClose={() => answer()}>
+    <SheetFrame title={title} onClose={() => answer()}>
       {message ? <Text>{message}</Text> : null}
       {content}
       <View style={layout.stack}>
@@ -33,7 +34,7 @@ const Dialog = () => {
           onPress={() => answer()}
         />
       </View>
-    </Sheet>
+    </SheetFrame>
   );
 };
 

@@ -20,14 +20,12 @@ const useStyles = makeStyles(({colors}) => ({
   },
 }));
 
-const EmergencyNumbers = ({titleColor}) => {
+const EmergencyNumbers = () => {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
     <View style={layout.tight}>
-      <Text variant="label" color={titleColor}>
-        {t('emergency.title')}
-      </Text>
+      <Text variant="label">{t('emergency.title')}</Text>
       <View style={layout.wrap}>
         {Object.entries(EMERGENCY_NUMBERS).map(([service, number]) => {
           const name = t(`emergency.${service}`, {number});

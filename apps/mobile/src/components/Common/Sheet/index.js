@@ -1,58 +1,44 @@
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
-import {makeStyles} from '../../../assets/styles/theme';
-import {PAGE_MAX_WIDTH, RADIUS} from '../../../assets/styles/variables';
-import Text from '../Text';
+import Button from '../Button';
+import SheetFrame from './SheetFrame';
 
-const useStyles = makeStyles(({colors}) => ({
-  scrim: {flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim},
-  sheet: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: PAGE_MAX_WIDTH,
-    maxHeight: '90%',
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.ground,
-  },
-}));
-
-// iOS shows one modal at a time: close a Sheet before opening another, or ask().
-// It is not animated, so that a picker can open as soon as it has closed.
-const Sheet = ({visible = true, title, onClose, children}) => {
-  const styles = useStyles();
-  const {bottom} = useSafeAreaInsets();
-  return visible ? (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
+// A sheet that belongs to a screen. It steps aside while that screen is covered,
+// or a ringing call would be behind it. With `unsaved`, Back asks first. Either
+// unmounts `children`, so a form's state belongs outside.
+const Sheet = ({visible = true, unsaved, title, onClose, children}) => {
+  const {t} = useTranslation();
+  const inView = useIsFocused();
+  const [asking, setAsking] = useState(false);
+  if (!visible || !inView) {
+    return null;
+  }
+  const keepEditing = () => setAsking(false);
+  const discard = () => {
+    setAsking(false);
+    onClose();
+  };
+  return asking ? (
+    <SheetFrame title={t('form.discardTitle')} onClose={keepEditing}>
+      <View style={layout.stack}>
+        <Button variant="danger" title={t('form.discard')} onPress={discard} />
+        <Button
+          variant="text"
+          title={t('form.keepEditing')}
+          onPress={keepEditing}
         />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, {paddingBottom: bottom}]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.padded, layout.loose]}>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
-  ) : null;
+      </View>
+    </SheetFrame>
+  ) : (
+    <SheetFrame
+      title={title}
+      onClose={unsaved ? () => setAsking(true) : onClose}>
+      {children}
+    </SheetFrame>
+  );
 };
 
 export default Sheet;

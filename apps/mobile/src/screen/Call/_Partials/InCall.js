@@ -12,6 +12,8 @@ import {useObservable} from '../../../hook/useObservable';
 import {useUnread} from '../../../hook/useUnread';
 import {StreamPicture} from '../../../services/device/webrtc';
 import {showChatOf} from '../../../utils/careNavigation';
+import {firstNameOf} from '../../../utils/people';
+import {withUnread} from '../../../utils/unread';
 import Controls from './Controls';
 import NoPicture, {reasonForNoPicture} from './NoPicture';
 import Stage from './Stage';
@@ -51,8 +53,8 @@ const InCall = ({call, connection}) => {
   const media = useObservable(connection);
   const unread = useUnread(call.threadId);
   const reason = reasonForNoPicture(media);
-  const name = call.staff.name.split(' ')[0];
-  const chat = t('chat.title');
+  const name = firstNameOf(call.staff);
+
   const notes = [
     media.peer?.muted && t('call.peerMuted', {name}),
     media.muted && t('call.youAreMuted'),
@@ -68,9 +70,7 @@ const InCall = ({call, connection}) => {
       corner={
         <RoundButton
           icon="chat"
-          label={
-            unread ? t('common.unread', {label: chat, count: unread}) : chat
-          }
+          label={withUnread(t('chat.title'), unread)}
           badge={unread}
           onPress={() => showChatOf(call)}
         />

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {SPACE} from '../../../assets/styles/variables';
 import {IconDisc} from '../../../components/Common';
 import RoundButton from '../../../components/RoundButton';
-import {answerOrExplain} from '../../../hook/useCallAlerts';
-import {hangUp} from '../../../store/call/actions';
+import {answerCall, hangUp} from '../../../store/call/actions';
 import Stage, {StageMessage} from './Stage';
 
 const BUTTON = 72;
@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
 // A professional has accepted, or the app was closed during a call.
 const Ringing = ({call: {staff}, dropped}) => {
   const {t} = useTranslation();
+  const answering = useSelector((state) => state.call.answering);
   const controls = (
     <View style={styles.choices}>
       <RoundButton
@@ -34,7 +35,8 @@ const Ringing = ({call: {staff}, dropped}) => {
         icon="video"
         caption={t(dropped ? 'call.rejoin' : 'call.answer')}
         size={BUTTON}
-        onPress={answerOrExplain}
+        disabled={answering}
+        onPress={answerCall}
       />
     </View>
   );
@@ -43,6 +45,7 @@ const Ringing = ({call: {staff}, dropped}) => {
       <StageMessage
         icon={<IconDisc name="account" size={96} />}
         title={t(dropped ? 'call.stillOn' : 'call.ready', {name: staff.name})}
+        hint={answering && t('call.noPicture.connecting')}
       />
     </Stage>
   );

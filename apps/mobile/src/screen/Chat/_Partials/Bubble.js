@@ -55,7 +55,10 @@ const useStyles = makeStyles(({colors}) => ({
 const Failure = ({chat, message: {id, refusal}}) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  useAnnouncement(`${t('chat.message')}: ${t('chat.state.failed')}`);
+  const reason = refusal ? problemMessage(refusal) : '';
+  useAnnouncement(
+    `${t('chat.message')}: ${t('chat.state.failed')}. ${reason}`.trim(),
+  );
   const discard = async () => {
     const agreed = await confirm({
       title: t('chat.discardTitle'),
@@ -66,9 +69,9 @@ const Failure = ({chat, message: {id, refusal}}) => {
   };
   return (
     <>
-      {refusal ? (
+      {reason ? (
         <Text role="alert" variant="label" color="danger">
-          {problemMessage(refusal)}
+          {reason}
         </Text>
       ) : null}
       <View style={[layout.wrap, styles.failure]}>

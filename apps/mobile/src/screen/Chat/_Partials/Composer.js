@@ -11,7 +11,7 @@ import {
   SPACE,
   TOUCH_TARGET,
 } from '../../../assets/styles/variables';
-import {IconButton, Text} from '../../../components/Common';
+import {IconButton, Labelled, Text} from '../../../components/Common';
 import {chatPhotos} from '../../../services/chat';
 import {draftChanged} from '../../../store/chat';
 import {problemMessage} from '../../../utils/problems';
@@ -84,39 +84,36 @@ const Composer = ({chat, onSent}) => {
           />
         </View>
       ) : null}
-      {tooLong && (
-        <Text role="alert" variant="label" color="danger" center>
-          {problemMessage({code: 'message_too_long'})}
-        </Text>
-      )}
-      <View style={styles.bar}>
-        <IconButton
-          icon="paperclip"
-          label={t('chat.attach')}
-          onPress={attach}
-        />
-        <TextInput
-          multiline
-          aria-label={t('chat.message')}
-          placeholder={t('chat.placeholder')}
-          placeholderTextColor={useColors().muted}
-          value={text}
-          onChangeText={(typed) => {
-            change({text: typed});
-            chat.tellTyping();
-          }}
-          style={styles.input}
-        />
-        <IconButton
-          icon="send"
-          label={t('chat.send')}
-          color="onBrand"
-          size={22}
-          disabled={tooLong || !(words || photo)}
-          onPress={send}
-          style={styles.send}
-        />
-      </View>
+      <Labelled error={tooLong && problemMessage({code: 'message_too_long'})}>
+        <View style={styles.bar}>
+          <IconButton
+            icon="paperclip"
+            label={t('chat.attach')}
+            onPress={attach}
+          />
+          <TextInput
+            multiline
+            aria-label={t('chat.message')}
+            placeholder={t('chat.placeholder')}
+            placeholderTextColor={useColors().muted}
+            value={text}
+            onChangeText={(typed) => {
+              change({text: typed});
+              chat.tellTyping();
+            }}
+            style={styles.input}
+          />
+          <IconButton
+            icon="send"
+            label={t('chat.send')}
+            color="onBrand"
+            size={22}
+            disabled={tooLong || !(words || photo)}
+            onPress={send}
+            style={styles.send}
+          />
+        </View>
+      </Labelled>
     </View>
   );
 };

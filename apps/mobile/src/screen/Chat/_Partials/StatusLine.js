@@ -7,6 +7,7 @@ import {useAnnouncement} from '../../../hook/useAnnouncement';
 import {useObservable} from '../../../hook/useObservable';
 import {useOnDuty} from '../../../hook/useOnDuty';
 import {socket} from '../../../services/socket';
+import {firstNameOf} from '../../../utils/people';
 
 const styles = StyleSheet.create({
   line: {paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs},
@@ -35,7 +36,7 @@ const StatusLine = (state) => {
   const {t} = useTranslation();
   const link = useObservable(socket).status;
   const key = statusKey(state, link, useOnDuty(state.kind));
-  const status = key && t(key, {name: state.thread?.owner?.name.split(' ')[0]});
+  const status = key && t(key, {name: firstNameOf(state.thread?.owner)});
   // Typing comes and goes, and would talk over the messages.
   useAnnouncement(key !== 'chat.typing' && status);
   return (

@@ -16,9 +16,12 @@ const RenameSheet = ({document, onClose}) => {
       onClose();
     },
   });
-  const {isDirty} = form.formState;
+
   return (
-    <Sheet title={t('documents.rename')} onClose={() => isDirty || onClose()}>
+    <Sheet
+      title={t('documents.rename')}
+      unsaved={form.formState.isDirty}
+      onClose={onClose}>
       <Field
         form={form}
         name="title"

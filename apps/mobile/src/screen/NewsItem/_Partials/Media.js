@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
@@ -40,6 +41,8 @@ const Video = (props) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const [playing, setPlaying] = useState(false);
+  // It must not play on behind another screen, such as a call.
+  useFocusEffect(useCallback(() => () => setPlaying(false), []));
   if (playing) {
     const {VideoPlayer} = require('../../../services/device/VideoPlayer');
     return <VideoPlayer style={[styles.frame, styles.player]} {...props} />;

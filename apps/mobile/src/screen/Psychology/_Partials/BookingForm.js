@@ -11,6 +11,7 @@ import {
   Switch,
   Text,
 } from '../../../components/Common';
+import {useCloseScreen} from '../../../hook/useCloseScreen';
 import i18n from '../../../locales';
 import {requestNotificationPermission} from '../../../services/device/notifications';
 import {bookSession, moveSession, slotsQuery} from '../../../services/sessions';
@@ -40,6 +41,7 @@ const announceRequest = async (session) => {
 const BookingForm = ({title, psychologists, moving}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const close = useCloseScreen();
   const [psychologistId, setPsychologistId] = useState(
     moving?.psychologistId ?? psychologists.find(({lastSeen}) => lastSeen)?.id,
   );
@@ -55,7 +57,11 @@ const BookingForm = ({title, psychologists, moving}) => {
         ? moveSession(moving.id, {startsAt, psychologistId: id})
         : bookSession({...choice, psychologistId: id, weekly}),
     onSuccess: (session) => {
-      navigation.popTo(ROUTES.PSYCHOLOGY);
+      if (navigation.isFocused()) {
+        navigation.popTo(ROUTES.PSYCHOLOGY);
+      } else {
+        close();
+      }
       announceRequest(session);
     },
   });

@@ -53,7 +53,7 @@ const Day = ({date, chosen, onPress}) => {
 const SlotPicker = ({slots, value, onChange}) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const [wanted, setWanted] = useState();
+  const [wanted, setWanted] = useState(value && calendarDateOf(value));
   const byDay = useMemo(
     () => groupBy(slots, ({startsAt}) => calendarDateOf(startsAt)),
     [slots],
