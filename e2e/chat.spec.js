@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import {expect, test} from './fixtures.js';
 import {
   MARIA,
@@ -13,17 +12,15 @@ import {
   replyWithPhoto,
   takeChat,
 } from './support/console.js';
-import {button, field, goBack, openPhone, shownText} from './support/phone.js';
-
-const photoOf = async (width) => ({
-  name: 'photo.jpg',
-  mimeType: 'image/jpeg',
-  buffer: await sharp({
-    create: {width, height: 200, channels: 3, background: '#c96'},
-  })
-    .jpeg()
-    .toBuffer(),
-});
+import {
+  button,
+  field,
+  goBack,
+  openPhone,
+  photoOf,
+  pickFile,
+  shownText,
+} from './support/phone.js';
 
 const expectPhoto = (place, width) =>
   expect
@@ -36,9 +33,7 @@ const expectPhoto = (place, width) =>
 
 const attach = async (phone, photo) => {
   await button(phone, 'Attach a photo').click();
-  const chooser = phone.waitForEvent('filechooser');
-  await button(phone, 'Choose from photos').click();
-  await (await chooser).setFiles(photo);
+  await pickFile(phone, 'Choose from photos', photo);
   await shownText(phone, 'Photo ready to send').waitFor();
 };
 

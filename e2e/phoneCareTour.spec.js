@@ -10,6 +10,7 @@ import {
   takeChat,
 } from './support/console.js';
 import {
+  PASSWORD,
   button,
   choose,
   field,
@@ -17,6 +18,7 @@ import {
   openPhone,
   openRow,
   openTab,
+  pickFile,
   shownText,
   signInOnPhone,
 } from './support/phone.js';
@@ -41,7 +43,43 @@ const press = async (phone, name, text) => {
   await check(phone, text);
 };
 
-test('axe passes sign-in, the card, the record and More', async ({open}) => {
+const answer = (phone, name) => button(phone.getByRole('dialog'), name).click();
+
+// Checks the dialog that the button `name` opens, and leaves it by `way`.
+const peek = async (phone, name, text, way = 'Cancel') => {
+  await press(phone, name, text);
+  await answer(phone, way);
+};
+
+const PDF = {
+  name: 'scan.pdf',
+  mimeType: 'application/pdf',
+  buffer: Buffer.from('%PDF-1.7\n'),
+};
+
+const tourDocuments = async (phone) => {
+  await openRow(phone, 'Prescriptions and certificates');
+  await check(phone, /Receita da pressão/);
+  await button(phone, /Receita da pressão/).click();
+  await button(phone, 'Zoom in').waitFor();
+  await check(phone, /Clínica fictícia/);
+  await peek(phone, 'Rename', 'Save');
+  await peek(phone, 'Delete', 'It will be removed from this phone');
+  await goBack(phone);
+  await button(phone, 'Add document').click();
+  await pickFile(phone, 'File', PDF);
+  await press(phone, 'Save', 'Fill in this field');
+  await field(phone, 'Title').fill('Scan');
+  await peek(phone, 'Back', 'Discard what you typed?', 'Keep editing');
+  await button(phone, 'Save').click();
+  await button(phone, /Scan/).click();
+  await phone.locator('iframe').waitFor();
+  await check(phone, /^Scan$/);
+  await goBack(phone);
+  await goBack(phone);
+};
+
+test('axe passes sign-in, the card, My Health and More', async ({open}) => {
   const phone = await open('/app/');
   await check(phone, 'Forgot password');
   await button(phone, 'First access').click();
@@ -61,22 +99,38 @@ test('axe passes sign-in, the card, the record and More', async ({open}) => {
 
   await openTab(phone, 'My Health');
   await check(phone, 'under medical confidentiality');
+  await tourDocuments(phone);
   await visit(phone, 'Who read my record', 'Each time a professional');
   await openRow(phone, 'My record');
   await check(phone, 'Summary');
   await choose(phone, 'Vaccines');
   await check(phone, 'self-reported');
-  await press(phone, 'Add a vaccine', 'Details (optional)');
+  await press(phone, /^Edit /, 'Details (optional)');
+  await peek(phone, 'Delete', 'Cancel');
   await goBack(phone);
   await goBack(phone);
 
   await openTab(phone, 'More');
   await check(phone, 'Sign out');
   await visit(phone, 'Profile', 'Birth date');
+  await openRow(phone, 'News');
+  await check(phone, /Como medir a pressão/);
+  await press(phone, /Como medir a pressão/, /Como medir a pressão/);
+  await goBack(phone);
+  await goBack(phone);
   await visit(phone, 'Change password', 'Current password');
-  await visit(phone, 'Recovery e-mail', 'Your password in this app');
+  await openRow(phone, 'Recovery e-mail');
+  await check(phone, 'Your password in this app');
+  await field(phone, 'E-mail').fill('maria@example.com');
+  await field(phone, 'Your password in this app').fill(PASSWORD);
+  await press(phone, 'Send code', 'We sent a code');
+  await goBack(phone);
+  await answer(phone, 'Discard');
   await visit(phone, 'Language', 'Same as the phone');
-  await visit(phone, 'My data', 'A copy of your data');
+  await openRow(phone, 'My data');
+  await check(phone, 'A copy of your data');
+  await peek(phone, 'Request account deletion', 'Send request');
+  await goBack(phone);
   await press(phone, 'Sign out', 'Sign out?');
 });
 
@@ -90,6 +144,15 @@ test('axe passes the chat and the video call', async ({open, server}) => {
   await button(phone, 'I understand').click();
   await writeInChat(phone, 'I feel dizzy when I stand up');
   await check(phone, 'Your message stays in the queue.');
+  await peek(phone, 'Attach a photo', 'Take a photo');
+  await phone.context().setOffline(true);
+  await writeInChat(phone, 'Never mind');
+  await check(phone, 'not sent');
+  await peek(phone, 'Delete', 'Delete this unsent message?', 'Delete message');
+  await goBack(phone);
+  await peek(phone, 'Join the queue again', 'A video call needs the internet');
+  await phone.context().setOffline(false);
+  await button(phone, 'Use the chat').click();
 
   const nurse = await openConsoleOnDuty({open, server}, 'nurse');
   await takeChat(nurse, MARIA);
@@ -112,7 +175,7 @@ test('axe passes the chat and the video call', async ({open, server}) => {
   await press(phone, 'Hang up', 'Call ended');
 });
 
-test('axe passes psychology', async ({open}) => {
+test('axe passes psychology', async ({open, server}) => {
   const phone = await openPhone(open);
   await expect(shownText(phone, 'Next session')).toHaveCount(0);
   await openRow(phone, 'Psychology');
@@ -121,14 +184,35 @@ test('axe passes psychology', async ({open}) => {
   await check(phone, 'Add to calendar');
   await goBack(phone);
   await press(phone, 'Book', 'Time, by your phone’s time zone');
+  await peek(phone, /CRP/, 'Choose a psychologist', 'Close');
+  await choose(phone, 'Tomorrow');
+  await choose(phone, '14:00');
+  await peek(phone, 'Request this time', 'Session requested', 'Close');
+  await button(phone, /14:00/).click();
+  await peek(phone, 'Cancel', 'Cancel the session?', 'Keep it');
   await goBack(phone);
   await visit(phone, 'My safety plan', 'Meus netos.');
-  await visit(phone, 'Emergency contact', 'Phone, with area code');
+  await openRow(phone, 'Emergency contact');
+  await check(phone, 'Phone, with area code');
+  await peek(phone, 'Remove contact', 'Cancel');
+  await goBack(phone);
   await visit(phone, 'My sessions', 'Past');
-  await visit(phone, 'Camera and microphone', 'The microphone works');
+
   await visit(phone, 'Consent', 'Version');
   await press(phone, 'Talk now', 'You are next in the queue');
   await press(phone, 'Write in the session chat', 'Write whatever you like');
+  await goBack(phone);
+  await button(phone, 'Cancel request').click();
+
+  await server.travelTo('2030-03-04T11:55:00Z');
+  await phone.reload();
+  await openRow(phone, 'Psychology');
+  await press(phone, 'Join', 'The microphone works');
+  await press(
+    phone,
+    'Enter the waiting room',
+    'Your psychologist will be with you soon',
+  );
 });
 
 test('axe passes the screens that stand in the way', async ({open, server}) => {
@@ -169,4 +253,5 @@ test('axe passes the screens that stand in the way', async ({open, server}) => {
   await phone.evaluate(() => localStorage.removeItem('keychain:account-key'));
   await phone.reload();
   await check(phone, 'Your saved data could not be opened');
+  await press(phone, 'Erase and start again', 'Erase what cannot be opened?');
 });

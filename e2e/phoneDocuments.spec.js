@@ -1,5 +1,4 @@
 import {readFile} from 'node:fs/promises';
-import sharp from 'sharp';
 import {expect, test} from './fixtures.js';
 import {
   button,
@@ -8,19 +7,10 @@ import {
   openPhone,
   openRow,
   openTab,
+  photoOf,
   pickFile,
   shownText,
 } from './support/phone.js';
-
-const photo = async () => ({
-  name: 'IMG_0001.jpg',
-  mimeType: 'image/jpeg',
-  buffer: await sharp({
-    create: {width: 600, height: 800, channels: 3, background: 'ivory'},
-  })
-    .jpeg()
-    .toBuffer(),
-});
 
 test.beforeEach(async ({server}) => {
   const member = await server.as('member');
@@ -44,7 +34,7 @@ test('a prescription added offline survives a restart and uploads once @check-06
   open,
   server,
 }) => {
-  const file = await photo();
+  const file = await photoOf(600);
   const page = await openPhone(open);
   await openDocuments(page);
   await expect(shownText(page, 'No documents yet')).toBeVisible();
@@ -96,7 +86,7 @@ test('a stored document is renamed, opened offline, shared and deleted', async (
   open,
   server,
 }) => {
-  const {buffer} = await photo();
+  const {buffer} = await photoOf(600);
   const member = await server.as('member');
   await member.upload(
     '/api/documents',

@@ -1,5 +1,6 @@
 import {MINUTE} from '@telehealth/rules/dates';
 import {expect, test} from './fixtures.js';
+import {expectAccessible} from './support/axe.js';
 import {
   MARIA,
   expectMovingPictures,
@@ -66,6 +67,8 @@ test('a session is booked in Manaus time, joined, held and summarised', async ({
     server.clock.set(+new Date('2030-03-05T17:00:00Z') - 5 * MINUTE),
   );
   await button(phone, 'Join').click();
+  await button(phone, 'I agree').waitFor();
+  await expectAccessible(phone, 'Consent');
   await button(phone, 'I agree').click();
   await expect(shownText(phone, 'The microphone works')).toBeVisible();
   await button(phone, 'Enter the waiting room').click();

@@ -1,5 +1,6 @@
 import {QUEUE_LIMIT_MS} from '@telehealth/rules/calls';
 import {expect, test} from './fixtures.js';
+import {expectAccessible} from './support/axe.js';
 import {
   MARIA,
   acceptDisclaimer,
@@ -79,6 +80,7 @@ test('a denied camera is explained, with Settings and chat @check-09', async ({
   await button(phone, 'Video').click();
   await expect(shownText(phone, 'needs the camera to see you')).toBeVisible();
   await expect(button(phone, 'Open Settings')).toBeVisible();
+  await expectAccessible(phone, 'The denied camera');
   await button(phone, 'Use the chat').click();
   await expect(shownText(phone, 'Before you chat')).toBeVisible();
 
