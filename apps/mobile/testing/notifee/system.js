@@ -9,7 +9,7 @@ import {clockReading, nextMatch} from './calendar';
 
 const isAndroid = Platform.OS === 'android';
 const EVENT = 'app.notifee.notification-event';
-const [PRESS, ACTION_PRESS, DELIVERED] = [1, 2, 3];
+const [DISMISSED, PRESS, ACTION_PRESS, DELIVERED] = [0, 1, 2, 3];
 const [DISPLAYED, TRIGGER] = [1, 2];
 const [DAILY, WEEKLY] = [1, 2];
 const EXACT_TYPES = [2, 3, 4];
@@ -245,6 +245,14 @@ export const pressNotification = async (id, title) => {
     notification,
     pressAction: {id: title ? button.id : 'default'},
   });
+  await settle();
+};
+
+// iOS reports this for a notification with buttons, but not for "Clear all".
+export const swipeAway = async (id) => {
+  const {notification} = system.shown.get(id);
+  system.shown.delete(id);
+  await send(DISMISSED, {notification});
   await settle();
 };
 

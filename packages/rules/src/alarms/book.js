@@ -1,4 +1,4 @@
-import {DAY, SECOND} from '../dates.js';
+import {DAY, MINUTE, SECOND} from '../dates.js';
 import {MISSED_AFTER, REMIND_AGAIN_AFTER, doseOf, outcomesOf} from './log.js';
 import {
   doseKey,
@@ -7,7 +7,7 @@ import {
   keepsInterval,
   takeDoses,
 } from './schedule.js';
-import {offsetAt} from '../zone.js';
+import {offsetAt, timeOf} from '../zone.js';
 
 // The book is all that the phone knows of alarms, except archived months.
 export const EMPTY_BOOK = {
@@ -63,27 +63,43 @@ const asRung = (alarm) => (dose) =>
     ? {...dose, ring: {kind: 'again', at: dose.dueAt + REMIND_AGAIN_AFTER}}
     : dose;
 
+// iOS rings by the clock on the wall, and doesn't say when that clock changed.
+// `rings`, the {time, at} of the notifications on show, tell where a dose rang.
+const hasRung = (rings) => (dose) =>
+  rings.some(
+    ({time, at}) =>
+      time === timeOf(dose.wall) && Math.abs(at - dose.dueAt) < MINUTE,
+  );
+
 const dosesComeDue = (
   alarm,
   after,
   oldZone,
-  {now, zone, triggersFollowWallClock},
+  {now, zone, triggersFollowWallClock, rings = []},
 ) => {
   const shift = offsetAt(now, zone) - offsetAt(now, oldZone);
   if (keepsInterval(alarm) || shift === 0) {
     return dosesBetween(alarm, after, now, zone).map(asRung(alarm));
   }
-  // Westward on iOS, pending notifications moved with the clock and rang later.
-  const rang =
-    shift < 0 && triggersFollowWallClock
-      ? dosesBetween(alarm, after - shift, now, zone)
-      : dosesBetween(alarm, after, now, oldZone);
+  const byOldClock = dosesBetween(alarm, after, now, oldZone);
+  if (shift < 0 && triggersFollowWallClock) {
+    // What had not rung before the journey moved with the clock, and rang later.
+    const before = byOldClock.filter(hasRung(rings));
+    const since = dosesBetween(alarm, after - shift, now, zone).filter(
+      ({slot}) => !before.some((dose) => dose.slot === slot),
+    );
+    return [...before, ...since].map(asRung(alarm));
+  }
   // Eastward the clock jumps over doses. Only the last rings, so none is doubled.
   const jumped = shift > 0 ? dosesBetween(alarm, now - shift, now, zone) : [];
-  const late = jumped
+  const last = jumped
     .slice(-1)
-    .map((dose) => ({...dose, ring: {kind: 'late', at: now + RING_SOON}}));
-  return [...rang.map(asRung(alarm)), ...jumped.slice(0, -1), ...late];
+    .map((dose) =>
+      hasRung(rings)(dose)
+        ? asRung(alarm)(dose)
+        : {...dose, ring: {kind: 'late', at: now + RING_SOON}},
+    );
+  return [...byOldClock.map(asRung(alarm)), ...jumped.slice(0, -1), ...last];
 };
 
 export const closeMissed = (book, now) => {

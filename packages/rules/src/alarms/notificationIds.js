@@ -16,8 +16,7 @@ export const idsForDose = (dose) =>
   DOSE_KINDS.map((kind) => doseNotificationId(kind, dose));
 export const kindOf = (id) => id.split('|')[0];
 
-const lastRepeat = ([alarmId, time, weekday, offset], at, zone) => {
-  const wall = wallAt(at, zone);
+const lastRepeat = ([alarmId, time, weekday, offset], wall) => {
   const latest = addDays(dateOf(wall), time > timeOf(wall) ? -1 : 0);
   const daysBack =
     weekday === '*' ? 0 : (weekdayOf(latest) - Number(weekday) + 7) % 7;
@@ -31,10 +30,12 @@ const lastRepeat = ([alarmId, time, weekday, offset], at, zone) => {
 };
 
 // The {alarmId, slot} of a notification on show at `at`; null if it has no single dose.
-export const doseBehind = (id, at, zone) => {
+export const doseBehind = ({id, zone: plannedIn}, at, zone) => {
   const [kind, ...parts] = id.split('|');
   if (kind === 'repeat') {
-    return lastRepeat(parts, at, zone);
+    // After a journey west, today's may have rung by the old clock.
+    const [, later] = [wallAt(at, plannedIn), wallAt(at, zone)].sort();
+    return lastRepeat(parts, later);
   }
   return DOSE_KINDS.includes(kind) ? {alarmId: parts[0], slot: parts[1]} : null;
 };

@@ -56,7 +56,8 @@ test('a press on a repeat means its latest ring', () => {
     bookOf([{}, {id: 'b', repeat: 'custom', days: [2]}]),
     ios,
   ).notifications;
-  const slotAt = ({id}, wall) => doseBehind(id, local(wall), MORNING.zone).slot;
+  const slotAt = ({id}, wall) =>
+    doseBehind({id, zone: MORNING.zone}, local(wall), MORNING.zone).slot;
   assert.equal(slotAt(daily, '2027-03-20T08:00'), '2027-03-20T08:00');
   assert.equal(slotAt(daily, '2027-03-20T07:59'), '2027-03-19T08:00');
   assert.equal(slotAt(weekly, '2027-03-20T12:00'), '2027-03-16T08:00');

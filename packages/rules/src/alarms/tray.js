@@ -4,14 +4,20 @@ import {MISSED_AFTER} from './log.js';
 import {doseBehind, kindOf} from './notificationIds.js';
 import {doseKey} from './schedule.js';
 import {recordedDoses} from './timeline.js';
+import {timeAt} from '../zone.js';
 
 // Android drops new notifications once an app has 50 on show.
 const MOST_OLD_ON_SHOW = 12;
 const LATE_DONE_FROM_TRAY = 12 * HOUR;
 
+// The clock time that each notification on show was set for, and when it rang.
+export const ringsOnShow = (shown) =>
+  shown.map(({at, zone, shownAt}) => ({time: timeAt(at, zone), at: shownAt}));
+
 // Whether a one-shot that the system has not delivered on time should still ring.
-export const isStillOwed = (book, {id, at}, {now, zone}) => {
-  const target = doseBehind(id, at, zone);
+export const isStillOwed = (book, message, {now, zone}) => {
+  const {id, at} = message;
+  const target = doseBehind(message, at, zone);
   const kind = kindOf(id);
   if (!target) {
     return kind !== 'renew' && now - at < MISSED_AFTER;
@@ -35,8 +41,9 @@ export const staleOnShow = (book, shown, {now, zone}) => {
   const seen = new Set();
   let oldOnShow = 0;
 
-  const belongs = ({id, shownAt}) => {
-    const target = doseBehind(id, shownAt, zone);
+  const belongs = (message) => {
+    const {id, shownAt} = message;
+    const target = doseBehind(message, shownAt, zone);
     const kind = kindOf(id);
     if (kind === 'renew') {
       return false;

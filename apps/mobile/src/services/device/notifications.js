@@ -122,7 +122,10 @@ export const pendingNotifications = async () =>
 export const shownNotifications = async () =>
   (await notifee.getDisplayedNotifications())
     .filter(({notification}) => toMessage(notification))
-    .map(({id, date}) => ({id, shownAt: Number(date)}));
+    .map(({notification, date}) => ({
+      ...toMessage(notification),
+      shownAt: Number(date),
+    }));
 
 // Never cancelNotification: it would take tomorrow's repeat with today's banner.
 export const cancelNotifications = (ids) =>
@@ -133,6 +136,8 @@ export const dismissNotifications = (ids) =>
 const actionOf = ({type, detail}) =>
   ({
     [EventType.DELIVERED]: 'delivered',
+    // One of the few things that wake the app on iOS.
+    [EventType.DISMISSED]: 'dismissed',
     [EventType.PRESS]: 'open',
     [EventType.ACTION_PRESS]: detail.pressAction?.id,
   })[type];

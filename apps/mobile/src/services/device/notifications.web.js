@@ -64,7 +64,7 @@ export const showNotification = async (message) => {
   dismissNotifications([message.id]);
   tray ??= document.body.appendChild(element('div', STYLES.tray));
   tray.prepend(card);
-  shown.set(message.id, {card, shownAt: Date.now()});
+  shown.set(message.id, {card, message, shownAt: Date.now()});
   tell('delivered', message);
 };
 
@@ -94,7 +94,7 @@ export const cancelNotifications = async (ids) =>
   writePending(pendingWithout(ids));
 export const pendingNotifications = async () => readPending();
 export const shownNotifications = async () =>
-  [...shown].map(([id, {shownAt}]) => ({id, shownAt}));
+  [...shown.values()].map(({message, shownAt}) => ({...message, shownAt}));
 export const launchingNotification = async () => null;
 
 // The tray is part of the page, so it needs no permission and no service.

@@ -33,7 +33,7 @@ export const changeAlarms = (action) => {
 export const takeNotificationEvent = async ({action, message}) => {
   const {now, zone} = currentMoment();
   const dose =
-    ['done', 'snooze'].includes(action) && doseBehind(message.id, now, zone);
+    ['done', 'snooze'].includes(action) && doseBehind(message, now, zone);
   const press = dose && {...dose, action, at: now, zone};
   if (press) {
     await notePress(press);

@@ -18,6 +18,7 @@ import {
   pressNotification,
   reboot,
   runUntil,
+  swipeAway,
   system,
 } from '../../../testing/notifee/system';
 
@@ -158,6 +159,64 @@ test('a journey west with the app unopened loses no dose', async () => {
     at(isAndroid ? '08:00' : '10:00'),
     at('10:00', '02'),
   ]);
+});
+
+describe('a dose that rang unanswered before a journey west', () => {
+  const SAME_DAY_THERE = at('10:00');
+  const NEXT_DAY_THERE = at('10:00', '02');
+  const journey = async ({before, after}) => {
+    await addAlarms({});
+    await runUntil(at('08:25'));
+    await before?.();
+    locale.timeZone = 'America/Rio_Branco';
+    await after?.();
+    await runUntil(at('12:00', '02'));
+    await openApp();
+    return rungAt().slice(1);
+  };
+
+  test('does not ring again once the app has run there', async () => {
+    expect(await journey({after: openApp})).toEqual([NEXT_DAY_THERE]);
+    expect(await resultsInLog()).toEqual(['missed', 'missed']);
+  });
+
+  test('nor if its notification was swiped away', async () => {
+    const before = () => swipeAway(lastRing().id);
+    expect(await journey({before, after: openApp})).toEqual([NEXT_DAY_THERE]);
+  });
+
+  test("is the one that Done marks there, and not yesterday's", async () => {
+    expect(await journey({after: () => press('Done')})).toEqual([
+      NEXT_DAY_THERE,
+    ]);
+    expect(await app.readWholeLog()).toMatchObject([
+      {slot: '2027-03-01T08:00', result: 'done'},
+      {slot: '2027-03-02T08:00', result: 'missed'},
+    ]);
+  });
+
+  test('on iOS rings again if the app never runs there, and is still one dose', async () => {
+    expect(await journey({})).toEqual(
+      isAndroid ? [at('08:00', '02')] : [SAME_DAY_THERE, NEXT_DAY_THERE],
+    );
+    expect(await resultsInLog()).toEqual(['missed', 'missed']);
+  });
+
+  test('on iOS rings again if "Clear all" left no trace of it', async () => {
+    const before = () => system.shown.clear();
+    expect(await journey({before, after: openApp})).toEqual(
+      isAndroid ? [NEXT_DAY_THERE] : [SAME_DAY_THERE, NEXT_DAY_THERE],
+    );
+  });
+});
+
+test('after a journey east with the app unopened, a dose rings once', async () => {
+  await addAlarms({times: ['12:00']});
+  locale.timeZone = 'Europe/Lisbon';
+  await runUntil(at('09:20'));
+  await openApp();
+  await runUntil(at('23:00'));
+  expect(rungAt()).toEqual([at(isAndroid ? '09:20:05' : '09:00')]);
 });
 
 test('a launch arms what a restart disarmed, and rings the dose that is still due', async () => {

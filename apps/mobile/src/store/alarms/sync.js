@@ -1,9 +1,12 @@
 import {catchUpStops, rowsToArchive} from '@telehealth/rules/alarms/book';
 import {groupBy, monthOf} from '@telehealth/rules/alarms/log';
+import {ringsOnShow} from '@telehealth/rules/alarms/tray';
 import {flushStore, openStore, store} from '..';
 import {addToMonth} from '../../services/alarms/archive';
 import {forgetPresses, readPresses} from '../../services/alarms/journal';
+import {currentMoment} from '../../services/alarms/moment';
 import {reconcile} from '../../services/alarms/reconcile';
+import {shownNotifications} from '../../services/device/notifications';
 import {createSignal} from '../../utils/signal';
 import {pressesTakenIn, rowsArchived, selectBook} from '.';
 
@@ -48,7 +51,8 @@ const catchUp = async (presses) => {
     );
     await archiveOldRows(now);
   }
-  store.dispatch(pressesTakenIn(presses));
+  const rings = ringsOnShow(await shownNotifications().catch(() => []));
+  store.dispatch(pressesTakenIn(presses, {...currentMoment(), rings}));
 };
 
 const sync = async () => {
