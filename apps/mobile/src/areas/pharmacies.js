@@ -1,4 +1,3 @@
-import PharmacyRows from '../components/PharmacyRows';
 import {ROUTES} from '../variables/routes';
 
 export default {
@@ -12,5 +11,4 @@ export default {
       load: () => require('../screen/Purchases').default,
     },
   ],
-  benefitRows: [PharmacyRows],
 };

@@ -111,7 +111,7 @@ export default {
         title: 'Buscar medicamentos',
         entryHint: 'Veja o preço com o seu desconto',
         label: 'Nome, princípio ativo ou código de barras',
-        placeholder: 'Nome ou código de barras',
+        placeholder: 'Nome ou código',
         start: 'O que está na sua receita?',
         startHint:
           'Digite pelo menos 2 letras da marca ou do princípio ativo, do jeito que conseguir ler. Se souber, inclua a dose: dipirona 500.',

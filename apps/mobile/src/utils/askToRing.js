@@ -1,4 +1,5 @@
 import i18n from '../locales';
+import {notificationChecksQuery} from '../services/alarms/queries';
 import {
   canRingOnTime,
   fixNotifications,
@@ -11,7 +12,7 @@ import {confirm} from './feedback';
 // Asked once an alarm is saved, when the member can see what it is for.
 export const askToRing = async ({isFirstAlarm}) => {
   const allowed = await requestNotificationPermission();
-  queryClient.invalidateQueries({queryKey: ['notificationChecks']});
+  queryClient.invalidateQueries(notificationChecksQuery);
   // iOS may have refused the triggers until now.
   await syncAlarms();
   if (!allowed || !isFirstAlarm || (await canRingOnTime())) {
@@ -21,7 +22,7 @@ export const askToRing = async ({isFirstAlarm}) => {
     title: i18n.t('alarmChecks.exact.bad'),
     message: i18n.t('alarmChecks.exact.hint'),
     confirmLabel: i18n.t('alarmChecks.exact.fix'),
-    cancelLabel: i18n.t('alarmReading.skip'),
+    cancelLabel: i18n.t('alarms.notNow'),
   });
   if (agreed) {
     await fixNotifications('exact');

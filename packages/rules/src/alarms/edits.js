@@ -1,5 +1,6 @@
 import {DAY} from '../dates.js';
-import {advance, alarmById} from './book.js';
+import {Problem} from '../problems.js';
+import {advance, alarmById, nextDoses} from './book.js';
 import {outcomesOf} from './log.js';
 import {dosesBetween, haveSameSchedule, keepsInterval} from './schedule.js';
 import {countStock} from './stock.js';
@@ -69,6 +70,23 @@ export const reviseAlarm = (book, changes, moment) => {
     alarm.skippedSlots = slotsAlreadyTaken(book, old, alarm, moment);
   }
   return alarm;
+};
+
+// The `changes` that the editor's input asks for, and the `next` dose after them.
+// `original` is the alarm as it was when the editor opened, if there was one.
+export const readEdit = (book, original, input, moment) => {
+  const isRescheduled = !original || !haveSameSchedule(original, input);
+  const changes = {...input, ...(isRescheduled && {enabled: true})};
+  // A Done pressed while the editor was open has already lowered the count.
+  if (input.stock && input.stock.left === original?.stock?.left) {
+    changes.stock = {...input.stock, left: undefined};
+  }
+  const [next] = nextDoses(book, reviseAlarm(book, changes, moment), moment, 1);
+  // Giving a running course its last day may rightly leave nothing to ring.
+  if (!next && isRescheduled && (!original || input.repeat === 'once')) {
+    throw new Problem('alarm_never_rings');
+  }
+  return {changes, next};
 };
 
 // Creates an alarm, or changes any of its fields.

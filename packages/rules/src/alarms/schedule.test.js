@@ -98,7 +98,7 @@ test('a schedule that makes no sense is refused at its field', () => {
       'alarm_every_days_invalid',
     ],
     [{endDate: '2027-02-28'}, 'endDate', 'alarm_ends_before_start'],
-    [{startDate: '2027-02-30'}, 'startDate', 'date_invalid'],
+    [{startDate: '2027-02-30'}, 'startDate', 'alarm_date_required'],
     [
       {stock: {left: '', perDose: '0,5', warnAt: '7'}},
       'stock',

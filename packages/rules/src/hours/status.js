@@ -1,46 +1,28 @@
 import {getHolidays} from '@brazilian-utils/brazilian-utils';
-import {DAY} from '../dates.js';
+import {DAY, MINUTE} from '../dates.js';
+import {offsetAt, weekdayOfDay} from '../zone.js';
 import {DAY_MINUTES, HOLIDAY} from './read.js';
 import {clockTime} from './write.js';
 
 const DAYS_AHEAD = 8;
 
-const remembered = (make) => {
-  const made = new Map();
-  return (key) => made.get(key) ?? made.set(key, make(key)).get(key);
-};
-
-const formatterFor = remembered(
-  (timeZone) =>
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    }),
-);
+const holidaysByYear = {};
 
 // Dates are numbered by their days since 1970.
-const nationalHolidays = remembered((year) =>
-  getHolidays(year)
+const nationalHolidays = (year) =>
+  (holidaysByYear[year] ??= getHolidays(year)
     .filter(({type}) => type === 'national')
-    .map(({date}) => Date.UTC(year, date.getMonth(), date.getDate()) / DAY),
-);
+    .map(({date}) => Date.UTC(year, date.getMonth(), date.getDate()) / DAY));
 
-const weekdayOf = (date) => (date + 3) % 7;
+// A schedule starts on Monday.
+const weekdayOf = (date) => weekdayOfDay(date - 1);
 
 // The date, and the minutes since midnight, on a wall clock in that zone.
 export const wallClock = (now, timeZone) => {
-  const [month, day, year, hour, minute] = formatterFor(timeZone)
-    .format(now)
-    .match(/\d+/g)
-    .map(Number);
+  const minutes = Math.floor((+now + offsetAt(+now, timeZone)) / MINUTE);
   return {
-    date: Date.UTC(year, month - 1, day) / DAY,
-    minutes: hour * 60 + minute,
+    date: Math.floor(minutes / DAY_MINUTES),
+    minutes: minutes % DAY_MINUTES,
   };
 };
 

@@ -5,6 +5,7 @@ export default {
     'Diga para que é o alarme.',
   ],
   alarm_time_required: [400, 'Choose a time.', 'Escolha um horário.'],
+  alarm_date_required: [400, 'Choose a date.', 'Escolha uma data.'],
   alarm_time_repeated: [
     400,
     'Two of the times are the same.',

@@ -30,9 +30,9 @@ const whole = (min, max, code) =>
 const units = (min, code) =>
   typed(z.number(code).min(min, code).max(9999, code));
 
-export const alarmDate = z
-  .string('date_invalid')
-  .refine(isCalendarDate, 'date_invalid');
+const alarmDate = z
+  .string('alarm_date_required')
+  .refine(isCalendarDate, 'alarm_date_required');
 const clockTime = z
   .string('alarm_time_required')
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'alarm_time_required');

@@ -1,14 +1,13 @@
-import {alarmById} from '@telehealth/rules/alarms/book';
 import {needsRefill} from '@telehealth/rules/alarms/stock';
 import {whatIsNext} from '@telehealth/rules/alarms/timeline';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import layout from '../../assets/styles/partials/layout';
 import {useBook, useMoment} from '../../hook/useAlarms';
+import {useRingTrouble} from '../../hook/useRingTrouble';
 import {describeWall} from '../../utils/alarmWords';
 import {LinkCard, Pill, Text} from '../Common';
 import {openAlarms} from './Entrances';
-import {useRingTrouble} from './RingNotice';
 
 const NextAlarm = () => {
   const {t} = useTranslation();
@@ -17,7 +16,7 @@ const NextAlarm = () => {
   const trouble = useRingTrouble();
   const {isDue, doses} = whatIsNext(book, moment);
   const [first] = doses;
-  const title = first && alarmById(book, first.alarmId).title;
+  const title = first?.alarm.title;
   return (
     <LinkCard icon={isDue ? 'bell-ring' : 'alarm'} onPress={openAlarms}>
       <View style={layout.tight}>

@@ -2,11 +2,13 @@ import {formatMoney} from '@telehealth/rules/money';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import layout from '../../assets/styles/partials/layout';
+import {useLargeText} from '../../hook/useLargeText';
 import {unitPriceText} from '../../utils/medicines';
 import {Pill, Text} from '../Common';
 
 const MedicinePrice = ({medicine, variant = 'title'}) => {
   const {t} = useTranslation();
+  const largeText = useLargeText();
   const {active, discountPct, discountedPriceCents, maxPriceCents} = medicine;
   if (!active) {
     return <Pill tone="warning" label={t('medicines.withdrawn')} />;
@@ -27,7 +29,9 @@ const MedicinePrice = ({medicine, variant = 'title'}) => {
         </View>
       </View>
       <Text variant="caption">
-        {[unitPriceText(medicine), maximum].filter(Boolean).join(' · ')}
+        {[unitPriceText(medicine), maximum]
+          .filter(Boolean)
+          .join(largeText ? '\n' : ' · ')}
       </Text>
     </View>
   );

@@ -1,9 +1,11 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useLargeText} from '../../hook/useLargeText';
 import {IconButton, Input} from '../Common';
 
 const SearchInput = ({value, onChangeText, ...props}) => {
   const {t} = useTranslation();
+  const largeText = useLargeText();
   const input = useRef(null);
   const clear = () => {
     onChangeText('');
@@ -13,7 +15,7 @@ const SearchInput = ({value, onChangeText, ...props}) => {
     <Input
       ref={input}
       hideLabel
-      icon="magnify"
+      icon={largeText ? undefined : 'magnify'}
       value={value}
       onChangeText={onChangeText}
       autoCorrect={false}

@@ -74,6 +74,7 @@ export default {
     zoneChangedHint:
       'Alarms now follow the local time. Those that ring every few hours keep their interval.',
     understood: 'Got it',
+    notNow: 'Not now',
   },
   alarmSchedule: {
     decimalMark: '.',
@@ -160,7 +161,6 @@ export default {
     diastolic: 'Bottom number (DIA)',
     pulse: 'Pulse (optional)',
     save: 'Save reading',
-    skip: 'Not now',
     value: '{{systolic}}/{{diastolic}} mmHg',
     withPulse: '{{systolic}}/{{diastolic}} mmHg, pulse {{pulse}}',
   },

@@ -74,6 +74,7 @@ export default {
     zoneChangedHint:
       'Os alarmes agora seguem a hora local. Os que tocam a cada tantas horas mantêm o intervalo.',
     understood: 'Entendi',
+    notNow: 'Agora não',
   },
   alarmSchedule: {
     decimalMark: ',',
@@ -160,7 +161,6 @@ export default {
     diastolic: 'Número de baixo (DIA)',
     pulse: 'Pulso (opcional)',
     save: 'Salvar medida',
-    skip: 'Agora não',
     value: '{{systolic}}/{{diastolic}} mmHg',
     withPulse: '{{systolic}}/{{diastolic}} mmHg, pulso {{pulse}}',
   },

@@ -1,12 +1,6 @@
-import {
-  alarmById,
-  listedAlarms,
-  nextDoses,
-} from '@telehealth/rules/alarms/book';
-import {reviseAlarm} from '@telehealth/rules/alarms/edits';
-import {haveSameSchedule} from '@telehealth/rules/alarms/schedule';
+import {alarmById, listedAlarms} from '@telehealth/rules/alarms/book';
+import {readEdit} from '@telehealth/rules/alarms/edits';
 import {dateAt} from '@telehealth/rules/zone';
-import {Problem} from '@telehealth/rules/problems';
 import {LONGEST_TITLE} from '@telehealth/rules/schemas/alarms';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -53,22 +47,7 @@ const AlarmEditor = ({route: {params}}) => {
 
   const save = async (input) => {
     const moment = currentMoment();
-    const isRescheduled = !original || !haveSameSchedule(original, input);
-    const changes = {...input, id, ...(isRescheduled && {enabled: true})};
-    // A Done pressed while this screen was open has already lowered the count.
-    if (input.stock && input.stock.left === original?.stock?.left) {
-      changes.stock = {...input.stock, left: undefined};
-    }
-    const [next] = nextDoses(
-      book,
-      reviseAlarm(book, changes, moment),
-      moment,
-      1,
-    );
-    // Giving a running course its last day may rightly leave nothing to ring.
-    if (!next && isRescheduled && (!original || input.repeat === 'once')) {
-      throw new Problem('alarm_never_rings');
-    }
+    const {changes, next} = readEdit(book, original, {...input, id}, moment);
     await changeAlarms(alarmSaved(changes));
     leave();
     toast(
@@ -108,7 +87,11 @@ const AlarmEditor = ({route: {params}}) => {
       footer={
         <>
           {Object.keys(errors).some((name) => name !== 'root') && (
-            <Text variant="label" color="danger" center>
+            <Text
+              variant="label"
+              color="danger"
+              center
+              maxFontSizeMultiplier={1.3}>
               {t('alarmEditor.checkFields')}
             </Text>
           )}

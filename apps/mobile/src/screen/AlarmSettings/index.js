@@ -1,22 +1,22 @@
 import {SECOND} from '@telehealth/rules/dates';
 import {useTranslation} from 'react-i18next';
-import RingNotice, {RunsOutNotice} from '../../components/Alarms/RingNotice';
+import RunsOutNotice from '../../components/Alarms/RunsOutNotice';
+import TroubleNotice from '../../components/Alarms/TroubleNotice';
 import {
   Button,
+  Notice,
   QueryState,
   Screen,
   Section,
   Switch,
   Text,
 } from '../../components/Common';
-import {useBook, useNotificationChecks} from '../../hook/useAlarms';
-import {useSignal} from '../../hook/useSignal';
+import {useBook} from '../../hook/useAlarms';
+import {useNotificationChecks, useRefusal} from '../../hook/useRingTrouble';
 import {testAtSet, titlesShownSet} from '../../store/alarms';
 import {changeAlarms} from '../../store/alarms/actions';
-import {planStatus} from '../../store/alarms/sync';
 import {toast} from '../../utils/feedback';
 import {toastProblem} from '../../utils/problems';
-import Check from './_Partials/Check';
 import Transfer from './_Partials/Transfer';
 
 // Long enough to lock the phone first.
@@ -25,8 +25,8 @@ const TEST_IN_SECONDS = 10;
 const AlarmSettings = () => {
   const {t} = useTranslation();
   const {showTitles} = useBook();
-  const checks = useNotificationChecks();
-  const {failed} = useSignal(planStatus);
+  const {query, troubleWith, isSilenced} = useNotificationChecks();
+  const refusal = useRefusal();
 
   const ringTest = () =>
     changeAlarms(testAtSet(Date.now() + TEST_IN_SECONDS * SECOND)).then(
@@ -37,12 +37,20 @@ const AlarmSettings = () => {
   return (
     <Screen title={t('alarmSettings.title')}>
       <Section title={t('alarmSettings.willRing')}>
-        {failed && checks.data?.permission && <RingNotice />}
-        <QueryState query={checks}>
+        <TroubleNotice trouble={refusal} />
+        <QueryState query={query}>
           {(results) =>
-            Object.entries(results).map(([name, passes]) => (
-              <Check key={name} name={name} passes={passes} />
-            ))
+            Object.entries(results).map(([check, passes]) =>
+              passes ? (
+                <Notice
+                  key={check}
+                  tone="success"
+                  title={t(`alarmChecks.${check}.good`)}
+                />
+              ) : (
+                <TroubleNotice key={check} trouble={troubleWith(check)} />
+              ),
+            )
           }
         </QueryState>
         <RunsOutNotice />
@@ -50,6 +58,7 @@ const AlarmSettings = () => {
         <Button
           icon="bell-ring-outline"
           title={t('alarmSettings.test')}
+          disabled={isSilenced}
           onPress={ringTest}
         />
       </Section>

@@ -78,6 +78,11 @@ test('each dose of a group has its own Done, with late Done and undo', async () 
     member: {status: 'suspended'},
   });
   await moveTo('08:02');
+  await press('Snooze 10 min: Losartan, 08:00');
+  await expectText('Snoozed until 08:12');
+  expect(
+    screen.getByRole('button', {name: 'Snooze 10 min: Losartan, 08:00'}),
+  ).toBeDisabled();
   await press('Done: Losartan, 08:00');
   await expectText('Done at 08:02');
   await expectText('Due now');
@@ -109,7 +114,9 @@ test('a pressure alarm takes the reading on Done, and its history shows it', asy
 test('the editor puts errors beside their fields, and a failed save loses nothing', async () => {
   await openAlarms([], {route: ROUTES.ALARM_EDITOR});
   await press('Custom days', 'radio');
+  await press('Until a date', 'radio');
   await press('Save');
+  await expectText('Choose a date.');
   await expectText('Say what the alarm is for.');
   await expectText('Choose at least one day.');
 
@@ -184,6 +191,13 @@ test('"Will my alarms ring?" rings a test, and on Android leads to each fix', as
   Object.assign(system, {channelBlocked: true, batteryRestricted: true});
   await openAlarms([], {route: ROUTES.ALARM_SETTINGS});
   await expectText('Notifications are on');
+  expect(
+    screen.queryAllByRole('button', {
+      name: 'Ring a test alarm',
+      disabled: true,
+    }),
+  ).toHaveLength(isAndroid ? 1 : 0);
+  system.channelBlocked = false;
   for (const fix of isAndroid
     ? ['Unblock alarms', 'Allow exact alarms', 'Open battery settings']
     : []) {
@@ -192,7 +206,6 @@ test('"Will my alarms ring?" rings a test, and on Android leads to each fix', as
   expect(system.settingsOpened).toEqual(
     isAndroid ? ['alarms', 'exact alarms', 'battery'] : [],
   );
-  system.channelBlocked = false;
   await press('Ring a test alarm');
   await moveTo('08:05');
   expect(system.rung.map(({notification}) => notification.title)).toEqual([

@@ -9,7 +9,7 @@ import layout from '../../../assets/styles/partials/layout';
 import {Button, IconButton} from '../../../components/Common';
 import {WEEK, weekdayName} from '../../../utils/alarmWords';
 import {hasOneTime} from './formValues';
-import {Choice, DateChoice, Labelled, NumberField, Picker} from './inputs';
+import {Choice, DateChoice, FormControl, NumberField, Picker} from './inputs';
 
 const USUAL_TIMES = [
   '20:00',
@@ -39,8 +39,8 @@ const Times = ({form, repeat}) => {
     repeat === 'hours' ? 'alarmEditor.firstTime' : 'alarmEditor.time',
   );
   return (
-    <Labelled form={form} name="times" label={label}>
-      {({value: times, onChange}) => (
+    <FormControl form={form} name="times" label={label}>
+      {({value: times, onChange, invalid}) => (
         <>
           {times.slice(0, isSingle ? 1 : undefined).map((time, index) => (
             <View key={index} style={layout.row}>
@@ -49,6 +49,7 @@ const Times = ({form, repeat}) => {
                   mode="time"
                   label={index === 0 ? label : `${label} ${index + 1}`}
                   value={time}
+                  invalid={invalid}
                   onChange={(chosen) =>
                     onChange(
                       times.map((old, at) => (at === index ? chosen : old)),
@@ -82,7 +83,7 @@ const Times = ({form, repeat}) => {
           )}
         </>
       )}
-    </Labelled>
+    </FormControl>
   );
 };
 

@@ -1,7 +1,5 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
 import {
   FONT,
@@ -10,7 +8,7 @@ import {
   SPACE,
   TOUCH_TARGET,
 } from '../../../assets/styles/variables';
-import {Chips, Field, Switch, Text} from '../../../components/Common';
+import {Chips, Field, Labelled, Switch} from '../../../components/Common';
 import {DateTimeInput} from '../../../services/device/DateTimeInput';
 import {fieldMessage} from '../../../utils/problems';
 
@@ -22,39 +20,34 @@ const useStyles = makeStyles(({colors}) => ({
     borderRadius: RADIUS.control,
     borderColor: colors.muted,
   },
+  invalid: {borderColor: colors.danger},
   date: {fontFamily: FONT.regular, fontSize: FONT_SIZE.lg, color: colors.text},
   time: {fontFamily: FONT.bold, fontSize: FONT_SIZE.xxl, color: colors.heading},
 }));
 
 // Gives `children` the form's field, between its label and its error.
-export const Labelled = ({form, name, label, children}) => {
+export const FormControl = ({form, name, label, children}) => {
   const {
     field,
     fieldState: {error},
   } = useController({control: form.control, name});
+  // A list's error is on one of its items, or on the whole.
+  const message = fieldMessage(error?.find?.(Boolean) ?? error?.root ?? error);
   return (
-    <View style={layout.tight}>
-      <Text variant="strong" aria-hidden>
-        {label}
-      </Text>
-      {children(field)}
-      {error && (
-        <Text role="alert" aria-live="polite" variant="label" color="danger">
-          {fieldMessage(error.find?.(Boolean) ?? error.root ?? error)}
-        </Text>
-      )}
-    </View>
+    <Labelled label={label} error={message}>
+      {children({...field, invalid: Boolean(error)})}
+    </Labelled>
   );
 };
 
-export const Picker = ({mode, ...props}) => {
+export const Picker = ({mode, invalid, ...props}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
     <DateTimeInput
       mode={mode}
       placeholder={t('alarmEditor.choose')}
-      style={styles.box}
+      style={[styles.box, invalid && styles.invalid]}
       textStyle={styles[mode]}
       {...props}
     />
@@ -62,28 +55,33 @@ export const Picker = ({mode, ...props}) => {
 };
 
 export const DateChoice = ({min, ...props}) => (
-  <Labelled {...props}>
-    {({value, onChange}) => (
-      <Picker mode="date" label={props.label} {...{value, onChange, min}} />
+  <FormControl {...props}>
+    {({value, onChange, invalid}) => (
+      <Picker
+        mode="date"
+        label={props.label}
+        {...{value, onChange, invalid, min}}
+      />
     )}
-  </Labelled>
+  </FormControl>
 );
 
-export const Choice = ({options, chipStyle, onChosen, ...props}) => (
-  <Labelled {...props}>
+export const Choice = ({options, onChosen, ...props}) => (
+  <FormControl {...props}>
     {({value, onChange}) => (
       <Chips
         label={props.label}
-        {...{options, value, chipStyle}}
+        options={options}
+        value={value}
         onChange={(chosen) => {
           onChange(chosen);
           if (chosen !== value) {
-            onChosen?.(chosen);
+            onChosen?.();
           }
         }}
       />
     )}
-  </Labelled>
+  </FormControl>
 );
 
 export const Toggle = ({form, name, ...props}) => {

@@ -3,6 +3,7 @@ import {Problem} from '@telehealth/rules/problems';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice, Section, Text} from '../../../components/Common';
 import {useBook} from '../../../hook/useAlarms';
+import {useAnnouncement} from '../../../hook/useAnnouncement';
 import {chooseFile} from '../../../services/device/filePicker';
 import {
   discardPicked,
@@ -56,10 +57,20 @@ const Transfer = () => {
   });
   const added = importing.data;
   const off = added?.filter(({enabled}) => !enabled).length;
+  const imported = added && t('alarmSettings.imported', {count: added.length});
+  useAnnouncement(imported);
 
   return (
     <Section title={t('alarmSettings.newPhone')}>
       <Text color="muted">{t('alarmSettings.newPhoneHint')}</Text>
+      {importing.error && (
+        <Notice tone="danger">{problemMessage(importing.error)}</Notice>
+      )}
+      {added && (
+        <Notice tone="success" title={imported}>
+          {off > 0 ? t('alarmSettings.importedOff', {count: off}) : null}
+        </Notice>
+      )}
       {hasAlarms && (
         <Button
           variant="outline"
@@ -68,16 +79,6 @@ const Transfer = () => {
           loading={exporting.isPending}
           onPress={() => exporting.mutate()}
         />
-      )}
-      {importing.error && (
-        <Notice tone="danger">{problemMessage(importing.error)}</Notice>
-      )}
-      {added && (
-        <Notice
-          tone="success"
-          title={t('alarmSettings.imported', {count: added.length})}>
-          {off > 0 ? t('alarmSettings.importedOff', {count: off}) : null}
-        </Notice>
       )}
       <Button
         variant="outline"

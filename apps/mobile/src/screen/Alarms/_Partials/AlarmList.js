@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {openAlarmSettings} from '../../../components/Alarms/Entrances';
-import {RunsOutNotice} from '../../../components/Alarms/RingNotice';
+import RunsOutNotice from '../../../components/Alarms/RunsOutNotice';
 import {
   Button,
   Card,

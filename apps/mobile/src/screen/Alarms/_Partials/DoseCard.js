@@ -19,7 +19,8 @@ const styles = StyleSheet.create({
   action: {flexGrow: 1, paddingHorizontal: SPACE.sm},
 });
 
-// Done leaves Undo in its place, so a double tap never lands on the next dose.
+// Done leaves Undo in its place, and Snooze stays in its own, so that a double
+// tap never marks a dose.
 const DoseCard = ({dose, zone, onMeasure}) => {
   const {t} = useTranslation();
   const colors = useColors();
@@ -54,6 +55,7 @@ const DoseCard = ({dose, zone, onMeasure}) => {
   };
   const button = (key, variant, onPress) => (
     <Button
+      disabled={!onPress}
       title={t(`alarms.${key}`)}
       aria-label={`${t(`alarms.${key}`)}: ${name}`}
       variant={variant}
@@ -89,6 +91,7 @@ const DoseCard = ({dose, zone, onMeasure}) => {
             button('done', 'filled', markDone)}
           {status === 'due' &&
             button('snooze', 'outline', () => answer('snooze'))}
+          {status === 'snoozed' && button('snooze', 'outline')}
         </View>
       )}
     </Card>

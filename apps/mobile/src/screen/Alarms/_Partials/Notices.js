@@ -1,17 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import RingNotice from '../../../components/Alarms/RingNotice';
+import TroubleNotice from '../../../components/Alarms/TroubleNotice';
 import {Button, Notice} from '../../../components/Common';
 import {useBook} from '../../../hook/useAlarms';
+import {useRingTrouble} from '../../../hook/useRingTrouble';
 import {zoneChangeSeen} from '../../../store/alarms';
 
 const Notices = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {movedFromZone} = useBook();
+  const trouble = useRingTrouble();
   return (
     <>
-      <RingNotice />
+      <TroubleNotice trouble={trouble} />
       {movedFromZone && (
         <Notice
           icon="earth"

@@ -38,7 +38,7 @@ const ReadingSheet = ({dose: {alarmId, slot, reading: earlier}, onClose}) => {
         />
       ))}
       <SubmitButton form={form} title={t('alarmReading.save')} />
-      <Button variant="text" title={t('alarmReading.skip')} onPress={onClose} />
+      <Button variant="text" title={t('alarms.notNow')} onPress={onClose} />
     </Sheet>
   );
 };

@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {SPACE} from '../../../assets/styles/variables';
 import {Button, Card, Icon, Text, Touchable} from '../../../components/Common';
+import {useLargeText} from '../../../hook/useLargeText';
 import {dial} from '../../../utils/dial';
 import {addressOf, openDirections} from './directions';
 import OpenStatus from './OpenStatus';
@@ -18,6 +19,7 @@ const styles = StyleSheet.create({
 
 const PharmacyCard = ({pharmacy}) => {
   const {t, i18n} = useTranslation();
+  const largeText = useLargeText();
   const [showingHours, setShowingHours] = useState(false);
   const {number, name, distanceKm, openNow, openingHours, phone} = pharmacy;
   const hours = useMemo(() => readOpeningHours(openingHours), [openingHours]);
@@ -28,11 +30,12 @@ const PharmacyCard = ({pharmacy}) => {
         accessibilityHint={t('pharmacies.directionsHint')}
         onPress={() => openDirections(pharmacy)}
         style={layout.tight}>
-        <View style={layout.row}>
-          <Text variant="heading" style={layout.fill}>
+        <View style={!largeText && layout.row}>
+          {' '}
+          <Text variant="heading" style={!largeText && layout.fill}>
             {number ? `${number}. ${name}` : name}
           </Text>
-          <View style={layout.centered}>
+          <View style={largeText ? layout.row : layout.centered}>
             <Icon name="directions" color="accent" size={28} />
             <Text variant="label" color="accent">
               {distanceKm === null

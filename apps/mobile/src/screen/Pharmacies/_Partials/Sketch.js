@@ -61,6 +61,12 @@ const Drawing = ({pins, frame, member, size}) => {
               stroke={colors.tint}
             />
           ))}
+          <Circle
+            r={6}
+            fill={colors.heading}
+            stroke={colors.ground}
+            strokeWidth={2}
+          />
         </G>
       )}
       {[...pins].reverse().map((pin) => (
@@ -78,13 +84,11 @@ const Drawing = ({pins, frame, member, size}) => {
       ))}
       {member && (
         <G transform={place(member)}>
-          <Circle
-            r={6}
-            fill={colors.heading}
-            stroke={colors.ground}
-            strokeWidth={2}
-          />
-          <Label x={-10} y={5} textAnchor="end" fill={colors.heading}>
+          <Label
+            x={-PIN_RADIUS - 2}
+            y={5}
+            textAnchor="end"
+            fill={colors.heading}>
             {t('pharmacies.you')}
           </Label>
         </G>

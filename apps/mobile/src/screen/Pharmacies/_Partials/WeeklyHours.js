@@ -3,9 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {Text} from '../../../components/Common';
+import {useLargeText} from '../../../hook/useLargeText';
 
 const WeeklyHours = ({schedule}) => {
   const {t} = useTranslation();
+  const largeText = useLargeText();
   const dayName = (day) => t(`pharmacies.days.${day}`);
   const timesOf = (periods) =>
     isAllDay(periods)
@@ -13,8 +15,9 @@ const WeeklyHours = ({schedule}) => {
       : periods.map((period) => period.map(clockTime).join('–')).join('\n') ||
         t('pharmacies.closed');
   return runsOfDays(schedule).map(({first, last, periods}) => (
-    <View key={first} accessible style={layout.row}>
-      <Text style={layout.fill}>
+    <View key={first} accessible style={!largeText && layout.row}>
+      {' '}
+      <Text style={!largeText && layout.fill}>
         {first === last
           ? dayName(first)
           : `${dayName(first)} – ${dayName(last)}`}
