@@ -39,3 +39,8 @@ export const withContext = async (job) => {
     await context.close();
   }
 };
+
+// For `.catch`: says what was not found.
+export const whenNotFound = (message) => (error) => {
+  throw error.code === 'not_found' ? new OperatorError(message) : error;
+};

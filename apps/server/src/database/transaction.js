@@ -2,7 +2,8 @@ const DEADLOCK = '40P01';
 
 // Runs `work` with a context whose `db` is one transaction. What it announces is
 // heard only if it commits, and by other processes even if this one then dies.
-// Inside another transaction, it joins that one.
+// Inside another transaction, it joins that one. A deadlock is left possible only
+// in rare work over many members or chats, such as removing a professional.
 export const inTransaction = async (context, work, retries = 3) => {
   if (context.db.isTransaction) {
     return work(context);
@@ -23,6 +24,7 @@ export const inTransaction = async (context, work, retries = 3) => {
     });
   } catch (error) {
     if (error.code === DEADLOCK && retries > 0) {
+      context.log.warn({err: error}, 'A deadlock was retried');
       return inTransaction(context, work, retries - 1);
     }
     throw error;

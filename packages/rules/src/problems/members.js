@@ -31,8 +31,8 @@ export default {
   ],
   identity_locked: [
     409,
-    'The CPF and birth date cannot change once the member has used the service',
-    'O CPF e a data de nascimento não mudam depois que o associado usa o serviço',
+    'Once the member has used the service, only the server’s operator can correct the CPF or birth date',
+    'Depois que o associado usa o serviço, só quem opera o servidor pode corrigir o CPF ou a data de nascimento',
   ],
   member_erased: [
     409,

@@ -13,7 +13,7 @@ import {
   resetStaff,
 } from '../../modules/accounts/staff.js';
 import {OperatorError} from '../../settings.js';
-import {withContext} from '../withContext.js';
+import {whenNotFound, withContext} from '../withContext.js';
 
 const newStaff = z.object({
   email,
@@ -46,11 +46,7 @@ const onExisting = (action, report) => async (address) => {
   const person = parseOrRefuse(z.object({email}), {email: address});
   const result = await withContext((context) =>
     action(context, person.email),
-  ).catch((error) => {
-    throw error.code === 'not_found'
-      ? new OperatorError(`No staff login uses ${person.email}.`)
-      : error;
-  });
+  ).catch(whenNotFound(`No staff login uses ${person.email}.`));
   report(result);
 };
 

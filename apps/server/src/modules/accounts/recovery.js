@@ -1,6 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {HOUR, MINUTE} from '@telehealth/rules/dates';
 import {Problem} from '@telehealth/rules/problems';
+import {anyOf} from '../../database/anyOf.js';
 import {inTransaction} from '../../database/transaction.js';
 import {issueToken} from './actors.js';
 import {loginsNamed} from './logins.js';
@@ -50,7 +51,7 @@ const mailCode = async (
 const spendCode = ({db, clock, secrets}, loginIds, purpose, code) =>
   db
     .deleteFrom('emailCodes')
-    .where('loginId', '=', (eb) => eb.fn.any(eb.val(loginIds)))
+    .where('loginId', '=', anyOf(loginIds))
     .where((eb) => eb.and({purpose, codeHash: secrets.fingerprint(code)}))
     .where('expiresAt', '>', clock.now())
     .returningAll()

@@ -3,6 +3,7 @@ import {Problem} from '@telehealth/rules/problems';
 import {atomic} from '../../database/transaction.js';
 import {withdrawRequests} from '../calls/service.js';
 import {setDuty} from '../desk/duty.js';
+import {lockMember} from '../members/lock.js';
 import {hashToken, issueToken} from './actors.js';
 import {createMemberLogin, endSignIns, liveLogins} from './logins.js';
 import {
@@ -62,6 +63,9 @@ export const firstAccess = (context, {cpf, birthDate, password}, address) =>
 
 export const signOut = atomic(async (context, actor, token) => {
   const {db, actors, clock} = context;
+  if (isMember(actor)) {
+    await lockMember(db, actor.id);
+  }
   await db.deleteFrom('tokens').where('hash', '=', hashToken(token)).execute();
   actors.changed([actor.id]);
   const elsewhere = await db

@@ -48,12 +48,12 @@ export const resetStaff = atomic(async (context, email) => {
 export const removeStaff = atomic(async (context, email) => {
   const {db, clock, reactions} = context;
   const staff = await findStaff(db, email);
+  await revokeLogin(context, {staffId: staff.id});
   await db
     .updateTable('staff')
     .set({removedAt: clock.now()})
     .where('id', '=', staff.id)
     .execute();
-  await revokeLogin(context, {staffId: staff.id});
   await reactions.run('staff.removed', context, staff);
   await setDuty(context, staff, false);
 });

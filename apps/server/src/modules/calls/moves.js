@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import {atomic} from '../../database/transaction.js';
 import {to} from '../../socket/hub.js';
 import {announceQueue} from '../desk/announce.js';
+import {lockMember} from '../members/lock.js';
 import {recordContact} from '../record/contacts.js';
 import {loadCall, showCall} from './queries.js';
 
@@ -24,6 +25,7 @@ const CHANGES = {requeue: {staffId: null, roomId: null, ringUntil: null}};
 // Gives the moved call, or nothing if it had changed since it was read.
 export const moveCall = atomic(async (context, call, moveName, changes) => {
   const {from, to: state} = CALL_MOVES[moveName];
+  await lockMember(context.db, call.memberId);
   const moved = await context.db
     .updateTable('callRequests')
     .set({state, version: sql`version + 1`, ...CHANGES[moveName], ...changes})

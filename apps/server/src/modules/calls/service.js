@@ -17,6 +17,7 @@ import {notFound, refuseOn} from '../../database/errors.js';
 import {atomic} from '../../database/transaction.js';
 import {to} from '../../socket/hub.js';
 import {markSeen} from '../desk/presence.js';
+import {lockMember, lockMemberOf} from '../members/lock.js';
 import {selectPending} from '../record/contacts.js';
 import {iceServers} from './iceServers.js';
 import {announceCall, moveCall, stopCall} from './moves.js';
@@ -29,15 +30,6 @@ import {
 } from './queries.js';
 
 const LISTED_CALLS = 20;
-
-// Makes one member's requests take turns.
-export const lockMember = (db, id) =>
-  db
-    .selectFrom('members')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
 
 export const enqueueCall = async (context, actor, values) => {
   const createdAt = context.clock.now();
@@ -91,12 +83,7 @@ export const listCalls = async ({db}, actor, limit = LISTED_CALLS) => {
 };
 
 const lockCall = async (db, id, mayUse) => {
-  await db
-    .selectFrom('callRequests')
-    .select('id')
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .execute();
+  await lockMemberOf(db, 'callRequests', id);
   const call = await loadCall(db, id);
   if (!mayUse(call)) {
     throw notFound();
@@ -121,6 +108,10 @@ export const acceptCall = atomic(async (context, actor, id) => {
   }
   if (call.state !== 'waiting' || call.missAt <= clock.now()) {
     throw new Problem('call_taken');
+  }
+  // In this order: a call that ends in between has left its pending summary.
+  if (await findCallWith(db, {staffId: actor.id})) {
+    throw new Problem('call_in_progress');
   }
   const pending = await selectPending(db, actor.id).execute();
   // A dropped session can be taken up again before its own summary.
@@ -170,14 +161,13 @@ export const hangUp = atomic(async (context, actor, id) => {
   return showCall(moved ?? call);
 });
 
-// For a login with no phone left to ring.
+// For a login with no phone left to ring. The caller has locked the member.
 export const withdrawRequests = async (context, {id, loginId}) => {
   const requests = await context.db
     .selectFrom('callRequests')
     .selectAll()
     .where((eb) => eb.and({memberId: id, loginId}))
     .where('state', 'in', CALL_MOVES.cancel.from)
-    .forNoKeyUpdate()
     .execute();
   for (const call of requests) {
     await moveCall(context, call, 'cancel');

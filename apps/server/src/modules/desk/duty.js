@@ -10,14 +10,15 @@ export const setDuty = atomic(async (context, staff, onDuty) => {
   if (!kind) {
     return;
   }
-  if (!onDuty) {
-    await releaseThreads(context, [staff.id]);
-  }
+
   await db
     .updateTable('staff')
     .set({onDuty, seenAt: clock.now()})
     .where('id', '=', staff.id)
     .execute();
+  if (!onDuty) {
+    await releaseThreads(context, [staff.id]);
+  }
   const waiting = await db
     .selectFrom('callRequests')
     .select('memberId')

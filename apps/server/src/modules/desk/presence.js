@@ -1,16 +1,31 @@
 import {ROLES_BY_KIND} from '@telehealth/rules/access';
 import {SECOND} from '@telehealth/rules/dates';
+import {anyOf} from '../../database/anyOf.js';
 import {to} from '../../socket/hub.js';
 
 export const PRESENCE_EVERY_MS = 5 * SECOND;
 const COUNTS_AS_PRESENT_MS = 30 * SECOND;
 
-export const markSeen = ({db, clock}, staffIds) =>
+// A row that is being changed is passed over, as waiting could deadlock. The
+// next beat reaches it.
+const stamp = (db, table, ids, values) =>
   db
-    .updateTable('staff')
-    .set({seenAt: clock.now()})
-    .where('id', '=', (eb) => eb.fn.any(eb.val(staffIds)))
+    .updateTable(table)
+    .set(values)
+    .where(
+      'id',
+      'in',
+      db
+        .selectFrom(table)
+        .select('id')
+        .where('id', '=', anyOf(ids))
+        .forNoKeyUpdate()
+        .skipLocked(),
+    )
     .execute();
+
+export const markSeen = ({db, clock}, staffIds) =>
+  stamp(db, 'staff', staffIds, {seenAt: clock.now()});
 
 export const selectOnDuty = ({db, clock}, kind) =>
   db
@@ -43,11 +58,5 @@ export const recordPresence = async (context, now) => {
   const attended = calls
     .filter((call) => hub.peersOn(to.memberOf(call)).length > 0)
     .map(({id}) => id);
-  if (attended.length > 0) {
-    await db
-      .updateTable('callRequests')
-      .set({memberSeenAt: now})
-      .where('id', 'in', attended)
-      .execute();
-  }
+  await stamp(db, 'callRequests', attended, {memberSeenAt: now});
 };

@@ -14,8 +14,8 @@ import {fileTypeFromBuffer} from 'file-type';
 import {notFound} from '../../database/errors.js';
 import {atomic, inTransaction} from '../../database/transaction.js';
 import {discardFiles} from '../../platform/discardedFiles.js';
-import {lockMember} from '../calls/service.js';
-import {admitRead} from '../record/readLog.js';
+import {lockMember} from '../members/lock.js';
+import {admitRead, isSealed} from '../record/readLog.js';
 
 const showDocument = ({loginId, fileId, ...document}) => ({
   ...document,
@@ -65,11 +65,12 @@ export const listDocuments = async (context, asker, memberId) => {
     .map(showDocument);
 };
 
-// The member's row is locked, so parallel uploads count one at a time.
+// The member is locked, so parallel uploads count one at a time.
 const register =
   (actor, details, file) =>
   async ({db, clock}) => {
-    if ((await lockMember(db, actor.id)).erasedAt) {
+    await lockMember(db, actor.id);
+    if (await isSealed(db, actor.id)) {
       throw new Problem('not_signed_in');
     }
     if (details.id && (await findDocument(db, details.id))) {

@@ -62,3 +62,16 @@ export const listChanges = async ({db}, {subject, subjectId, before}) => {
   const items = rows.slice(0, PAGE_SIZE);
   return {items, nextBefore: rows.length > PAGE_SIZE ? items.at(-1).id : null};
 };
+
+// The history keeps that these fields were edited, but not to what.
+export const forgetValues = async (db, subjectId, fields) => {
+  for (const field of fields) {
+    await db
+      .updateTable('changes')
+      .set({
+        details: sql`jsonb_set(details, array['fields', ${field}], '{"from": null, "to": null}', false)`,
+      })
+      .where('subjectId', '=', subjectId)
+      .execute();
+  }
+};

@@ -3,9 +3,6 @@ import {sql} from 'kysely';
 const snakeCase = (field) =>
   field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-// One parameter however many values, which keeps a query cheap to build.
-export const anyOf = (values) => sql`any(${values}::text[])`;
-
 // The rows travel as one JSON parameter, and take their types from the table.
 const rowsAsTable = (table, rows, fields) => {
   const columns = fields.map(snakeCase);

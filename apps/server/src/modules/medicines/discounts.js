@@ -1,6 +1,7 @@
 import {hash} from 'node:crypto';
 import {Problem} from '@telehealth/rules/problems';
 import {fold} from '@telehealth/rules/text';
+import {anyOf} from '../../database/anyOf.js';
 import {atomic} from '../../database/transaction.js';
 import {recordChange} from '../history/service.js';
 import {catalogueChanged} from './announce.js';
@@ -70,7 +71,7 @@ export const applyDiscount = atomic(async (context, actor, discount) => {
     await context.db
       .updateTable('medicines')
       .set({discountPct})
-      .where((eb) => eb('id', '=', eb.fn.any(eb.val(rows.map(({id}) => id)))))
+      .where('id', '=', anyOf(rows.map(({id}) => id)))
       .execute();
     await recordChange(context, actor, {
       subject: 'medicine',

@@ -77,7 +77,7 @@ export const createMember = async (context, actor, member) => {
   }).catch(refuseTaken);
 };
 
-export const editMember = async (context, actor, id, changes) => {
+const saveMember = async (context, actor, id, changes, {despiteLock} = {}) => {
   checkBirthDate(context, changes);
   return inTransaction(context, async (tx) => {
     const {db} = tx;
@@ -92,7 +92,7 @@ export const editMember = async (context, actor, id, changes) => {
     if (before.erasedAt) {
       throw new Problem('member_erased');
     }
-    const locked = lockedFieldIn(changes, before);
+    const locked = !despiteLock && lockedFieldIn(changes, before);
     if (locked) {
       throw new Problem('identity_locked', {
         fields: {[locked]: 'identity_locked'},
@@ -117,4 +117,17 @@ export const editMember = async (context, actor, id, changes) => {
     tx.actors.changed([id]);
     return after;
   }).catch(refuseTaken);
+};
+
+export const editMember = (context, admin, id, changes) =>
+  saveMember(context, admin, id, changes);
+
+// For the operator's command alone: no route may lead here.
+export const correctIdentity = async (context, cpf, changes) => {
+  const {id} = await context.db
+    .selectFrom('members')
+    .select('id')
+    .where('cpf', '=', cpf)
+    .executeTakeFirstOrThrow(notFound);
+  return saveMember(context, null, id, changes, {despiteLock: true});
 };

@@ -1,3 +1,5 @@
+import {anyOf} from '../../database/anyOf.js';
+
 const IDS_PER_QUERY = 2000;
 // Whatever else is kept of a member comes through one of these.
 const TRACES = ['logins', 'contacts', 'recordEntries'];
@@ -29,13 +31,7 @@ export const membersChanged = async ({db, actors}, ids) => {
     const logins = await db
       .selectFrom('logins')
       .select('memberId')
-      .where((eb) =>
-        eb(
-          'memberId',
-          '=',
-          eb.fn.any(eb.val(ids.slice(at, at + IDS_PER_QUERY))),
-        ),
-      )
+      .where('memberId', '=', anyOf(ids.slice(at, at + IDS_PER_QUERY)))
       .where('revokedAt', 'is', null)
       .execute();
     signedUp.push(...logins.map(({memberId}) => memberId));

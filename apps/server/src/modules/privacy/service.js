@@ -5,6 +5,8 @@ import {to} from '../../socket/hub.js';
 import {revokeLogin} from '../accounts/logins.js';
 import {readCard, readProfile} from '../accounts/profile.js';
 import {limitRate} from '../accounts/throttle.js';
+import {forgetValues} from '../history/service.js';
+import {lockMemberOf} from '../members/lock.js';
 
 const EXPORTS_AN_HOUR = 10;
 
@@ -64,9 +66,10 @@ export const listDeletionRequests = ({db}) =>
 // The health record is sealed, not erased: Lei 13.787/2018 keeps it for 20 years.
 export const carryOutDeletion = atomic(async (context, id) => {
   const {db, clock, hub, reactions} = context;
+  await lockMemberOf(db, 'logins', id);
   const {memberId} = await selectRequests(db)
     .where('logins.id', '=', id)
-    .forNoKeyUpdate()
+    .forNoKeyUpdate('logins')
     .executeTakeFirstOrThrow(notFound);
   await revokeLogin(context, {memberId});
   await db
@@ -74,6 +77,7 @@ export const carryOutDeletion = atomic(async (context, id) => {
     .set({status: 'ended', erasedAt: clock.now(), email: '', phone: ''})
     .where('id', '=', memberId)
     .execute();
+  await forgetValues(db, memberId, ['email', 'phone']);
   await reactions.run('member.erased', context, memberId);
   hub.markStale(to.role('admin'), 'deletionRequests');
 });

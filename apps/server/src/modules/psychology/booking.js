@@ -2,7 +2,8 @@ import {isMember} from '@telehealth/rules/access';
 import {Problem} from '@telehealth/rules/problems';
 import {LIVE_SESSION_STATES, refusalToCancel} from '@telehealth/rules/sessions';
 import {atomic} from '../../database/transaction.js';
-import {lockMember} from '../calls/service.js';
+import {lockMember} from '../members/lock.js';
+import {readMember} from '../members/lookup.js';
 import {placeSession} from './place.js';
 import {
   bookingWindow,
@@ -58,7 +59,7 @@ const takeSlot = async (context, actor, input, seriesId) => {
   const {db, clock} = context;
   const {id, startsAt, weekly} = input;
   const {psychologistId, ...owner} = await partiesOf(context, actor, input);
-  if ((await lockMember(db, owner.memberId)).status !== 'active') {
+  if ((await readMember(context, owner.memberId)).status !== 'active') {
     throw new Problem('membership_inactive');
   }
   const schedule = await lockSchedule(db, psychologistId);

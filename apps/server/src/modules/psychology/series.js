@@ -3,6 +3,8 @@ import {LIVE_SESSION_STATES} from '@telehealth/rules/sessions';
 import {SERIES_HORIZON_MS} from '@telehealth/rules/slots';
 import {refuseOn} from '../../database/errors.js';
 import {atomic} from '../../database/transaction.js';
+import {lockMember} from '../members/lock.js';
+import {readMember} from '../members/lookup.js';
 import {placeSession} from './place.js';
 import {lockSchedule} from './schedules.js';
 
@@ -105,6 +107,7 @@ const dueSeries = (db, now) =>
 const renewOne = atomic(
   async (context, {id, psychologistId, memberId}, now) => {
     const {db} = context;
+    await lockMember(db, memberId);
     const schedule = await lockSchedule(db, psychologistId);
     const series = await dueSeries(db, now)
       .where('id', '=', id)
@@ -113,11 +116,7 @@ const renewOne = atomic(
     if (!series) {
       return;
     }
-    const {status} = await db
-      .selectFrom('members')
-      .select('status')
-      .where('id', '=', memberId)
-      .executeTakeFirst();
+    const {status} = await readMember(context, memberId);
     if (!schedule || status === 'ended' || (await isAbandoned(db, id))) {
       await endSeries(db, id);
     } else {

@@ -10,6 +10,7 @@ import {atomic} from '../../database/transaction.js';
 import {to} from '../../socket/hub.js';
 import {stopCall} from '../calls/moves.js';
 import {changeThread, lockThread} from '../chat/threads.js';
+import {lockMember, lockMemberOf} from '../members/lock.js';
 
 const LISTED_SESSIONS = 500;
 
@@ -45,12 +46,7 @@ export const ownSession = async ({db}, actor, id) => {
 };
 
 export const lockOwnSession = async (context, actor, id) => {
-  await context.db
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .execute();
+  await lockMemberOf(context.db, 'sessions', id);
   return ownSession(context, actor, id);
 };
 
@@ -98,7 +94,6 @@ const windUp = async (context, session) => {
     .selectAll()
     .where('id', '=', session.callRequestId)
     .where('state', 'in', LIVE_CALL_STATES)
-    .forNoKeyUpdate()
     .executeTakeFirst();
   if (call) {
     await stopCall(context, call);
@@ -120,6 +115,7 @@ const windUp = async (context, session) => {
 export const moveSession = atomic(
   async (context, session, moveName, changes) => {
     const {from, to: state} = SESSION_MOVES[moveName];
+    await lockMember(context.db, session.memberId);
     const moved = await context.db
       .updateTable('sessions')
       .set({state, ...changes})

@@ -10,6 +10,7 @@ import {personIn} from '../../database/people.js';
 import {atomic} from '../../database/transaction.js';
 import {to} from '../../socket/hub.js';
 import {announceQueue} from '../desk/announce.js';
+import {lockMember, lockMemberOf} from '../members/lock.js';
 import {refuseSealed} from './readLog.js';
 
 const ADDENDA = sql`(
@@ -92,13 +93,8 @@ const repeated = (actor, signed, note) => {
 export const logPhoneCall = atomic(
   async (context, actor, {startedAt, ...note}) => {
     const {db, clock} = context;
+    await lockMember(db, note.memberId);
     await refuseSealed(context, note.memberId);
-    await db
-      .selectFrom('staff')
-      .select('id')
-      .where('id', '=', actor.id)
-      .forNoKeyUpdate()
-      .execute();
     const earlier = await selectContacts(db)
       .where('id', '=', note.id)
       .executeTakeFirst();
@@ -131,10 +127,11 @@ export const logPhoneCall = atomic(
 export const signContact = atomic(
   async (context, actor, id, {summary, guidance, safetyNote}) => {
     const {db, clock, reactions} = context;
+    await lockMemberOf(db, 'contacts', id);
     const mine = await selectContacts(db)
       .where('id', '=', id)
       .where('staffId', '=', actor.id)
-      .forUpdate()
+
       .executeTakeFirstOrThrow(notFound);
     if (mine.signedAt) {
       return repeated(actor, mine, {summary, guidance, safetyNote});

@@ -6,7 +6,7 @@ import {personIn} from '../../database/people.js';
 
 const LISTED_READS = 200;
 
-const isSealed = async (db, memberId) => {
+export const isSealed = async (db, memberId) => {
   const {erasedAt} = await db
     .selectFrom('members')
     .select('erasedAt')

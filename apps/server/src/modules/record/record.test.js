@@ -148,6 +148,7 @@ test('carrying out a deletion erases the login and documents, and seals the reco
     (await admin.get('/api/deletion-requests')).items.filter(
       ({memberId}) => memberId === member.id,
     );
+  await admin.patch(`/api/admin/members/${member.id}`, {phone: '21977770002'});
   await member.post('/api/me/deletion-request');
   await member.delete('/api/me/deletion-request');
   assert.deepEqual(await requests(), []);
@@ -159,6 +160,10 @@ test('carrying out a deletion erases the login and documents, and seals the reco
 
   await assert.rejects(member.get('/api/me'), {code: 'not_signed_in'});
   await assert.rejects(files.read(fileId), {code: 'ENOENT'});
+  const history = await admin.get('/api/admin/changes', {subject: 'member'});
+  assert.deepEqual(history.items[0].details.fields, {
+    phone: {from: null, to: null},
+  });
   await assert.rejects(recordOf(nurse, member), {code: 'record_sealed'});
   await assert.rejects(
     nurse.post('/api/contacts', {

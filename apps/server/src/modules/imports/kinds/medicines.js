@@ -2,8 +2,8 @@ import {readCalendarDate} from '@telehealth/rules/dates';
 import {medicineSchema} from '@telehealth/rules/schemas/medicines';
 import {fold} from '@telehealth/rules/text';
 import {sql} from 'kysely';
+import {anyOf} from '../../../database/anyOf.js';
 import {catalogueChanged} from '../../medicines/announce.js';
-import {anyOf} from '../queries.js';
 import {
   checkWith,
   isBlank,

@@ -1,11 +1,11 @@
 import {formatCpf} from '@telehealth/rules/cpf';
 import {isBirthDate, memberInput} from '@telehealth/rules/schemas/members';
+import {anyOf} from '../../../database/anyOf.js';
 import {
   hasUsedService,
   lockedFieldIn,
   membersChanged,
 } from '../../members/identity.js';
-import {anyOf} from '../queries.js';
 import {
   RowFault,
   checkWith,

@@ -1,5 +1,5 @@
 import {pharmacyInput, pharmacyKey} from '@telehealth/rules/schemas/pharmacies';
-import {anyOf} from '../queries.js';
+import {anyOf} from '../../../database/anyOf.js';
 import {checkWith, readCode, readYesNo} from '../reading/cells.js';
 
 export const pharmacies = {
