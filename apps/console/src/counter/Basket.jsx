@@ -20,7 +20,7 @@ const QUANTITIES = Array.from({length: MOST_PACKS}, (_, index) =>
   String(index + 1),
 );
 
-const Line = ({line, sale}) => {
+const Line = ({line, sale, onRemove}) => {
   const {t} = useTranslation();
   return (
     <Group gap="sm" wrap="nowrap">
@@ -41,13 +41,20 @@ const Line = ({line, sale}) => {
         icon={IconTrash}
         label={t('counter.remove', {name: line.name})}
         disabled={sale.locked}
-        onClick={() => sale.remove(line.id)}
+        onClick={() => onRemove(line.id)}
       />
     </Group>
   );
 };
 
-export const Basket = ({sale, cardIsValid, ready, onRecord, onClear}) => {
+export const Basket = ({
+  sale,
+  cardIsValid,
+  ready,
+  onRemove,
+  onRecord,
+  onClear,
+}) => {
   const {t} = useTranslation();
   const {lines, recording, unconfirmed} = sale;
   const {totalCents, savedCents} = saleTotals(lines);
@@ -61,7 +68,7 @@ export const Basket = ({sale, cardIsValid, ready, onRecord, onClear}) => {
         <Title order={2}>{t('counter.sale')}</Title>
         {lines.length === 0 && <Text c="dimmed">{t('counter.emptySale')}</Text>}
         {lines.map((line) => (
-          <Line key={line.id} line={line} sale={sale} />
+          <Line key={line.id} line={line} sale={sale} onRemove={onRemove} />
         ))}
         <Group justify="space-between" aria-live="polite">
           <Text fw={700} c="green">

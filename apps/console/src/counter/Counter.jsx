@@ -1,4 +1,5 @@
 import {Stack, Text, Title, UnstyledButton} from '@mantine/core';
+import {useDocumentTitle} from '@mantine/hooks';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -49,7 +50,9 @@ const Shop = ({pharmacy, label}) => (
 );
 
 export const Counter = () => {
+  const {t} = useTranslation();
   const query = useQuery(counterQuery);
+  useDocumentTitle(`${t('counter.title')} · Telehealth Guidance`);
   return (
     <>
       <TopBar end={query.data && <Disconnect />} />

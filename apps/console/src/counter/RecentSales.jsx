@@ -28,7 +28,11 @@ const saleColumns = (t, onReverse) => [
       sale.reversedAt ? (
         <Badge color="red">{t('counter.reversed')}</Badge>
       ) : (
-        <Button variant="subtle" color="red" onClick={() => onReverse(sale)}>
+        <Button
+          variant="subtle"
+          color="red"
+          aria-label={`${t('counter.reverse')}: ${saleCode(sale.id)}`}
+          onClick={() => onReverse(sale)}>
           {t('counter.reverse')}
         </Button>
       ),

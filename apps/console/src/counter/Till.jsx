@@ -4,7 +4,7 @@ import {IconCircleCheck} from '@tabler/icons-react';
 import {useIsMutating, useMutation} from '@tanstack/react-query';
 import {formatMoney} from '@telehealth/rules/money';
 import {saleCode} from '@telehealth/rules/sales';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api} from './api.js';
 import {Basket} from './Basket.jsx';
@@ -16,7 +16,6 @@ const Receipt = ({sale}) => {
   const {t} = useTranslation();
   return (
     <Alert
-      role="status"
       color="green"
       icon={<IconCircleCheck aria-hidden />}
       title={t('counter.recorded', {code: saleCode(sale.id)})}>
@@ -44,6 +43,18 @@ const Customer = ({lastSale, onDone}) => {
     ready &&
     !sale.recording.isPending &&
     sale.recording.mutate(check.data.cardNumber);
+
+  // A scanner types wherever the cursor is, and disabled fields lose it.
+  const refusal = !sale.locked && sale.recording.error;
+  useEffect(() => {
+    if (refusal) {
+      medicineField.current.focus();
+    }
+  }, [refusal]);
+  const remove = (medicineId) => {
+    sale.remove(medicineId);
+    medicineField.current.focus();
+  };
 
   useHotkeys(
     [
@@ -77,6 +88,7 @@ const Customer = ({lastSale, onDone}) => {
           sale={sale}
           cardIsValid={cardIsValid}
           ready={ready}
+          onRemove={remove}
           onRecord={record}
           onClear={() => onDone(null)}
         />

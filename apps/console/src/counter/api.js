@@ -1,5 +1,6 @@
 import {createApi} from '@telehealth/client/api';
 import {queryClient} from '../services/queryClient.js';
+import {notifyProblem} from '../utils/notify.js';
 
 // localStorage: the key belongs to the till, and outlives each shift.
 const STORED_KEY = 'counterKey';
@@ -17,7 +18,10 @@ export const setKey = (key) => {
 
 export const api = createApi({
   getToken: storedKey,
-  onSignedOut: () => setKey(null),
+  onSignedOut: () => {
+    setKey(null);
+    notifyProblem({code: 'counter_key_invalid'});
+  },
 });
 
 export const counterQuery = {

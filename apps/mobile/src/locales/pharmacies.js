@@ -1,6 +1,5 @@
 export default {
   en: {
-    lists: {clearSearch: 'Clear the search', showMore: 'Show more'},
     pharmacies: {
       title: 'Pharmacies',
       rowHint: 'Where your card gives a discount',
@@ -75,7 +74,6 @@ export default {
     },
   },
   pt: {
-    lists: {clearSearch: 'Limpar a busca', showMore: 'Mostrar mais'},
     pharmacies: {
       title: 'Farmácias',
       rowHint: 'Onde sua carteirinha dá desconto',
@@ -146,7 +144,7 @@ export default {
       limited: 'Confirme sua identidade para ver suas compras',
       limitedHint:
         'Compras são dados de saúde, então antes mostre um documento com foto a um profissional em uma videochamada. Os descontos não dependem disso.',
-      openCare: 'Ir para Cuidado',
+      openCare: 'Ir para Cuidados',
     },
   },
 };

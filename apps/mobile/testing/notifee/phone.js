@@ -7,6 +7,12 @@ import {resetSystem, settle, system} from './system';
 // The app with no screens, as a notification starts it: `app` is its current run.
 export const app = {};
 
+// These keep nothing of a run, and loading them again took most of each restart.
+for (const name of ['zod', '@reduxjs/toolkit', 'axios', 'fflate']) {
+  const library = jest.requireActual(name);
+  jest.doMock(name, () => library);
+}
+
 export const restartApp = () => {
   // Clearing the old run's timers would also put the clock back.
   const now = Date.now();

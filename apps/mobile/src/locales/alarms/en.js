@@ -65,7 +65,7 @@ export default {
       measured: 'measured',
     },
     left: '{{left}} left',
-    low: '{{title}}: only {{left}} left',
+    low: 'Only {{left}} left: {{title}}',
     severalLow: '{{count}} supplies are running low',
     runningLow: 'Time to buy a refill',
     seeDiscount: 'See the discount',

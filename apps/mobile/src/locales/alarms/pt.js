@@ -65,7 +65,7 @@ export default {
       measured: 'medido',
     },
     left: 'Estoque: {{left}}',
-    low: '{{title}} está acabando (estoque: {{left}})',
+    low: 'Estoque baixo ({{left}}): {{title}}',
     severalLow: '{{count}} itens estão acabando',
     runningLow: 'Hora de repor o estoque',
     seeDiscount: 'Ver o desconto',

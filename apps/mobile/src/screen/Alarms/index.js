@@ -19,7 +19,7 @@ const TABS = ['today', 'list', 'log'];
 
 const styles = StyleSheet.create({
   tabs: {paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm},
-  tab: {flexGrow: 1, paddingHorizontal: SPACE.sm},
+  tab: {flexGrow: 1, paddingHorizontal: SPACE.xs},
 });
 
 const Alarms = ({navigation, route}) => {

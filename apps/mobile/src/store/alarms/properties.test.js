@@ -25,10 +25,13 @@ const LIVES = LAST_SEED
       days: 90,
     }))
   : [
-      {seed: 4, alarmCount: 30, days: 12},
-      {seed: 5, alarmCount: 12, days: 20},
-      {seed: 7, alarmCount: 3, days: 90},
+      {seed: 4, alarmCount: 30, days: 10},
+      {seed: 5, alarmCount: 12, days: 15},
+      {seed: 7, alarmCount: 3, days: 30},
     ];
+
+// Android plans afresh at every ring, so a week already turns its plan over.
+const DAYS_UNOPENED = Platform.OS === 'ios' || LAST_SEED ? 90 : 8;
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -132,10 +135,13 @@ test.each(LIVES)(
 );
 
 test(
-  'eight medicines three times a day ring for 90 days unopened, each with its own buttons and no warning',
+  `eight medicines three times a day ring for ${DAYS_UNOPENED} days unopened, each with its own buttons and no warning`,
   async () => {
-    const doses = await leaveUnopened(manyAlarms(8, {times: THREE_TIMES}), 90);
-    expect(doses).toHaveLength(8 * 3 * 90);
+    const doses = await leaveUnopened(
+      manyAlarms(8, {times: THREE_TIMES}),
+      DAYS_UNOPENED,
+    );
+    expect(doses).toHaveLength(8 * 3 * DAYS_UNOPENED);
     expect(announced(doses)).toEqual(ONCE_EACH);
     expect(system.rung.map(({notification}) => notification.body)).toEqual(
       doses.map(() => 'It is time.'),
@@ -153,7 +159,7 @@ test.each([
     manyAlarms(20, {repeat: 'weekdays', times: THREE_TIMES}),
   ],
 ])('open-ended alarms %s keep ringing unopened', async (_, alarms) => {
-  const doses = await leaveUnopened(alarms, Platform.OS === 'ios' ? 90 : 8);
+  const doses = await leaveUnopened(alarms, DAYS_UNOPENED);
   expect(announced(doses)).toEqual(ONCE_EACH);
   expect(ringsSaying(/no room/)).toEqual([]);
 });

@@ -10,10 +10,12 @@ import {doseAnswered} from '../../../store/alarms';
 import {changeAlarms} from '../../../store/alarms/actions';
 import {describeInstant, describeReading} from '../../../utils/alarmWords';
 import {confirm} from '../../../utils/feedback';
-import {NAME_MAX_SCALE} from '../../../utils/medicines';
 import {toastProblem} from '../../../utils/problems';
 import {STATUS_LOOKS} from '../../../variables/alarms';
 import AlarmHeading from './AlarmHeading';
+
+// A second line would move Done to where Snooze was just pressed.
+const STATUS_MAX_SCALE = 1.3;
 
 const styles = StyleSheet.create({
   action: {flexGrow: 1, paddingHorizontal: SPACE.sm},
@@ -72,7 +74,7 @@ const DoseCard = ({dose, zone, onMeasure}) => {
         <Text
           variant="title"
           color={ink}
-          maxFontSizeMultiplier={NAME_MAX_SCALE}
+          maxFontSizeMultiplier={STATUS_MAX_SCALE}
           style={layout.fill}>
           {t(`alarms.statuses.${status}`, {time})}
         </Text>

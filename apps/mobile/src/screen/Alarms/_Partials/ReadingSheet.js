@@ -23,8 +23,7 @@ const ReadingSheet = ({dose: {alarmId, slot, reading: earlier}, onClose}) => {
   });
   const {isDirty} = form.formState;
   return (
-    // A stray touch outside the sheet doesn't throw away what was typed.
-    <Sheet title={t('alarmReading.title')} onClose={() => isDirty || onClose()}>
+    <Sheet title={t('alarmReading.title')} unsaved={isDirty} onClose={onClose}>
       {FIELDS.map((name, index) => (
         <Field
           key={name}

@@ -29,7 +29,7 @@ const Alternatives = ({items}) => {
       {items.length > shown && (
         <Button
           variant="text"
-          title={t('lists.showMore')}
+          title={t('common.showMore')}
           onPress={() => setShown(items.length)}
         />
       )}

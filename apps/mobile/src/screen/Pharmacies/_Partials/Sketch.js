@@ -8,6 +8,8 @@ import {FONT, FONT_SIZE} from '../../../assets/styles/variables';
 
 const MARGIN = 28;
 const PIN_RADIUS = 12;
+// Shows the member even under the nearest pharmacy's pin.
+const HALO_RADIUS = 16;
 const LEAST_SPAN_KM = 0.5;
 const SCALES_KM = [500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2, 0.1];
 
@@ -61,6 +63,7 @@ const Drawing = ({pins, frame, member, size}) => {
               stroke={colors.tint}
             />
           ))}
+          <Circle r={HALO_RADIUS} fill={colors.heading} opacity={0.2} />
           <Circle
             r={6}
             fill={colors.heading}
@@ -85,7 +88,7 @@ const Drawing = ({pins, frame, member, size}) => {
       {member && (
         <G transform={place(member)}>
           <Label
-            x={-PIN_RADIUS - 2}
+            x={-HALO_RADIUS - 2}
             y={5}
             textAnchor="end"
             fill={colors.heading}>
