@@ -98,6 +98,7 @@ test('the queue moves, can be left, and says when no one answered', async ({
   await requestVideo(phone);
   await expect(shownText(phone, 'You are number 2 in the queue')).toBeVisible();
   await expect(shownText(phone, 'No one is on duty right now')).toBeVisible();
+  await expect(button(phone, /^24h line/)).toBeVisible();
   await other.post(`/api/calls/${ahead.id}/hang-up`);
   await expect(shownText(phone, 'You are next in the queue')).toBeVisible();
 

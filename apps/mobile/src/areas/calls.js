@@ -21,6 +21,6 @@ export default {
   layers: [LiveLink, CallLayer],
   careActions: [ChatAction, VideoAction],
 
-  countUnsent: (state) => state.chat.outbox.length,
+  countUnsent: ({chat}) => chat.outbox.length + Object.keys(chat.drafts).length,
   wipe: chatPhotos.discardAll,
 };

@@ -17,7 +17,6 @@ import psychology from './psychology';
 //   careActions     components on Home's banner (given `tile`) and the Care tab
 //   careRows        components on the Care tab
 //   homeSections    components on Home
-//   benefitRows     components on the Benefits tab
 //   healthRows      components on My Health
 //   moreRows        components on More
 //   cardSections    components below the member card

@@ -43,8 +43,9 @@ export const useChat = (threadId, {keptOffline}) => {
     }
   }, [chat, keptOffline, loaded, messages, thread]);
 
+  // A receipt that was lost goes again once the problem has passed.
   useEffect(() => {
-    if (inView && !problem) {
+    if (inView) {
       chat.markRead();
     }
   }, [chat, inView, messages, problem]);

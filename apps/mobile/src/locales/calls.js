@@ -138,7 +138,7 @@ export default {
       waitingRoom: 'Sala de espera',
       waitingForYours: 'Sua sessão já vai começar',
       position: 'Você é o número {{position}} da fila',
-      youAreNext: 'A próxima vez é a sua',
+      youAreNext: 'Você é a próxima pessoa da fila',
       inQueue: 'Número {{position}} da fila',
       keepOpen: 'Deixe o app aberto. A chamada começa sozinha.',
       cancel: 'Cancelar pedido',

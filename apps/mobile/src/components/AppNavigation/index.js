@@ -1,5 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
+import {useEffect} from 'react';
 import {enableScreens, screensEnabled} from 'react-native-screens';
 import {useSelector} from 'react-redux';
 import layout from '../../assets/styles/partials/layout';
@@ -7,6 +8,7 @@ import {useColors} from '../../assets/styles/theme';
 import {useSignedIn} from '../../hook/useAccount';
 import {useOutdated} from '../../hook/useOutdated';
 import {selectIsLive} from '../../store/call';
+import {dismissDialog} from '../../utils/feedback';
 import {navigationRef, openWaitingScreen} from '../../utils/navigation';
 
 // Already so on phones. In a browser it takes covered screens out of the tab order.
@@ -38,6 +40,8 @@ const opensTo =
 const AppNavigation = ({routes}) => {
   const {ground} = useColors();
   const visitor = useVisitor();
+  // A question must not outlive the screens that asked it.
+  useEffect(() => dismissDialog, [visitor]);
   const theme = {
     ...DefaultTheme,
     colors: {...DefaultTheme.colors, background: ground},

@@ -4,7 +4,7 @@ import {dial} from '../../utils/dial';
 import {Button} from '../Common';
 
 // The 24h number, as a link that dials it.
-const ServiceLine = () => {
+const ServiceLine = (props) => {
   const {t} = useTranslation();
   const number = useConfig()?.phoneNumber;
   return number ? (
@@ -13,6 +13,7 @@ const ServiceLine = () => {
       icon="phone"
       title={t('care.callHint', {number})}
       onPress={() => dial(number)}
+      {...props}
     />
   ) : null;
 };

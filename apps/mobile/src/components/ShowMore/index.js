@@ -1,4 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import layout from '../../assets/styles/partials/layout';
 import {problemMessage} from '../../utils/problems';
 import {Button, Notice} from '../Common';
 
@@ -7,7 +9,7 @@ const ShowMore = ({query}) => {
   const {t} = useTranslation();
   return (
     query.hasNextPage && (
-      <>
+      <View style={layout.stack}>
         {query.isFetchNextPageError && (
           <Notice tone="danger">{problemMessage(query.error)}</Notice>
         )}
@@ -20,7 +22,7 @@ const ShowMore = ({query}) => {
           loading={query.isFetchingNextPage}
           onPress={() => query.fetchNextPage()}
         />
-      </>
+      </View>
     )
   );
 };

@@ -1,4 +1,5 @@
 import {disk} from '@dr.pogodin/react-native-fs';
+import {Problem} from '@telehealth/rules/problems';
 import {screen, waitFor} from '@testing-library/react-native';
 import {MESSAGE_MAX_LENGTH} from '@telehealth/rules/schemas/care';
 import {AccessibilityInfo} from 'react-native';
@@ -14,6 +15,7 @@ import {offlineHistory} from '../../services/chat';
 import {socket} from '../../services/socket';
 import {store} from '../../store';
 import {formatTime} from '../../utils/format';
+import {problemMessage} from '../../utils/problems';
 
 // Every bubble writes its time, so this counts their renders.
 jest.mock('../../utils/format', () => {
@@ -92,6 +94,21 @@ test('a reply is read aloud in the chat, and counted as unread outside it', asyn
   await expectSoon(() => thread.reads.at(-1), 3);
 });
 
+test('earlier messages that fail to load say so, and new ones still count as read', async () => {
+  await renderApp();
+  offlineHistory.write({thread: null, messages: thread.reply(3).slice(1)});
+  await openChat();
+  await expectSoon(() => thread.reads, [3]);
+  server.on(
+    `GET /api/threads/${thread.threadId}/messages`,
+    new Problem('unexpected'),
+  );
+  await press('Earlier messages');
+  await expectText(problemMessage({code: 'unexpected'}));
+  socket.announce('message.new', thread.reply()[0]);
+  await expectSoon(() => thread.reads, [3, 4]);
+});
+
 test('a psychologist’s reply is told on any screen, and opens its own chat', async () => {
   await startInChat();
   socket.announce('message.new', {
@@ -110,12 +127,12 @@ test('an unsent photo is kept and counted for sign-out, and deleted once sent', 
   await press('Attach a photo');
   await press('Choose from photos');
   await expectText('Photo ready to send');
+  const unsent = () =>
+    fromAreas('countUnsent').map((count) => count(store.getState()));
+  expect(unsent()).toContain(1);
   await press('Send');
   await expectText('not sent');
-  const unsent = fromAreas('countUnsent').map((count) =>
-    count(store.getState()),
-  );
-  expect(unsent).toContain(1);
+  expect(unsent()).toContain(1);
   expect(keptPhotos()).toHaveLength(1);
 
   socket.goOnline();

@@ -10,7 +10,7 @@ import alarms from '../../areas/alarms';
 import documents from '../../areas/documents';
 import {configQuery} from '../../services/account';
 import {queryClient} from '../../services/queries';
-import {token} from '../../services/token';
+import {dropToken, token} from '../../services/token';
 import {startSignIn} from '../../store/account/actions';
 import {ROUTES} from '../../variables/routes';
 
@@ -63,6 +63,13 @@ test('a sign-out with no network is told to the server later, sparing the next s
     'Bearer test-token',
   );
   expect(token.get()).toBe('next-token');
+});
+
+test('a question goes away with the sign-in', async () => {
+  await openSignOut();
+  await dropToken();
+  await expectText('First access');
+  await expectSoon(() => screen.queryByText('Sign out?'), null);
 });
 
 test('an old version leads to this phone’s store', async () => {

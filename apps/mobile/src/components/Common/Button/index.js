@@ -16,6 +16,7 @@ const VARIANTS = {
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     justifyContent: 'center',
     padding: SPACE.sm,
     borderRadius: RADIUS.control,

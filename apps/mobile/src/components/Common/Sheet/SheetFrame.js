@@ -42,6 +42,8 @@ const SheetFrame = ({title, onClose, children}) => {
           onAccessibilityEscape={onClose}
           style={[styles.sheet, {paddingBottom: bottom}]}>
           <ScrollView
+            key={title}
+            persistentScrollbar
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.padded, layout.loose]}>
             <Text role="heading" variant="title">

@@ -11,6 +11,8 @@ import {
 } from '../../../components/Common';
 import DutyStatus from '../../../components/DutyStatus';
 import OtherHelp from '../../../components/OtherHelp';
+import ServiceLine from '../../../components/ServiceLine';
+import {useOnDuty} from '../../../hook/useOnDuty';
 import {useIsBookedCall} from '../../../hook/useSessions';
 import {hangUp} from '../../../store/call/actions';
 import ChatButton from './ChatButton';
@@ -32,6 +34,7 @@ const Waiting = ({call}) => {
   const styles = useStyles();
   const {kind, queuePos: position} = call;
   const booked = useIsBookedCall(call);
+  const offDuty = useOnDuty(kind) === false;
   const place =
     position === 1 ? t('call.youAreNext') : t('call.position', {position});
   return (
@@ -74,6 +77,7 @@ const Waiting = ({call}) => {
           title={t(booked ? 'call.leaveRoom' : 'call.cancel')}
           onPress={hangUp}
         />
+        {kind === 'care' && offDuty && <ServiceLine />}
       </View>
       <EmergencyNumbers />
     </Screen>

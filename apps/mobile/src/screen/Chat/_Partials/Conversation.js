@@ -59,6 +59,7 @@ const Conversation = ({kind, threadId}) => {
             unsent={unsent}
             hasEarlier={state.hasEarlier}
             loadingEarlier={state.loadingEarlier}
+            problem={problem}
           />
         ) : (
           <ScrollView contentContainerStyle={[layout.padded, styles.blank]}>

@@ -1,10 +1,11 @@
 import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MessagesContainer} from 'react-native-gifted-chat';
 import {SPACE} from '../../../assets/styles/variables';
 import {Button, Text} from '../../../components/Common';
 import {formatDay} from '../../../utils/format';
+import {problemMessage} from '../../../utils/problems';
 import Bubble from './Bubble';
 
 const MEMBER = {_id: 'member'};
@@ -40,6 +41,7 @@ const MessageList = ({
   unsent,
   hasEarlier,
   loadingEarlier,
+  problem,
 }) => {
   const {t} = useTranslation();
   const rows = useMemo(
@@ -55,12 +57,19 @@ const MessageList = ({
     />
   );
   const renderLoadEarlier = () => (
-    <Button
-      variant="text"
-      title={t('chat.earlier')}
-      loading={loadingEarlier}
-      onPress={chat.loadEarlier}
-    />
+    <View>
+      <Button
+        variant="text"
+        title={t('chat.earlier')}
+        loading={loadingEarlier}
+        onPress={chat.loadEarlier}
+      />
+      {problem && !loadingEarlier && (
+        <Text variant="label" color="danger" center>
+          {problemMessage(problem)}
+        </Text>
+      )}
+    </View>
   );
   return (
     <MessagesContainer

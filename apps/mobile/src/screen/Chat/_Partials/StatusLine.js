@@ -9,6 +9,9 @@ import {useOnDuty} from '../../../hook/useOnDuty';
 import {socket} from '../../../services/socket';
 import {firstNameOf} from '../../../utils/people';
 
+// With the keyboard open, the messages have little room left.
+const LARGEST_TEXT = 1.4;
+
 const styles = StyleSheet.create({
   line: {paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs},
 });
@@ -42,11 +45,13 @@ const StatusLine = (state) => {
   return (
     <View role="status" style={key && styles.line}>
       {key ? (
-        <Text variant="label" center maxFontSizeMultiplier={1.4}>
+        <Text variant="label" center maxFontSizeMultiplier={LARGEST_TEXT}>
           {status}
         </Text>
       ) : null}
-      {key === 'chat.nobodyOnDuty' && <ServiceLine />}
+      {key === 'chat.nobodyOnDuty' && (
+        <ServiceLine maxFontSizeMultiplier={LARGEST_TEXT} />
+      )}
     </View>
   );
 };
