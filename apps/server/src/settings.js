@@ -14,6 +14,10 @@ const urlList = (scheme) =>
     z.string().regex(new RegExp(`^${scheme}s?:`), `list ${scheme}: addresses`),
   ).default([]);
 
+const storeUrl = z
+  .url({protocol: /^https$/, error: 'use an https:// address'})
+  .optional();
+
 const environment = z
   .object({
     PORT: port.default(4000),
@@ -37,6 +41,8 @@ const environment = z
       .string()
       .regex(/^\d+\.\d+\.\d+$/, 'use a version such as 1.2.0')
       .default('0.1.0'),
+    ANDROID_STORE_URL: storeUrl,
+    IOS_STORE_URL: storeUrl,
     SMTP_URL: z
       .url({protocol: /^smtps?$/, error: 'use smtps://USER:PASSWORD@HOST'})
       .optional(),
@@ -82,6 +88,7 @@ export const readSettings = (variables = process.env) => {
     secretKey: data.SECRET_KEY,
     phoneNumber: data.SERVICE_PHONE,
     minimumAppVersion: data.MINIMUM_APP_VERSION,
+    storeUrls: {android: data.ANDROID_STORE_URL, ios: data.IOS_STORE_URL},
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     stunUrls: data.STUN_URLS,

@@ -2,7 +2,7 @@ import {CONSENT_VERSION} from '@telehealth/rules/sessions';
 import {standInFor} from './standIn.js';
 
 // A Monday at 09:00 in São Paulo, and a free slot the next day at 10:00.
-export const MONDAY = '2030-03-04T12:00:00Z';
+const MONDAY = '2030-03-04T12:00:00Z';
 export const SLOT = '2030-03-05T13:00:00.000Z';
 
 const MIDWAY = '2030-03-05T01:00:00Z';

@@ -55,6 +55,10 @@ export class Problem extends Error {
   }
 }
 
+// A problem that a form shows beside one field.
+export const fieldProblem = (field, code) =>
+  new Problem(code, {fields: {[field]: code}});
+
 // A schema's messages are problem codes; zod's own messages become the fallback.
 export const fieldProblemCode = (message) =>
   Object.hasOwn(PROBLEMS, message) ? message : 'field_invalid';

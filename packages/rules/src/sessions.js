@@ -1,6 +1,6 @@
 import {HOUR, MINUTE} from './dates.js';
 
-export const CANCEL_LIMIT_MS = 2 * HOUR;
+const CANCEL_LIMIT_MS = 2 * HOUR;
 export const JOIN_EARLY_MS = 10 * MINUTE;
 export const LATE_LIMIT_MS = 15 * MINUTE;
 export const DEFAULT_SESSION_MINUTES = 50;
@@ -34,7 +34,7 @@ const startOf = (session) => +new Date(session.startsAt);
 
 export const joinOpensAt = (session) => startOf(session) - JOIN_EARLY_MS;
 export const lateAt = (session) => startOf(session) + LATE_LIMIT_MS;
-export const cancelClosesAt = (session) => startOf(session) - CANCEL_LIMIT_MS;
+const cancelClosesAt = (session) => startOf(session) - CANCEL_LIMIT_MS;
 
 // Each gives the problem code that stops the member at `now`, or null.
 export const refusalToCancel = (session, now) => {

@@ -5,6 +5,7 @@ import {
   DOCUMENT_TYPES,
   documentInput,
 } from '@telehealth/rules/schemas/documents';
+import {MEMBER_STATUSES} from '@telehealth/rules/schemas/members';
 import {ENTRY_KINDS} from '@telehealth/rules/schemas/record';
 import {SESSION_MOVES} from '@telehealth/rules/sessions';
 import {z} from 'zod';
@@ -19,7 +20,7 @@ const id = text.meta({format: 'uuid'});
 const date = text.meta({format: 'date'});
 const instant = text.meta({format: 'date-time'});
 const file = z.file();
-const status = z.enum(['active', 'suspended', 'ended']);
+const status = z.enum(MEMBER_STATUSES);
 
 const listOf = (item) => shape({items: z.array(item)});
 const pageOf = (item) =>
@@ -99,8 +100,8 @@ const pharmacy = shape({
   city: text,
   state: text,
   postcode: text,
-  lat: z.number(),
-  lng: z.number(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
   openingHours: text,
   accredited: flag,
   distanceKm: z.number().nullable().describe('Null without a position'),

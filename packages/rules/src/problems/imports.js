@@ -4,6 +4,11 @@ export default {
     'This file cannot be read. Save it as CSV or XLSX, without a password.',
     'Não foi possível ler este arquivo. Salve-o como CSV ou XLSX, sem senha.',
   ],
+  import_encoding: [
+    415,
+    'The accents in this file cannot be read with certainty. Save it as CSV UTF-8 or XLSX.',
+    'Não dá para ler com segurança os acentos deste arquivo. Salve-o como CSV UTF-8 ou XLSX.',
+  ],
   import_empty: [
     400,
     'The file has no rows of data',

@@ -16,7 +16,7 @@ export default {
   ],
   phone_invalid: [
     400,
-    'Enter a phone number with its area code',
+    'Enter the phone number with its area code',
     'Digite o telefone com DDD',
   ],
   birth_date_invalid: [

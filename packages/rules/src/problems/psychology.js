@@ -94,9 +94,4 @@ export default {
     'Two periods on one day overlap',
     'Dois períodos do mesmo dia se sobrepõem',
   ],
-  contact_phone_invalid: [
-    400,
-    'Enter the phone number with its area code',
-    'Digite o telefone com DDD',
-  ],
 };

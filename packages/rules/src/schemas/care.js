@@ -34,7 +34,7 @@ export const typingInput = z.object({threadId: id});
 export const readUpToInput = z.object({seq: sequenceNumber});
 export const handOverInput = z.object({staffId: id.nullable()});
 
-export const summaryInput = z.object({
+const summaryInput = z.object({
   summary: requiredText(4000, 'summary_required'),
   guidance: optionalText(4000).default(''),
 });

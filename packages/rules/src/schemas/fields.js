@@ -40,3 +40,13 @@ export const instant = z.iso
   .datetime({offset: true})
   .regex(/^[12]/)
   .transform((text) => new Date(text));
+
+export const oneLine = (schema) =>
+  schema.transform((text) => text.replace(/\s+/g, ' '));
+
+export const offset = z.coerce.number().int().min(0).max(10_000_000).default(0);
+export const offsetQuery = z.object({offset});
+export const paging = {
+  offset,
+  limit: z.coerce.number().int().min(1).max(100).default(20),
+};

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {MAX_DISCOUNT_PCT, MAX_PRICE_CENTS, readMoney} from '../money.js';
-import {optionalText, readWith, requiredText} from './fields.js';
+import {optionalText, paging, readWith, requiredText} from './fields.js';
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
@@ -65,11 +65,6 @@ export const medicineFormSchema = z.object({
   ),
   discountPct: typedDiscount,
 });
-
-const paging = {
-  offset: z.coerce.number().int().min(0).max(1_000_000).default(0),
-  limit: z.coerce.number().int().min(1).max(100).default(20),
-};
 
 export const medicineSearchSchema = z.object({
   q: z

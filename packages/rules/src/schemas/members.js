@@ -4,6 +4,8 @@ import {
   calendarDate,
   cpf,
   email,
+  offset,
+  oneLine,
   optionalText,
   readWith,
   requiredText,
@@ -22,13 +24,11 @@ export const readCardNumber = (text) => {
   return /^(?=.*\d)[\dA-Z]{1,30}$/.test(number) ? number : null;
 };
 
-const oneLine = (maxLength) =>
-  requiredText(maxLength).transform((text) => text.replace(/\s+/g, ' '));
 const status = z.enum(MEMBER_STATUSES, 'status_invalid');
 
 export const memberInput = z.object({
   cpf,
-  name: oneLine(200),
+  name: oneLine(requiredText(200)),
   birthDate: calendarDate,
   email: optionalText(320).pipe(
     z.union([z.literal(''), email], 'email_invalid'),
@@ -37,7 +37,7 @@ export const memberInput = z.object({
     (text) => !text || digitsOf(text).length >= 8,
     'phone_invalid',
   ),
-  planName: oneLine(100),
+  planName: oneLine(requiredText(100)),
   cardNumber: readWith(readCardNumber, 'card_number_invalid'),
   cardValidUntil: calendarDate,
   status,
@@ -48,5 +48,5 @@ export const memberChanges = memberInput.partial();
 export const memberListInput = z.object({
   q: optionalText(100).default(''),
   status: status.optional(),
-  offset: z.coerce.number().int().min(0).max(1_000_000).default(0),
+  offset,
 });

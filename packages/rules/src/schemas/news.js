@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {id, optionalText, requiredText} from './fields.js';
+import {id, optionalText, paging, requiredText} from './fields.js';
 
 export const NEWS_CATEGORIES = ['tips', 'questions', 'nutrition', 'exercise'];
 export const AUTHOR_ROLES = [
@@ -14,8 +14,7 @@ const category = z.enum(NEWS_CATEGORIES, 'field_required');
 
 export const feedInput = z.object({
   category: category.optional(),
-  offset: z.coerce.number().int().min(0).max(1_000_000).default(0),
-  limit: z.coerce.number().int().min(1).max(100).default(20),
+  ...paging,
 });
 export const newsInput = z.object({
   title: requiredText(200),

@@ -8,10 +8,13 @@ import {
   timeZoneOf,
 } from '../places.js';
 import {fold} from '../text.js';
-import {optionalText, readWith, requiredText} from './fields.js';
-
-const oneLine = (schema) =>
-  schema.transform((text) => text.replace(/\s+/g, ' '));
+import {
+  offset,
+  oneLine,
+  optionalText,
+  readWith,
+  requiredText,
+} from './fields.js';
 
 // A field that may be left out or blank, and then holds `blank`.
 const orBlank = (schema, blank) =>
@@ -77,7 +80,6 @@ const coordinate = (limit) =>
     'field_invalid',
   ).optional();
 
-export const offset = z.coerce.number().int().min(0).max(10_000_000).default(0);
 export const placeText = requiredText(100).refine(
   (text) => text.length >= 2,
   'place_too_short',

@@ -87,7 +87,7 @@ export const emergencyContactInput = z.object({
   name: requiredText(200),
   phone: requiredText(30).refine(
     (text) => /^\+?[\d ().-]+$/.test(text) && digitsOf(text).length >= 10,
-    'contact_phone_invalid',
+    'phone_invalid',
   ),
   relationship: optionalText(100).default(''),
 });

@@ -74,12 +74,13 @@ export const endSignIns = async (
 };
 
 // The row stays, emptied, because chats and contacts name the login that began them.
-export const revokeLogin = atomic(async (context, owner) => {
+export const revokeLogin = atomic(async (context, owner, revokedBy = null) => {
   const {db, clock} = context;
   const login = await db
     .updateTable('logins')
     .set({
       revokedAt: clock.now(),
+      revokedBy,
       passwordHash: '',
       recoveryEmail: null,
       totpSecret: null,

@@ -1,5 +1,5 @@
 import {hash, verify} from '@node-rs/argon2';
-import {Problem} from '@telehealth/rules/problems';
+import {fieldProblem} from '@telehealth/rules/problems';
 
 const COMMON_PASSWORD_COUNT = 3000;
 
@@ -25,8 +25,6 @@ export const refuseCommonPassword = async (password, cpf) => {
     common.has(password.toLowerCase()) ||
     password.replace(/[.-]/g, '') === cpf
   ) {
-    throw new Problem('password_too_common', {
-      fields: {password: 'password_too_common'},
-    });
+    throw fieldProblem('password', 'password_too_common');
   }
 };

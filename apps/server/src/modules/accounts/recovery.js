@@ -1,6 +1,6 @@
 import {randomInt} from 'node:crypto';
 import {HOUR, MINUTE} from '@telehealth/rules/dates';
-import {Problem} from '@telehealth/rules/problems';
+import {Problem, fieldProblem} from '@telehealth/rules/problems';
 import {anyOf} from '../../database/anyOf.js';
 import {inTransaction} from '../../database/transaction.js';
 import {issueToken} from './actors.js';
@@ -55,9 +55,7 @@ const spendCode = ({db, clock, secrets}, loginIds, purpose, code) =>
     .where((eb) => eb.and({purpose, codeHash: secrets.fingerprint(code)}))
     .where('expiresAt', '>', clock.now())
     .returningAll()
-    .executeTakeFirstOrThrow(
-      () => new Problem('wrong_code', {fields: {code: 'wrong_code'}}),
-    );
+    .executeTakeFirstOrThrow(() => fieldProblem('code', 'wrong_code'));
 
 export const forgotPassword = async (context, {login: account}, address) => {
   await limitRate(context, {key: `mail ${account}`, ...MAIL_LIMIT});

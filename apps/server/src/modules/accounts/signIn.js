@@ -1,5 +1,5 @@
 import {isMember} from '@telehealth/rules/access';
-import {Problem} from '@telehealth/rules/problems';
+import {Problem, fieldProblem} from '@telehealth/rules/problems';
 import {atomic} from '../../database/transaction.js';
 import {withdrawRequests} from '../calls/service.js';
 import {setDuty} from '../desk/duty.js';
@@ -97,9 +97,7 @@ export const confirmPassword = (
         .where('logins.id', '=', actor.loginId)
         .executeTakeFirst();
       if (!(await passwordMatches(login?.passwordHash, password))) {
-        throw new Problem('wrong_password', {
-          fields: {[field]: 'wrong_password'},
-        });
+        throw fieldProblem(field, 'wrong_password');
       }
       return login;
     },

@@ -1,4 +1,4 @@
-import {Problem} from '@telehealth/rules/problems';
+import {Problem, fieldProblem} from '@telehealth/rules/problems';
 import {Secret, TOTP} from 'otpauth';
 
 export const newTotp = (email) =>
@@ -23,6 +23,6 @@ export const checkTotp = async ({db, clock, secrets}, login, token) => {
       .returning('id')
       .executeTakeFirst());
   if (!fresh) {
-    throw new Problem('wrong_code', {fields: {totp: 'wrong_code'}});
+    throw fieldProblem('totp', 'wrong_code');
   }
 };

@@ -4,15 +4,14 @@ import {idParams as params} from '@telehealth/rules/schemas/fields';
 import {allow, noContent, onId} from '../../http/route.js';
 import {talkNow} from '../psychology/room.js';
 import {applyCallDeadlines} from './deadlines.js';
+import {confirmIdentity, relaySignal} from './inCall.js';
 import {followQueuePositions} from './positions.js';
 import {showCall} from './queries.js';
 import {
   acceptCall,
-  confirmIdentity,
   hangUp,
   joinCall,
   listCalls,
-  relaySignal,
   requestCareCall,
 } from './service.js';
 

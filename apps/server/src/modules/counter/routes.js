@@ -1,7 +1,5 @@
 import {cardCheckInput, saleInput} from '@telehealth/rules/schemas/counter';
-import {idParams} from '@telehealth/rules/schemas/fields';
-import {offset} from '@telehealth/rules/schemas/pharmacies';
-import {z} from 'zod';
+import {idParams, offsetQuery} from '@telehealth/rules/schemas/fields';
 import {allow} from '../../http/route.js';
 import {checkCard, describeCounter} from './cards.js';
 import {listSales, recordSale, reverseSale} from './sales.js';
@@ -22,7 +20,7 @@ export default async (app, {context}) => {
   app.get(
     '/api/counter/sales',
     allow('counter', "The pharmacy's recent sales, without their buyers", {
-      querystring: z.object({offset}),
+      querystring: offsetQuery,
     }),
     ({actor, query}) => listSales(context, actor, query),
   );

@@ -1,10 +1,4 @@
-import {problemText} from '@telehealth/rules/problems';
-
 const EXAMPLES = 50;
-
-// "PMC 18%: A spreadsheet turned… (2025-04-30)", in English.
-export const errorMessage = ({column, code, details, value}) =>
-  `${column ? `${column}: ` : ''}${problemText(code, 'en', details)}${value ? ` (${JSON.stringify(value)})` : ''}`;
 
 // Counts what an import does, and keeps examples and the first `maxErrors` errors.
 export const createReport = (kind, maxErrors) => {

@@ -1,5 +1,5 @@
 import {serviceDate} from '@telehealth/rules/dates';
-import {Problem, invalidInput} from '@telehealth/rules/problems';
+import {Problem, fieldProblem, invalidInput} from '@telehealth/rules/problems';
 import {MEMBERS_PER_PAGE, isBirthDate} from '@telehealth/rules/schemas/members';
 import {notFound, refuseOn} from '../../database/errors.js';
 import {inTransaction} from '../../database/transaction.js';
@@ -94,9 +94,7 @@ const saveMember = async (context, actor, id, changes, {despiteLock} = {}) => {
     }
     const locked = !despiteLock && lockedFieldIn(changes, before);
     if (locked) {
-      throw new Problem('identity_locked', {
-        fields: {[locked]: 'identity_locked'},
-      });
+      throw fieldProblem(locked, 'identity_locked');
     }
     const fields = changedFields(before, changes);
     const after = {...before, ...changes};

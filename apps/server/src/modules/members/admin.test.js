@@ -94,6 +94,13 @@ test('no edit opens a record to an administrator', async (t) => {
   });
   await nurse.post(`/api/members/${withLogin.id}/revoke-login`);
 
+  const {revokedBy} = await server.context.db
+    .selectFrom('logins')
+    .select('revokedBy')
+    .where('id', '=', withLogin.loginId)
+    .executeTakeFirst();
+  assert.equal(revokedBy, nurse.id);
+
   for (const member of [withLogin, onlyPhoned]) {
     await assert.rejects(edit(member, {cpf: memberAt(9).cpf}), {
       fields: {cpf: 'identity_locked'},

@@ -24,6 +24,8 @@ export default async (app, {context}) => {
     allow('clinical', 'End the login, so that first access works again', {
       params: idParams,
     }),
-    noContent(({params}) => revokeLogin(context, {memberId: params.id})),
+    noContent(({actor, params}) =>
+      revokeLogin(context, {memberId: params.id}, actor.id),
+    ),
   );
 };

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {notFound, refuseOn} from '../../database/errors.js';
+import {readPage} from '../../database/page.js';
 
 const selectNews = (db) =>
   db
@@ -16,17 +17,14 @@ const showItem = ({mime, ...item}) => ({
     `/api/${item.published ? 'news' : 'editor'}/media/${item.mediaId}`,
 });
 
-const page = async (query, {category, offset, limit}) => {
-  const rows = await query
-    .$if(Boolean(category), (all) => all.where('category', '=', category))
-    .orderBy('news.id')
-    .offset(offset)
-    .limit(limit + 1)
-    .execute();
-  return {
-    items: rows.slice(0, limit).map(showItem),
-    nextOffset: rows.length > limit ? offset + limit : null,
-  };
+const page = async (query, {category, ...paging}) => {
+  const {rows, nextOffset} = await readPage(
+    query
+      .$if(Boolean(category), (all) => all.where('category', '=', category))
+      .orderBy('news.id'),
+    paging,
+  );
+  return {items: rows.map(showItem), nextOffset};
 };
 
 const selectPublished = (db) => selectNews(db).where('published', '=', true);

@@ -1,5 +1,5 @@
 import {idParams as params} from '@telehealth/rules/schemas/fields';
-import {allow, noContent} from '../../http/route.js';
+import {allow, noContent, onId} from '../../http/route.js';
 import {
   carryOutDeletion,
   exportMyData,
@@ -35,6 +35,6 @@ export default async (app, {context}) => {
     allow('admin', 'Erase the login and documents, and seal the record', {
       params,
     }),
-    noContent((request) => carryOutDeletion(context, request.params.id)),
+    noContent(onId(context)(carryOutDeletion)),
   );
 };

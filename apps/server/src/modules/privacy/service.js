@@ -64,14 +64,14 @@ export const listDeletionRequests = ({db}) =>
   selectRequests(db).orderBy('deletionRequestedAt').execute();
 
 // The health record is sealed, not erased: Lei 13.787/2018 keeps it for 20 years.
-export const carryOutDeletion = atomic(async (context, id) => {
+export const carryOutDeletion = atomic(async (context, admin, id) => {
   const {db, clock, hub, reactions} = context;
   await lockMemberOf(db, 'logins', id);
   const {memberId} = await selectRequests(db)
     .where('logins.id', '=', id)
     .forNoKeyUpdate('logins')
     .executeTakeFirstOrThrow(notFound);
-  await revokeLogin(context, {memberId});
+  await revokeLogin(context, {memberId}, admin.id);
   await db
     .updateTable('members')
     .set({status: 'ended', erasedAt: clock.now(), email: '', phone: ''})

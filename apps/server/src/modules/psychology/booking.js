@@ -1,5 +1,5 @@
 import {isMember} from '@telehealth/rules/access';
-import {Problem} from '@telehealth/rules/problems';
+import {Problem, fieldProblem} from '@telehealth/rules/problems';
 import {LIVE_SESSION_STATES, refusalToCancel} from '@telehealth/rules/sessions';
 import {atomic} from '../../database/transaction.js';
 import {lockMember} from '../members/lock.js';
@@ -188,7 +188,7 @@ export const cancelBooking = atomic(
         : (each.connectedAt || !LIVE_SESSION_STATES.includes(each.state)) &&
           'session_over';
     if (!isMember(actor) && !note) {
-      throw new Problem('reason_required', {fields: {note: 'reason_required'}});
+      throw fieldProblem('note', 'reason_required');
     }
 
     let cancellable = [session];

@@ -1,6 +1,6 @@
 import {isMember, memberMaySee} from '@telehealth/rules/access';
 import {ageOn, serviceDate} from '@telehealth/rules/dates';
-import {Problem} from '@telehealth/rules/problems';
+import {fieldProblem} from '@telehealth/rules/problems';
 import {ADULT_AGE, CONSENT_VERSION} from '@telehealth/rules/sessions';
 import {notFound} from '../../database/errors.js';
 import {personIn} from '../../database/people.js';
@@ -65,9 +65,7 @@ export const savePersonal = async (context, asker, memberId, kind, content) => {
   if (kind === 'consent') {
     const minor = await needsGuardian(context, memberId);
     if (minor && !content.guardianName) {
-      throw new Problem('guardian_required', {
-        fields: {guardianName: 'guardian_required'},
-      });
+      throw fieldProblem('guardianName', 'guardian_required');
     }
     content = {...content, guardianName: minor ? content.guardianName : ''};
   }

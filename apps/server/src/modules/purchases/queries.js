@@ -1,5 +1,7 @@
 import {discountedPriceCents} from '@telehealth/rules/money';
 import {saleTotals} from '@telehealth/rules/sales';
+import {anyOf} from '../../database/anyOf.js';
+import {readPage} from '../../database/page.js';
 
 const PAGE_SIZE = 20;
 
@@ -8,18 +10,12 @@ export const selectPurchases = (db) =>
   db.selectFrom('purchases').select(['purchases.id', 'soldAt', 'reversedAt']);
 
 export const withItems = async (db, purchases) => {
-  const lines = purchases.length
-    ? await db
-        .selectFrom('purchaseItems')
-        .selectAll()
-        .where(
-          'purchaseId',
-          'in',
-          purchases.map(({id}) => id),
-        )
-        .orderBy('line')
-        .execute()
-    : [];
+  const lines = await db
+    .selectFrom('purchaseItems')
+    .selectAll()
+    .where('purchaseId', '=', anyOf(purchases.map(({id}) => id)))
+    .orderBy('line')
+    .execute();
   return purchases.map((purchase) => {
     const items = lines
       .filter(({purchaseId}) => purchaseId === purchase.id)
@@ -29,16 +25,11 @@ export const withItems = async (db, purchases) => {
 };
 
 export const pageOfPurchases = async (db, query, offset) => {
-  const rows = await query
-    .orderBy('soldAt', 'desc')
-    .orderBy('purchases.id')
-    .offset(offset)
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return {
-    items: await withItems(db, rows.slice(0, PAGE_SIZE)),
-    nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
-  };
+  const {rows, nextOffset} = await readPage(
+    query.orderBy('soldAt', 'desc').orderBy('purchases.id'),
+    {offset, limit: PAGE_SIZE},
+  );
+  return {items: await withItems(db, rows), nextOffset};
 };
 
 // Each line copies the medicine, so that later edits and imports leave it as sold.

@@ -1,5 +1,4 @@
-import {offset} from '@telehealth/rules/schemas/pharmacies';
-import {z} from 'zod';
+import {offsetQuery} from '@telehealth/rules/schemas/fields';
 import {allow} from '../../http/route.js';
 import {erasePurchases, exportPurchases, listPurchases} from './service.js';
 
@@ -12,7 +11,7 @@ export default async (app, {context}) => {
     allow(
       'member',
       "The member's purchases, newest first, and the total saved",
-      {querystring: z.object({offset})},
+      {querystring: offsetQuery},
     ),
     ({actor, query}) => listPurchases(context, actor, query),
   );

@@ -20,7 +20,7 @@ const ADDENDA = sql`(
   ) order by a.created_at), '[]')
   from contact_addenda as a where a.contact_id = contacts.id)`;
 
-export const selectContacts = (db) =>
+const selectContacts = (db) =>
   db
     .selectFrom('contacts')
     .selectAll('contacts')

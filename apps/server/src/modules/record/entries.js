@@ -4,7 +4,7 @@ import {
   mayReadRecordItem,
 } from '@telehealth/rules/access';
 import {HOUR, serviceDate} from '@telehealth/rules/dates';
-import {Problem} from '@telehealth/rules/problems';
+import {Problem, fieldProblem} from '@telehealth/rules/problems';
 import {SELF_REPORTED_KINDS} from '@telehealth/rules/schemas/record';
 import {notFound} from '../../database/errors.js';
 import {personIn} from '../../database/people.js';
@@ -49,13 +49,11 @@ const ownEntry = async (context, actor, id) => {
 
 const checkEntry = ({clock}, actor, {kind, date}) => {
   if (isMember(actor) && !SELF_REPORTED_KINDS.includes(kind)) {
-    throw new Problem('entry_kind_staff_only', {
-      fields: {kind: 'entry_kind_staff_only'},
-    });
+    throw fieldProblem('kind', 'entry_kind_staff_only');
   }
   // Fernando de Noronha is an hour ahead of Brasília.
   if (date > serviceDate(+clock.now() + HOUR)) {
-    throw new Problem('date_in_future', {fields: {date: 'date_in_future'}});
+    throw fieldProblem('date', 'date_in_future');
   }
 };
 

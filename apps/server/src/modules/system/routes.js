@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import {allow} from '../../http/route.js';
 
 export default async (app, {context}) => {
-  const {phoneNumber, minimumAppVersion, demo} = context.settings;
+  const {phoneNumber, minimumAppVersion, storeUrls, demo} = context.settings;
 
   app.get('/healthz', allow('anyone', 'Answers 200 when ready'), (_, reply) =>
     sql`select 1`.execute(context.db).then(
@@ -16,12 +16,8 @@ export default async (app, {context}) => {
 
   app.get(
     '/api/config',
-    allow('anyone', 'The 24h number and minimum app version'),
-    async () => ({
-      phoneNumber,
-      minimumAppVersion,
-      demo,
-    }),
+    allow('anyone', 'The 24h number, and when and where to update the app'),
+    async () => ({phoneNumber, minimumAppVersion, storeUrls, demo}),
   );
 
   app.get('/api/openapi.json', allow('anyone', 'This document'), async () =>

@@ -3,10 +3,19 @@ import {Problem} from '@telehealth/rules/problems';
 import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
 import Papa from 'papaparse';
+import {hasWrongAccents} from './accents.js';
 
 const SEPARATORS = [';', ',', '\t', '|'];
-// What Excel writes in Brazil.
-const ENCODINGS = ['cp1252', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le'];
+// What Excel writes in Brazil: CSV, "MS-DOS", "Macintosh", and the Unicode ones.
+const ENCODINGS = [
+  'cp1252',
+  'cp850',
+  'mac-roman',
+  'utf-8',
+  'utf-8-sig',
+  'utf-16',
+  'utf-16-le',
+];
 const CHUNK_BYTES = 1024 * 1024;
 
 const encodingOf = (bytes) => {
@@ -65,6 +74,10 @@ const scan = (bytes, encoding, delimiter, onRow) =>
 // first lines, so the caller takes the table in which it finds its headings.
 export const openCsv = (bytes) => {
   const encoding = encodingOf(bytes);
+  // A code page can only be guessed, and a wrong guess spoils every row.
+  if (!/^utf/i.test(encoding) && hasWrongAccents(piecesOf(bytes, encoding))) {
+    throw new Problem('import_encoding');
+  }
   return SEPARATORS.map((delimiter) => ({
     isText: true,
     scan: (onRow) => scan(bytes, encoding, delimiter, onRow),

@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import {strToU8, zipSync} from 'fflate';
 import iconv from 'iconv-lite';
 import writeXlsx from 'write-excel-file/node';
-import {csvOf, memberAt} from '../../../../testing/importFiles.js';
+import {cpfAt, csvOf, memberAt} from '../../../../testing/importFiles.js';
 import {KINDS} from '../kinds/index.js';
 import {readRecords} from './records.js';
 
@@ -100,6 +100,27 @@ test('a price list reads the same however it was saved', async () => {
       {given: [ALIVIO], faults: [], skipped: 1},
     );
   }
+});
+
+test('a file in an old code page gives the right letters, or is refused whole', async () => {
+  const namesIn = async (encoding, ...names) => {
+    const rows = names.map((name, at) => `${cpfAt(at)};${name}`);
+    const file = iconv.encode(['CPF;Nome', ...rows].join('\r\n'), encoding);
+    return (await read('members', file)).given.map(({name}) => name);
+  };
+  const names = [
+    'João Gonçalves',
+    'Flávia Araújo',
+    'José da Conceição',
+    'Inês Müller',
+  ];
+  for (const encoding of ['cp1252', 'cp850', 'macintosh']) {
+    assert.deepEqual(await namesIn(encoding, ...names), names, encoding);
+  }
+  await assert.rejects(namesIn('cp850', 'VITÓRIA LIMA', 'ÂNGELA ÁVILA'), {
+    code: 'import_encoding',
+  });
+  assert.deepEqual(await namesIn('utf-8', 'Søren Weiß'), ['Søren Weiß']);
 });
 
 test('the price column is chosen, and must be a consumer price', async () => {
