@@ -112,6 +112,8 @@ const reverseSale = async (page) => {
   await activate(page, 'Reverse sale');
   await expect(page.getByRole('dialog')).toBeHidden();
   await check(page, 'Reversed');
+  await expect(page.getByText('Charge R$')).toBeHidden();
+  await expect(field(page, 'Card number')).toBeFocused();
 };
 
 const closeDown = async (page, {context: {db}, faults}) => {

@@ -23,26 +23,31 @@ const QUANTITIES = Array.from({length: MOST_PACKS}, (_, index) =>
 const Line = ({line, sale, onRemove}) => {
   const {t} = useTranslation();
   return (
-    <Group gap="sm" wrap="nowrap">
-      <NativeSelect
-        w={72}
-        flex="none"
-        aria-label={t('counter.quantity', {name: line.name})}
-        data={QUANTITIES}
-        value={line.quantity}
-        disabled={sale.locked}
-        onChange={({target}) => sale.setQuantity(line.id, Number(target.value))}
-      />
-      <div style={{flex: 1, minWidth: 0}}>
+    <Group gap="sm" justify="flex-end">
+      <div style={{flex: '1 1 180px'}}>
         <MedicineLabel {...line} />
       </div>
-      <MemberPrice {...line} />
-      <IconButton
-        icon={IconTrash}
-        label={t('counter.remove', {name: line.name})}
-        disabled={sale.locked}
-        onClick={() => onRemove(line.id)}
-      />
+      <Group gap="sm" wrap="nowrap">
+        {' '}
+        <NativeSelect
+          w={72}
+          flex="none"
+          aria-label={t('counter.quantity', {name: line.name})}
+          data={QUANTITIES}
+          value={line.quantity}
+          disabled={sale.locked}
+          onChange={({target}) =>
+            sale.setQuantity(line.id, Number(target.value))
+          }
+        />
+        <MemberPrice {...line} />
+        <IconButton
+          icon={IconTrash}
+          label={t('counter.remove', {name: line.name})}
+          disabled={sale.locked}
+          onClick={() => onRemove(line.id)}
+        />
+      </Group>{' '}
     </Group>
   );
 };
@@ -50,6 +55,7 @@ const Line = ({line, sale, onRemove}) => {
 export const Basket = ({
   sale,
   cardIsValid,
+  scanning,
   ready,
   onRemove,
   onRecord,
@@ -70,6 +76,11 @@ export const Basket = ({
         {lines.map((line) => (
           <Line key={line.id} line={line} sale={sale} onRemove={onRemove} />
         ))}
+        {scanning && (
+          <Text role="status" c="dimmed">
+            {t('counter.lookingUp')}
+          </Text>
+        )}
         <Group justify="space-between" aria-live="polite">
           <Text fw={700} c="green">
             {t('counter.saves', {amount: formatMoney(savedCents)})}

@@ -34,20 +34,23 @@ const Disconnect = () => {
   );
 };
 
-const Shop = ({pharmacy, label}) => (
-  <Stack p="lg" maw={1200} mx="auto">
-    <div>
-      <Title order={1}>{pharmacy.name}</Title>
-      <Text c="dimmed">{`${pharmacy.city} · ${label}`}</Text>
-    </div>
-    {pharmacy.accredited ? (
-      <Till />
-    ) : (
-      <ProblemAlert problem={{code: 'pharmacy_not_accredited'}} />
-    )}
-    <RecentSales />
-  </Stack>
-);
+const Shop = ({pharmacy, label}) => {
+  const [reversedId, setReversedId] = useState(null);
+  return (
+    <Stack p="lg" maw={1200} mx="auto">
+      <div>
+        <Title order={1}>{pharmacy.name}</Title>
+        <Text c="dimmed">{`${pharmacy.city} · ${label}`}</Text>
+      </div>
+      {pharmacy.accredited ? (
+        <Till reversedId={reversedId} />
+      ) : (
+        <ProblemAlert problem={{code: 'pharmacy_not_accredited'}} />
+      )}
+      <RecentSales onReversed={setReversedId} />
+    </Stack>
+  );
+};
 
 export const Counter = () => {
   const {t} = useTranslation();

@@ -19,7 +19,9 @@ const saleColumns = (t, onReverse) => [
   {
     title: t('counter.total'),
     ta: 'right',
-    cell: ({totalCents}) => formatMoney(totalCents),
+    cell: ({totalCents}) => (
+      <span style={{whiteSpace: 'nowrap'}}>{formatMoney(totalCents)}</span>
+    ),
   },
   {
     title: t('common.actions'),
@@ -39,7 +41,7 @@ const saleColumns = (t, onReverse) => [
   },
 ];
 
-export const RecentSales = () => {
+export const RecentSales = ({onReversed}) => {
   const {t} = useTranslation();
   const [reversing, setReversing] = useState(null);
   const query = useGrowingList({
@@ -47,6 +49,11 @@ export const RecentSales = () => {
     load: (offset) => api.get('/api/counter/sales', {offset}),
     refetchOnWindowFocus: true,
   });
+  const reverse = async () => {
+    await api.post(`/api/counter/sales/${reversing.id}/reverse`);
+    await query.refetch();
+    onReversed(reversing.id);
+  };
   return (
     <Stack gap="sm" mt="md">
       <Title order={2}>{t('counter.recent')}</Title>
@@ -62,11 +69,7 @@ export const RecentSales = () => {
           danger
           title={t('counter.reverseTitle', {code: saleCode(reversing.id)})}
           confirmLabel={t('counter.reverseSale')}
-          onConfirm={() =>
-            api
-              .post(`/api/counter/sales/${reversing.id}/reverse`)
-              .then(() => query.refetch())
-          }
+          onConfirm={reverse}
           onClose={() => setReversing(null)}>
           {t('counter.reverseText', {
             contents: contentsOf(reversing),

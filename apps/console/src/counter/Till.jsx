@@ -27,7 +27,7 @@ const Receipt = ({sale}) => {
   );
 };
 
-const Customer = ({lastSale, onDone}) => {
+const Customer = ({lastSale, reversedId, onDone}) => {
   const cardField = useRef();
   const medicineField = useRef();
   const sale = useSale(onDone);
@@ -44,13 +44,17 @@ const Customer = ({lastSale, onDone}) => {
     !sale.recording.isPending &&
     sale.recording.mutate(check.data.cardNumber);
 
-  // A scanner types wherever the cursor is, and disabled fields lose it.
+  // A scanner types wherever the cursor is, and it is lost with a control that
+  // is disabled or removed.
   const refusal = !sale.locked && sale.recording.error;
   useEffect(() => {
     if (refusal) {
       medicineField.current.focus();
     }
   }, [refusal]);
+  useEffect(() => {
+    cardField.current.select();
+  }, [reversedId]);
   const remove = (medicineId) => {
     sale.remove(medicineId);
     medicineField.current.focus();
@@ -81,12 +85,14 @@ const Customer = ({lastSale, onDone}) => {
         />
       </Stack>
       <Stack>
-        {lastSale && check.isIdle && sale.lines.length === 0 && (
-          <Receipt sale={lastSale} />
-        )}
+        {lastSale &&
+          lastSale.id !== reversedId &&
+          check.isIdle &&
+          sale.lines.length === 0 && <Receipt sale={lastSale} />}
         <Basket
           sale={sale}
           cardIsValid={cardIsValid}
+          scanning={scanning}
           ready={ready}
           onRemove={remove}
           onRecord={record}
@@ -98,12 +104,13 @@ const Customer = ({lastSale, onDone}) => {
 };
 
 // Each customer starts from nothing, with the cursor in the card field.
-export const Till = () => {
+export const Till = ({reversedId}) => {
   const [turn, setTurn] = useState({number: 0, lastSale: null});
   return (
     <Customer
       key={turn.number}
       lastSale={turn.lastSale}
+      reversedId={reversedId}
       onDone={(lastSale) => setTurn({number: turn.number + 1, lastSale})}
     />
   );

@@ -53,8 +53,10 @@ export const useSale = (onRecorded) => {
     unconfirmed,
     locked: unconfirmed || recording.isPending,
     setQuantity: (medicineId, quantity) => change(medicineId, {quantity}),
-    remove: (medicineId) =>
-      setLines((all) => all.filter((line) => line.id !== medicineId)),
+    remove: (medicineId) => {
+      setLines((all) => all.filter((line) => line.id !== medicineId));
+      recording.reset();
+    },
     add: (medicine) =>
       setLines((all) =>
         all.some((line) => line.id === medicine.id)
