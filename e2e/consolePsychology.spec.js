@@ -1,5 +1,6 @@
 import {MINUTE} from '@telehealth/rules/dates';
 import {expect, test} from './fixtures.js';
+import {expectAccessible} from './support/axe.js';
 import {
   acceptCall,
   button,
@@ -54,7 +55,9 @@ test('a psychologist answers requests and changes hours without losing a booking
   await dialog.getByLabel('Gap between sessions').selectOption('15 min');
   await dialog.getByLabel('First day').fill('05032030');
   await button(dialog, 'Save').click();
-  await expect(dialog).toContainText('Two periods on one day overlap');
+  await expect(
+    dialog.getByText('Two periods on one day overlap'),
+  ).toBeInViewport();
   await button(wednesday, 'Remove this period').last().click();
   await button(dialog, 'Save').click();
   await expect(tuesday).toContainText('Day off');
@@ -62,6 +65,7 @@ test('a psychologist answers requests and changes hours without losing a booking
     page.getByRole('status', {name: /outside your hours/}),
   ).toContainText(antonio.name);
   await expect(tuesday.getByRole('link')).toContainText('Confirmed');
+  await expectAccessible(page, 'bookings outside the hours', 'main');
   const {weekly, ...schedule} = await helena.get('/api/me/schedule');
   expect(schedule).toMatchObject({gapMinutes: 15, daysOff: ['2030-03-05']});
   expect(weekly.filter(({weekday}) => weekday === 3)).toEqual([
@@ -103,7 +107,8 @@ test('a booked session drops, is rejoined, and ends with its summary', async ({
   await emergency.getByLabel('Name').fill('Outra pessoa');
   await button(emergency, 'Cancel').click();
   await button(page, 'Discard').click();
-  await button(emergency, 'Edit').click();
+  await expect(button(emergency, 'Edit')).toBeFocused();
+  await page.keyboard.press('Enter');
   await emergency.getByLabel('Phone').fill('(11) 98888-0000');
   await button(emergency, 'Save').click();
   await expect(emergency).toContainText(/Lúcia Souza.*98888/);
@@ -170,7 +175,10 @@ test('on "Talk now" the psychologist records a guardian’s consent, writes the 
     .getByRole('textbox')
     .first()
     .fill('Insônia');
+  const reminder = page.getByText('only once you save');
+  await expect(reminder).toBeVisible();
   await button(page, 'Save safety plan').click();
+  await expect(reminder).toBeHidden();
   await expect(page.getByText('Safety plan saved')).toBeVisible();
   expect(await luiza.get(`/api/members/${luiza.id}/psychology`)).toMatchObject({
     consentRequired: false,

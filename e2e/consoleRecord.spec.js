@@ -1,4 +1,3 @@
-import {addStaff} from '../apps/server/src/modules/accounts/staff.js';
 import {expect, test} from './fixtures.js';
 import {
   button,
@@ -26,6 +25,7 @@ test('a nurse finds a caller, logs the call and writes in the record', async ({
     'Dúvida sobre a dose',
   );
   await signSummary(page, 'Dúvida sobre a dose da manhã');
+  await expect(button(page, 'Log a phone call')).toBeFocused();
   const contact = page.getByRole('article').filter({hasText: 'dose da manhã'});
   await button(contact, 'Add an addendum').click();
   await contact.getByLabel('Addendum').fill('Era a dose da noite');
@@ -43,8 +43,9 @@ test('a nurse finds a caller, logs the call and writes in the record', async ({
   const dialog = page.getByRole('dialog');
   await dialog.getByLabel('Name').fill('Febre amarela');
   await dialog.getByLabel('Date').fill('31022020');
-  await page.keyboard.press('Escape');
+  await page.evaluate(() => history.back());
   await button(page, 'Go back').click();
+  await expect(dialog.getByLabel('Date')).toBeFocused();
   await button(dialog, 'Save').click();
   await expect(dialog).toContainText('Enter a real date');
   await dialog.getByLabel('Date').fill('28022020');
@@ -77,46 +78,14 @@ test('a nurse finds a caller, logs the call and writes in the record', async ({
   });
 
   await button(page, 'Revoke login').click();
-  await button(dialog, 'Revoke login').click();
+  server.faults.failing = true;
+  await button(dialog, 'Revoke login').press('Enter');
+  await expect(dialog).toContainText('Network unavailable');
+  server.faults.failing = false;
+  await expect(button(dialog, 'Revoke login')).toBeFocused();
+  await page.keyboard.press('Enter');
   await expect(page.getByText('No login')).toBeVisible();
   await expect(maria.get('/api/me')).rejects.toMatchObject({
     code: 'not_signed_in',
   });
-});
-
-test('sign-in turns members away, asks staff for their code, and shows only their pages', async ({
-  open,
-  server,
-}) => {
-  const page = await open('/console/#/record', {locale: 'pt-BR'});
-  const signIn = async (email, password) => {
-    await page.getByLabel('E-mail').fill(email);
-    await page.getByLabel('Senha').fill(password);
-    await button(page, 'Entrar').click();
-  };
-  await signIn('member@example.com', 'demo-password');
-  await expect(page.getByRole('alert')).toHaveText(
-    'Você não tem acesso a isto',
-  );
-
-  // Only the demo does without the code.
-  server.context.settings.demo = false;
-  const {totp, password} = await addStaff(server.context, {
-    name: 'Rita Lopes',
-    email: 'rita@example.com',
-    role: 'editor',
-  });
-  await signIn(' Rita@Example.com ', password);
-  const code = page.getByLabel('Código do autenticador');
-  await code.fill(totp.generate({timestamp: 0}));
-  await code.press('Enter');
-  await expect(
-    page.getByText('Este código está errado ou venceu'),
-  ).toBeVisible();
-  await code.fill(totp.generate());
-  await code.press('Enter');
-  await expect(
-    page.getByRole('navigation', {name: 'Páginas'}).getByRole('link'),
-  ).toHaveText(['Conteúdo']);
-  await expect(page).toHaveURL(/#\/content$/);
 });

@@ -86,11 +86,36 @@ export const findMember = async (page, text, memberName) => {
   await page.getByRole('heading', {name: memberName}).waitFor();
 };
 
-// `fixtures` are the test's {open, server}.
+// `fixtures` are the test's {open, server}. The tab starts signed in.
 export const openConsole = async ({open, server}, role, options) => {
-  const page = await open('/console/', options);
-  await signInAtConsole(page, server.url, role);
+  const {token, id} = await server.as(role);
+  const page = await open('/console/', {
+    ...options,
+    before: async (blank) => {
+      await blank.addInitScript(
+        (signIn) =>
+          sessionStorage.length || Object.assign(sessionStorage, signIn),
+        {token, owner: id},
+      );
+      await options?.before?.(blank);
+    },
+  });
+  await page.getByRole('navigation').waitFor();
   return page;
 };
+
+// A member with an open socket, who can `say` something in the care chat.
+export const connectMember = async (server, key) => {
+  const member = await server.as(key);
+  const socket = await member.connect();
+  return {
+    ...member,
+    socket,
+    say: (text) => socket.say(member.careThreadId, text),
+  };
+};
+
+export const contactsOf = async (member) =>
+  (await member.get(`/api/members/${member.id}/record`)).contacts;
 
 export const button = (page, name) => page.getByRole('button', {name});

@@ -1,4 +1,4 @@
-import {Menu, UnstyledButton} from '@mantine/core';
+import {Menu, Text, UnstyledButton} from '@mantine/core';
 import {IconChevronDown, IconLock, IconLogout} from '@tabler/icons-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,10 +17,13 @@ export const AccountMenu = ({onLock}) => {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Menu>
+      {/* Made anew on locking, or closing would take the focus from the password. */}
+      <Menu key={Boolean(onLock)}>
         <Menu.Target>
-          <UnstyledButton className="top-bar-item">
-            {me.name}
+          <UnstyledButton className="top-bar-item" miw={0}>
+            <Text span inherit truncate>
+              {me.name}
+            </Text>
             <IconChevronDown size={16} aria-hidden />
           </UnstyledButton>
         </Menu.Target>

@@ -1,5 +1,6 @@
 import {useSyncExternalStore} from 'react';
-import {HashRouter} from 'react-router';
+import {createHashRouter, RouterProvider} from 'react-router';
+import {CrashBoundary} from '../components/CrashBoundary.jsx';
 import {QueryState} from '../components/QueryState.jsx';
 import {TopBar} from '../components/TopBar.jsx';
 import {useMeQuery} from '../hooks/useMe.js';
@@ -7,17 +8,25 @@ import {SignInPage} from '../pages/signIn/SignInPage.jsx';
 import {getToken, watchToken} from '../services/signIn.js';
 import {Shell} from './Shell.jsx';
 
+// A data router, since only that can hold back the browser's Back button.
+const router = createHashRouter([
+  {
+    path: '*',
+    element: (
+      <CrashBoundary>
+        <Shell />
+      </CrashBoundary>
+    ),
+  },
+]);
+
 const SignedIn = () => {
   const query = useMeQuery();
   return (
     <>
       {!query.data && <TopBar />}
       <QueryState query={query}>
-        {() => (
-          <HashRouter>
-            <Shell />
-          </HashRouter>
-        )}
+        {() => <RouterProvider router={router} />}
       </QueryState>
     </>
   );

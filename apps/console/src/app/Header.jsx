@@ -1,24 +1,27 @@
 import {Group} from '@mantine/core';
-import {useDocumentTitle} from '@mantine/hooks';
 import {IconWifiOff} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import {NavLink} from 'react-router';
+import {NavLink, useLocation} from 'react-router';
 import {CountBadge} from '../components/CountBadge.jsx';
 import {Strip} from '../components/Strip.jsx';
 import {TopBar} from '../components/TopBar.jsx';
 import {useMe} from '../hooks/useMe.js';
 import {useStore} from '../hooks/useStore.js';
+import {useTitle} from '../hooks/useTitle.js';
 import {socket} from '../services/socket.js';
 import {AccountMenu} from './AccountMenu.jsx';
 import {pagesFor} from './pages.js';
 
-export const Header = ({counts = {}, tools, onLock}) => {
+// `isBehind` says that the page could not be refreshed, though the socket may be open.
+export const Header = ({counts = {}, tools, isBehind, onLock}) => {
   const {t} = useTranslation();
   const pages = pagesFor(useMe().role);
   const {status} = useStore(socket);
-  useDocumentTitle(
-    `${counts.queue ? `(${counts.queue}) ` : ''}Telehealth Guidance`,
-  );
+  const {pathname} = useLocation();
+  const page =
+    pages.find(({name}) => pathname.startsWith(`/${name}`)) ?? pages[0];
+  const title = t(`shell.pages.${page.name}`);
+  useTitle(counts.queue ? `(${counts.queue}) ${title}` : title);
   return (
     <>
       <TopBar
@@ -41,7 +44,7 @@ export const Header = ({counts = {}, tools, onLock}) => {
           ))}
         </Group>
       </TopBar>
-      {status === 'offline' && (
+      {(status === 'offline' || isBehind) && (
         <Strip role="alert">
           <IconWifiOff size={18} aria-hidden />
           {t('shell.offline')}

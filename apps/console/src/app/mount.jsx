@@ -11,10 +11,12 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {createRoot} from 'react-dom/client';
 import {CrashBoundary} from '../components/CrashBoundary.jsx';
 import {queryClient} from '../services/queryClient.js';
+import {keepFocus} from './keepFocus.js';
 import {cssVariables, theme} from './theme.js';
 
 // Starts a page (the console or the counter) inside what both need.
-export const mount = (page) =>
+export const mount = (page) => {
+  keepFocus();
   createRoot(document.getElementById('root')).render(
     <MantineProvider
       theme={theme}
@@ -26,3 +28,4 @@ export const mount = (page) =>
       </QueryClientProvider>
     </MantineProvider>,
   );
+};

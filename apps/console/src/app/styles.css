@@ -55,7 +55,7 @@ body {
   flex-wrap: wrap;
   align-items: center;
   gap: 0 20px;
-  min-height: 56px;
+  min-height: 3.5rem;
   padding: 0 20px;
   background: var(--brand);
   color: white;
@@ -70,11 +70,15 @@ body {
   display: flex;
   align-items: center;
   gap: 8px;
-  height: 56px;
+  height: 3.5rem;
   padding: 0 15px;
   color: white;
   font-weight: 700;
   text-decoration: none;
+}
+
+.top-bar-item svg {
+  flex: none;
 }
 
 .top-bar-item:hover,
@@ -89,16 +93,30 @@ body {
 @media (max-width: 52em) {
   .top-bar {
     gap: 0;
-    min-height: 44px;
+    min-height: 2.75rem;
     padding: 0 5px;
   }
 
   .top-bar-item {
     gap: 5px;
-    height: 44px;
+    height: 2.75rem;
     padding: 0 8px;
     font-size: var(--mantine-font-size-xs);
   }
+}
+
+/* These hold the focus only until the next Tab. */
+:is(
+  main,
+  section,
+  aside,
+  article,
+  td,
+  h2,
+  [role='group'],
+  [role='tabpanel']
+)[tabindex='-1'] {
+  outline: none;
 }
 
 .typed {

@@ -108,6 +108,7 @@ export const theme = createTheme({
         position: 'bottom-end',
       },
     },
+    Checkbox: {defaultProps: {radius: 'xs'}},
     Paper: {defaultProps: {radius: 'md'}},
     Table: {defaultProps: {verticalSpacing: 'sm'}},
     InputWrapper: {

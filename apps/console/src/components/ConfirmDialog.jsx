@@ -1,6 +1,7 @@
 import {Button, Group, Stack, Text} from '@mantine/core';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
+import {BusyButton} from './BusyButton.jsx';
 import {Dialog} from './Dialog.jsx';
 import {ProblemAlert} from './ProblemAlert.jsx';
 
@@ -18,21 +19,23 @@ export const ConfirmDialog = ({
     mutationFn: async () => onConfirm(),
     onSuccess: () => onClose(),
   });
+  // Closing could not call the request back, and would hide its failure.
+  const close = () => !action.isPending && onClose();
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} onClose={close}>
       <Stack>
         <Text component="div">{children}</Text>
         <ProblemAlert problem={action.error} />
         <Group justify="flex-end" gap="sm">
-          <Button variant="default" data-autofocus onClick={onClose}>
+          <Button variant="default" data-autofocus onClick={close}>
             {t('common.back')}
           </Button>
-          <Button
+          <BusyButton
             color={danger ? 'red' : undefined}
             loading={action.isPending}
             onClick={() => action.mutate()}>
             {confirmLabel}
-          </Button>
+          </BusyButton>
         </Group>
       </Stack>
     </Dialog>

@@ -1,9 +1,10 @@
-import {Button, Stack, Text, ThemeIcon} from '@mantine/core';
+import {Stack, Text, ThemeIcon} from '@mantine/core';
+import {BusyButton} from './BusyButton.jsx';
 
 const MainAction = ({label, ...props}) => (
-  <Button size="md" {...props}>
+  <BusyButton size="md" {...props}>
     {label}
-  </Button>
+  </BusyButton>
 );
 
 export const Empty = ({icon: Icon, title, action, children}) => (

@@ -1,7 +1,8 @@
 import {Button, Group, Stack} from '@mantine/core';
 import {FormProvider, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ProblemAlert} from './ProblemAlert.jsx';
+import {BusyButton} from './BusyButton.jsx';
+import {FormProblem} from './ProblemAlert.jsx';
 
 // `form` comes from useApiForm. With `submitLabel`, the buttons are added.
 export const Form = ({
@@ -26,7 +27,7 @@ export const Form = ({
     <FormProvider {...form}>
       <Stack component="form" noValidate onSubmit={submit} {...props}>
         {children}
-        <ProblemAlert problem={form.problem} />
+        <FormProblem problem={form.problem} />
         {submitLabel && (
           <Group justify="flex-end" gap="sm" className="form-buttons">
             {onCancel && (
@@ -34,9 +35,9 @@ export const Form = ({
                 {cancelLabel ?? t('common.cancel')}
               </Button>
             )}
-            <Button type="submit" loading={isSubmitting}>
+            <BusyButton type="submit" loading={isSubmitting}>
               {submitLabel}
-            </Button>
+            </BusyButton>
           </Group>
         )}
       </Stack>

@@ -1,4 +1,5 @@
-import {Button, Stack} from '@mantine/core';
+import {Stack} from '@mantine/core';
+import {BusyButton} from './BusyButton.jsx';
 import {PagedTable} from './PagedTable.jsx';
 import {ProblemAlert} from './ProblemAlert.jsx';
 
@@ -8,13 +9,13 @@ export const GrowingTable = ({query, moreLabel, ...props}) => (
     <PagedTable query={query} {...props} />
     <ProblemAlert problem={query.isFetchNextPageError && query.error} />
     {query.hasNextPage && (
-      <Button
+      <BusyButton
         variant="outline"
         mx="auto"
         loading={query.isFetchingNextPage}
         onClick={() => query.fetchNextPage()}>
         {moreLabel}
-      </Button>
+      </BusyButton>
     )}
   </Stack>
 );

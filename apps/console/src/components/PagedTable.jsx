@@ -1,11 +1,22 @@
 import {Group, Pagination, Table, Text} from '@mantine/core';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatNumber} from '../utils/format.js';
 import {Empty} from './Empty.jsx';
 import {QueryState} from './QueryState.jsx';
+import './pagedTable.css';
 
-const Pager = ({total, pageSize, filter}) => {
+const Pager = ({total, pageSize, filter: {page, change}}) => {
   const {t} = useTranslation();
+  const pages = Math.ceil(total / pageSize);
+
+  // An edit can take the last row off the last page.
+  useEffect(() => {
+    if (page > pages) {
+      change({page: pages});
+    }
+  }, [page, pages, change]);
+
   return (
     <Group justify="space-between">
       <Text c="dimmed" size="xs" role="status">
@@ -13,9 +24,9 @@ const Pager = ({total, pageSize, filter}) => {
       </Text>
       <Pagination
         hideWithOnePage
-        total={Math.ceil(total / pageSize)}
-        value={filter.page}
-        onChange={(page) => filter.change({page})}
+        total={pages}
+        value={page}
+        onChange={(chosen) => change({page: chosen})}
         getControlProps={(control) => ({
           'aria-label': t(`common.pager.${control}`),
         })}
@@ -32,11 +43,11 @@ const Pager = ({total, pageSize, filter}) => {
 export const PagedTable = ({query, label, columns, empty, ...paging}) => (
   <QueryState query={query}>
     {({items, total}) =>
-      items.length === 0 ? (
+      items.length === 0 && !total ? (
         <Empty>{empty}</Empty>
       ) : (
         <>
-          <Table.ScrollContainer minWidth={640} type="native">
+          <div className="paged-table" tabIndex={0}>
             <Table
               aria-label={label}
               aria-busy={query.isPlaceholderData}
@@ -54,8 +65,8 @@ export const PagedTable = ({query, label, columns, empty, ...paging}) => (
               <Table.Tbody>
                 {items.map((item) => (
                   <Table.Tr key={item.id}>
-                    {columns.map(({title, cell, ...props}, index) => (
-                      <Table.Td key={index} {...props}>
+                    {columns.map(({title, cell, w, miw, ...props}, index) => (
+                      <Table.Td key={index} data-title={title} {...props}>
                         {cell(item)}
                       </Table.Td>
                     ))}
@@ -63,7 +74,7 @@ export const PagedTable = ({query, label, columns, empty, ...paging}) => (
                 ))}
               </Table.Tbody>
             </Table>
-          </Table.ScrollContainer>
+          </div>
           {total !== undefined && <Pager total={total} {...paging} />}
         </>
       )

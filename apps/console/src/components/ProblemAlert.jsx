@@ -9,3 +9,8 @@ export const ProblemAlert = ({problem, children, ...props}) =>
       {children}
     </Alert>
   );
+
+const reveal = (element) => element?.scrollIntoView({block: 'nearest'});
+
+// Why a form was not saved. A long form's buttons stay in view, so this must come into it.
+export const FormProblem = (props) => <ProblemAlert ref={reveal} {...props} />;

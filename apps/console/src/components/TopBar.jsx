@@ -1,9 +1,9 @@
-import {Group, Text, UnstyledButton} from '@mantine/core';
+import {Box, Group, Text, UnstyledButton} from '@mantine/core';
 import {IconLanguage} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {chooseLanguage, LANGUAGES} from '../app/i18n.js';
 
-const LanguageSwitch = () => {
+const LanguageSwitch = ({compact}) => {
   const {i18n} = useTranslation();
   const other = Object.keys(LANGUAGES).find(
     (language) => language !== i18n.language,
@@ -12,9 +12,12 @@ const LanguageSwitch = () => {
     <UnstyledButton
       className="top-bar-item"
       lang={other}
+      aria-label={LANGUAGES[other]}
       onClick={() => chooseLanguage(other)}>
       <IconLanguage size={18} aria-hidden />
-      {LANGUAGES[other]}
+      <Box component="span" visibleFrom={compact ? 'xs' : undefined}>
+        {LANGUAGES[other]}
+      </Box>
     </UnstyledButton>
   );
 };
@@ -29,9 +32,9 @@ export const TopBar = ({children, end}) => (
       Telehealth Guidance
     </Text>
     {children}
-    <Group gap={0} ml="auto">
+    <Group gap={0} ml="auto" wrap="nowrap" maw="100%">
       {end}
-      <LanguageSwitch />
+      <LanguageSwitch compact={Boolean(children)} />
     </Group>
   </header>
 );

@@ -1,11 +1,12 @@
 import {useSessionStorage, useWindowEvent} from '@mantine/hooks';
 import {useQuery} from '@tanstack/react-query';
-import {MINUTE} from '@telehealth/rules/dates';
+import {MINUTE, SECOND} from '@telehealth/rules/dates';
 import {Activity, useMemo} from 'react';
 import {Header} from '../app/Header.jsx';
 import {PageRoutes} from '../app/PageRoutes.jsx';
 import {useMe} from '../hooks/useMe.js';
 import {api} from '../services/api.js';
+import {CallAnnouncer} from './call/CallAnnouncer.jsx';
 import {CallStrip} from './call/CallStrip.jsx';
 import {RemoteSound} from './call/Media.jsx';
 import {useLine} from './call/useLine.js';
@@ -29,7 +30,7 @@ export const DeskShell = () => {
     queryKey: ['queue'],
     queryFn: () => api.get('/api/queue'),
     // Announcements keep it fresh; this mends a refetch that failed.
-    refetchInterval: MINUTE,
+    refetchInterval: ({state}) => (state.error ? 5 * SECOND : MINUTE),
     refetchIntervalInBackground: true,
     staleTime: MINUTE,
   });
@@ -74,6 +75,7 @@ export const DeskShell = () => {
             />
           )
         }
+        isBehind={queueQuery.isRefetchError}
         onLock={!locked && lock}
       />
       {queue && (
@@ -84,6 +86,7 @@ export const DeskShell = () => {
           inCall={inCall}
         />
       )}
+      <CallAnnouncer call={line.call} />
       <RemoteSound connection={line.connection} />
       {locked && <LockScreen onUnlock={unlock} />}
       <Activity mode={locked ? 'hidden' : 'visible'}>

@@ -13,6 +13,7 @@ export const DutyTools = ({hasChats, soundOn, onSound}) => {
   const {onDuty} = useMe();
   const [asking, setAsking] = useState(false);
   const duty = useAction(setDuty);
+  const shown = duty.isPending ? duty.variables : onDuty;
   const SoundIcon = soundOn ? IconVolume : IconVolumeOff;
   const toggleSound = () => {
     onSound(!soundOn);
@@ -26,9 +27,9 @@ export const DutyTools = ({hasChats, soundOn, onSound}) => {
         className="duty-switch"
         size="md"
         label={t('queue.onDuty')}
-        checked={duty.isPending ? duty.variables : onDuty}
+        checked={shown}
         onChange={() =>
-          onDuty && hasChats ? setAsking(true) : duty.mutate(!onDuty)
+          shown && hasChats ? setAsking(true) : duty.mutate(!shown)
         }
       />
       <UnstyledButton

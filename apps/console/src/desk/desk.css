@@ -1,5 +1,6 @@
 .duty-switch {
-  padding: 0 10px;
+  flex: none;
+  padding: 0 8px;
   font-weight: 700;
 }
 

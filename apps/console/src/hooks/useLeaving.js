@@ -7,6 +7,8 @@ export const useLeaving = (form, onLeave) => {
   const {isDirty} = useFormState({control: form.control});
   const [asking, setAsking] = useState(false);
   return {
+    // Typed, and kept in no draft.
+    isAtRisk: isDirty && !form.draft,
     leave: () =>
       isDirty || form.draft?.exists() ? setAsking(true) : onLeave(),
     question: asking && {

@@ -18,6 +18,11 @@ export default {
     idMatches: 'The document matches',
     confirmIdText:
       'Confirm only if you saw, on video, a photo ID of {{name}} (CPF {{cpf}}, born {{born}}) that matches the person in the call. This opens the whole record to their login.',
+    phases: {
+      ringing: 'Calling the member',
+      in_call: 'The member has answered',
+      over: 'The call is over',
+    },
     notices: {
       ringing: 'Ringing…',
       elsewhere: 'This call is open in another window',
@@ -54,6 +59,11 @@ export default {
     idMatches: 'O documento confere',
     confirmIdText:
       'Confirme só se você viu, no vídeo, um documento com foto de {{name}} (CPF {{cpf}}, nascimento em {{born}}) que confere com a pessoa na chamada. Isso abre todo o prontuário para esse login.',
+    phases: {
+      ringing: 'Chamando o associado',
+      in_call: 'O associado atendeu',
+      over: 'Fim da chamada',
+    },
     notices: {
       ringing: 'Chamando…',
       elsewhere: 'Esta chamada está aberta em outra janela',

@@ -45,7 +45,6 @@ export default {
     discountPct: 'Discount for new medicines',
     discountHint: 'Existing discounts are kept.',
     columns: 'Columns: {{used}} of {{total}} used, headings in row {{row}}',
-    chooseOne: 'Choose…',
     notUsed: 'Not imported',
     likely: 'Likely columns',
     others: 'Other columns',
@@ -127,7 +126,6 @@ export default {
     discountHint: 'Os descontos atuais são mantidos.',
     columns:
       'Colunas: {{used}} de {{total}} em uso, cabeçalho na linha {{row}}',
-    chooseOne: 'Escolha…',
     notUsed: 'Não importar',
     likely: 'Colunas prováveis',
     others: 'Outras colunas',

@@ -10,7 +10,7 @@ export default {
     offDutyText:
       'Your open chats will return to the Queue for a colleague to take.',
     sound: 'Queue sound',
-    soundHeld: 'Click anywhere to turn the Queue’s sound back on',
+    soundHeld: 'Click or press any key to turn the Queue’s sound back on',
     takeNext: 'Take next',
     empty: 'No one is waiting.',
     choose: 'Take the next contact, or open one from the list',
@@ -68,7 +68,7 @@ export default {
     offDutyText:
       'Suas conversas abertas voltarão para a Fila, para um colega assumir.',
     sound: 'Som da Fila',
-    soundHeld: 'Clique em qualquer lugar para religar o som da Fila',
+    soundHeld: 'Clique ou aperte uma tecla para religar o som da Fila',
     takeNext: 'Atender próximo',
     empty: 'Ninguém está esperando.',
     choose: 'Atenda o próximo ou abra um contato da lista',

@@ -42,6 +42,7 @@ export default {
     planHelp:
       'Write it together, in the member’s own words. They can read it on the phone, offline too.',
     planBy: 'Last saved by {{name}}, {{when}}.',
+    planUnsaved: 'The member sees these changes only once you save.',
     savePlan: 'Save safety plan',
     planSaved: 'Safety plan saved and shared with the member',
     safetyNote: 'Safety note',
@@ -106,6 +107,7 @@ export default {
     planHelp:
       'Escrevam juntos o plano de segurança, com as palavras do associado. Ele pode lê-lo no celular, mesmo sem internet.',
     planBy: 'Salvo por {{name}} em {{when}}.',
+    planUnsaved: 'O associado só vê estas alterações depois que você salvar.',
     savePlan: 'Salvar plano de segurança',
     planSaved: 'Plano de segurança salvo e compartilhado com o associado',
     safetyNote: 'Nota de segurança',

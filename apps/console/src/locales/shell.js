@@ -21,6 +21,8 @@ export default {
     unlock: 'Unlock',
     lockedHelp: 'Your duty, your call and the Queue’s sound carry on.',
     signInTitle: 'Staff console',
+    interrupted:
+      'Your sign-in has ended. Sign in again to carry on: your drafts are kept.',
     signIn: 'Sign in',
     signOut: 'Sign out',
     signOutAfterCall: 'Sign out after the call',
@@ -51,6 +53,8 @@ export default {
     unlock: 'Desbloquear',
     lockedHelp: 'Seu plantão, sua chamada e o som da Fila continuam.',
     signInTitle: 'Console da equipe',
+    interrupted:
+      'Seu acesso expirou. Entre de novo para continuar: seus rascunhos estão guardados.',
     signIn: 'Entrar',
     signOut: 'Sair',
     signOutAfterCall: 'Sair depois da chamada',

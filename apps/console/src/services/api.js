@@ -14,9 +14,9 @@ export const api = createApi({
   },
 });
 
-// The computer forgets the sign-in even when the server can't be told.
-export const signOut = async () => {
-  await Promise.allSettled([api.post('/api/auth/sign-out')]);
-  dropToken();
+// The computer forgets the sign-in at once, however long the server takes to hear.
+export const signOut = () => {
+  Promise.allSettled([api.post('/api/auth/sign-out')]);
   sessionStorage.clear();
+  dropToken();
 };

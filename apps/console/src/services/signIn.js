@@ -31,3 +31,6 @@ export const dropToken = () => {
   queryClient.clear();
   announce();
 };
+
+// Signing out erases the owner; a sign-in that expired or was revoked leaves it.
+export const wasInterrupted = () => sessionStorage.getItem(OWNER_KEY) !== null;

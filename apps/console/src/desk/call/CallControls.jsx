@@ -1,4 +1,4 @@
-import {Button, Group} from '@mantine/core';
+import {Group} from '@mantine/core';
 import {
   IconHeadphones,
   IconMicrophone,
@@ -8,6 +8,7 @@ import {
   IconVideoOff,
 } from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
 import {useAction} from '../../hooks/useAction.js';
 import {useStore} from '../../hooks/useStore.js';
@@ -55,7 +56,7 @@ export const CallControls = () => {
           />
         </>
       )}
-      <Button
+      <BusyButton
         color="red"
         h={44}
         radius="xl"
@@ -63,7 +64,7 @@ export const CallControls = () => {
         loading={hangUp.isPending}
         onClick={() => hangUp.mutate()}>
         {t(call.state === 'in_call' ? 'call.hangUp' : 'call.returnToQueue')}
-      </Button>
+      </BusyButton>
     </Group>
   );
 };

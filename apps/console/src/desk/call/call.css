@@ -2,7 +2,7 @@
   position: relative;
   display: flex;
   flex: 1.5;
-  min-height: 240px;
+  min-height: 15rem;
   background: black;
   color: white;
 }
@@ -17,7 +17,7 @@
   position: absolute;
   top: 10px;
   right: 10px;
-  width: 128px;
+  width: 8rem;
   border-radius: var(--mantine-radius-sm);
   transform: scaleX(-1);
 }

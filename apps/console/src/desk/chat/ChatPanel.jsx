@@ -1,7 +1,8 @@
-import {Button, Group, Stack, Text} from '@mantine/core';
+import {Group, Stack, Text} from '@mantine/core';
 import {useDocumentVisibility} from '@mantine/hooks';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {useMe} from '../../hooks/useMe.js';
 import {useStore} from '../../hooks/useStore.js';
 import {useTakeWork} from '../useTakeWork.js';
@@ -16,14 +17,14 @@ const NotMine = ({chat, thread, mayOpen}) => {
   return (
     <Group justify="center" p="sm">
       {isFree ? (
-        <Button
+        <BusyButton
           size="md"
           loading={take.isPending}
           onClick={() =>
             take.mutate({type: 'chat', work: thread}, {onSettled: chat.sync})
           }>
           {t(isOpen ? 'chat.take' : 'chat.writeFirst')}
-        </Button>
+        </BusyButton>
       ) : (
         <Text c="dimmed">
           {isOpen

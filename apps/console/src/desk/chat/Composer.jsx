@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton.jsx';
 import {readDraft, saveDraft} from '../../services/tabStorage.js';
 import {describeProblem} from '../../utils/format.js';
+import {offerFocus} from '../../utils/offerFocus.js';
 import {sizeProblem} from '../../utils/sizeProblem.js';
 import {useDesk} from '../context.js';
 import {chatDraftKey} from '../draftKeys.js';
@@ -34,12 +35,7 @@ export const Composer = ({chat, memberName}) => {
   const ready = Boolean(text.trim() || photo) && !problem;
   const label = t('chat.messageTo', {name: memberName});
 
-  // A chat that loads late must not catch what is being typed in the notes.
-  useEffect(() => {
-    if (!document.activeElement.matches('textarea, input[type=text]')) {
-      field.current.focus();
-    }
-  }, []);
+  useEffect(() => offerFocus(field.current), []);
 
   const write = (typed) => {
     setText(typed);

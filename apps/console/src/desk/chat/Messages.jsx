@@ -1,6 +1,7 @@
 import {Button, Divider, Group, Stack, Text} from '@mantine/core';
 import {Fragment, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {ProblemAlert} from '../../components/ProblemAlert.jsx';
 import {Loading} from '../../components/QueryState.jsx';
 import {
@@ -104,15 +105,15 @@ export const Messages = ({chat, state}) => {
       aria-busy={!loaded || loadingEarlier}>
       <Stack gap="xs" p="md">
         {hasEarlier && (
-          <Button
+          <BusyButton
             variant="subtle"
             loading={loadingEarlier}
             onClick={loadEarlier}>
             {t('chat.earlier')}
-          </Button>
+          </BusyButton>
         )}
         {!loaded && !problem && <Loading />}
-        {loaded && messages.length === 0 && (
+        {loaded && messages.length + unsent.length === 0 && (
           <Text c="dimmed" ta="center">
             {t('chat.empty')}
           </Text>

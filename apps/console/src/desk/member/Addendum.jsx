@@ -1,15 +1,14 @@
 import {Button, Textarea} from '@mantine/core';
 import {addendumInput} from '@telehealth/rules/schemas/care';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Field} from '../../components/Field.jsx';
 import {InlineForm} from '../../components/InlineForm.jsx';
 import {useDraftForm} from '../../hooks/useDraftForm.js';
+import {useInlineForm} from '../../hooks/useInlineForm.js';
 import {api} from '../../services/api.js';
 import {refetch} from '../../services/queryClient.js';
-import {readDraft} from '../../services/tabStorage.js';
 
-const AddendumForm = ({contact, draftKey, onClose}) => {
+const AddendumForm = ({contact, draftKey, autoFocus, onClose}) => {
   const {t} = useTranslation();
   const form = useDraftForm(draftKey, {
     schema: addendumInput,
@@ -28,7 +27,7 @@ const AddendumForm = ({contact, draftKey, onClose}) => {
         label={t('record.addendum')}
         autosize
         minRows={2}
-        autoFocus
+        autoFocus={autoFocus}
       />
     </InlineForm>
   );
@@ -37,19 +36,16 @@ const AddendumForm = ({contact, draftKey, onClose}) => {
 export const AddAddendum = ({contact}) => {
   const {t} = useTranslation();
   const draftKey = `addendum:${contact.id}`;
-  const [open, setOpen] = useState(() => Boolean(readDraft(draftKey)));
-  return open ? (
+  const {isOpen, autoFocus, close, opener} = useInlineForm(draftKey);
+  return isOpen ? (
     <AddendumForm
       contact={contact}
       draftKey={draftKey}
-      onClose={() => setOpen(false)}
+      autoFocus={autoFocus}
+      onClose={close}
     />
   ) : (
-    <Button
-      variant="subtle"
-      size="compact-sm"
-      ml="auto"
-      onClick={() => setOpen(true)}>
+    <Button variant="subtle" size="compact-sm" ml="auto" {...opener}>
       {t('record.addAddendum')}
     </Button>
   );

@@ -24,11 +24,11 @@ export const Identity = ({member}) => {
       </Group>
       <Facts
         facts={[
-          ['CPF', formatCpf(member.cpf)],
+          [t('fields.cpf'), formatCpf(member.cpf)],
           [t('record.birthDate'), formatCalendarDate(member.birthDate)],
-          [t('record.phone'), member.phone],
+          [t('fields.phone'), member.phone],
           [t('record.card'), formatCardNumber(member.cardNumber)],
-          [t('record.plan'), member.planName],
+          [t('fields.planName'), member.planName],
         ]}
       />
     </Stack>

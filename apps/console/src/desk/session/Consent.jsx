@@ -2,11 +2,12 @@ import {Alert, Button, List, Text} from '@mantine/core';
 import {psychologyTexts} from '@telehealth/rules/psychologyTexts';
 import {consentInput} from '@telehealth/rules/schemas/psychology';
 import {CONSENT_VERSION} from '@telehealth/rules/sessions';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Field} from '../../components/Field.jsx';
 import {InlineForm} from '../../components/InlineForm.jsx';
+import {useInlineForm} from '../../hooks/useInlineForm.js';
 import {formatDate} from '../../utils/format.js';
+import {personalDraftKey} from '../draftKeys.js';
 import {usePersonalForm} from './usePersonalForm.js';
 
 const ConsentForm = ({memberId, needsGuardian, onCancel}) => {
@@ -43,7 +44,9 @@ export const Consent = ({
   mayRecord,
 }) => {
   const {t} = useTranslation();
-  const [open, setOpen] = useState(false);
+  const {isOpen, close, opener} = useInlineForm(
+    personalDraftKey(memberId, 'consent'),
+  );
   if (!consentRequired) {
     return (
       <Text size="xs" c="dimmed">
@@ -64,15 +67,20 @@ export const Consent = ({
     );
   }
   return (
-    <Alert color="yellow" role="note" p="sm" title={t('session.noConsent')}>
-      {open ? (
+    <Alert
+      component="section"
+      color="yellow"
+      role="note"
+      p="sm"
+      title={t('session.noConsent')}>
+      {isOpen ? (
         <ConsentForm
           memberId={memberId}
           needsGuardian={needsGuardian}
-          onCancel={() => setOpen(false)}
+          onCancel={close}
         />
       ) : (
-        <Button size="xs" onClick={() => setOpen(true)}>
+        <Button size="xs" {...opener}>
           {t('session.recordConsent')}
         </Button>
       )}

@@ -1,13 +1,14 @@
 import {Button, Group, Paper, Text} from '@mantine/core';
 import {emergencyContactInput} from '@telehealth/rules/schemas/psychology';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Field} from '../../components/Field.jsx';
 import {InlineForm} from '../../components/InlineForm.jsx';
 import {PhoneLink} from '../../components/PhoneLink.jsx';
+import {useInlineForm} from '../../hooks/useInlineForm.js';
+import {personalDraftKey} from '../draftKeys.js';
 import {usePersonalForm} from './usePersonalForm.js';
 
-const ContactForm = ({memberId, contact, onClose}) => {
+const ContactForm = ({memberId, contact, autoFocus, onClose}) => {
   const {t} = useTranslation();
   const {name = '', phone = '', relationship = ''} = contact ?? {};
   const form = usePersonalForm(memberId, 'emergency-contact', {
@@ -17,8 +18,8 @@ const ContactForm = ({memberId, contact, onClose}) => {
   });
   return (
     <InlineForm form={form} submitLabel={t('common.save')} onCancel={onClose}>
-      <Field name="name" label={t('record.name')} autoFocus />
-      <Field name="phone" label={t('record.phone')} type="tel" />
+      <Field name="name" label={t('fields.name')} autoFocus={autoFocus} />
+      <Field name="phone" label={t('fields.phone')} type="tel" />
       <Field name="relationship" label={t('session.relationship')} />
     </InlineForm>
   );
@@ -26,7 +27,9 @@ const ContactForm = ({memberId, contact, onClose}) => {
 
 export const EmergencyContact = ({memberId, contact}) => {
   const {t} = useTranslation();
-  const [editing, setEditing] = useState(false);
+  const {isOpen, autoFocus, close, opener} = useInlineForm(
+    personalDraftKey(memberId, 'emergency-contact'),
+  );
   const summary = contact ? (
     <Text fw={700}>
       {contact.name} {contact.relationship && `(${contact.relationship})`}{' '}
@@ -46,20 +49,18 @@ export const EmergencyContact = ({memberId, contact}) => {
         <Text size="xs" c="dimmed">
           {t('session.emergencyContact')}
         </Text>
-        {!editing && (
-          <Button
-            variant="subtle"
-            size="compact-sm"
-            onClick={() => setEditing(true)}>
+        {!isOpen && (
+          <Button variant="subtle" size="compact-sm" {...opener}>
             {t(contact ? 'common.edit' : 'common.add')}
           </Button>
         )}
       </Group>
-      {editing ? (
+      {isOpen ? (
         <ContactForm
           memberId={memberId}
           contact={contact}
-          onClose={() => setEditing(false)}
+          autoFocus={autoFocus}
+          onClose={close}
         />
       ) : (
         summary

@@ -4,12 +4,29 @@ import {
   SAFETY_PLAN_PARTS,
   safetyPlanInput,
 } from '@telehealth/rules/schemas/psychology';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Field} from '../../components/Field.jsx';
 import {Form} from '../../components/Form.jsx';
 import {formatDateTime} from '../../utils/format.js';
 import {notifyDone} from '../../utils/notify.js';
 import {usePersonalForm} from './usePersonalForm.js';
+
+// Unlike the notes beside it, the plan does not save by itself.
+const Unsaved = ({saved}) => {
+  const {t} = useTranslation();
+  const typed = useWatch();
+  const differs = SAFETY_PLAN_PARTS.some(
+    (part) => typed[part].trim() !== (saved?.[part] ?? ''),
+  );
+  return (
+    differs && (
+      <Text size="xs" fw={700} c="var(--warning)" ta="right">
+        {t('session.planUnsaved')}
+      </Text>
+    )
+  );
+};
 
 export const SafetyPlan = ({memberId, plan}) => {
   const {t, i18n} = useTranslation();
@@ -40,6 +57,7 @@ export const SafetyPlan = ({memberId, plan}) => {
           autosize
         />
       ))}
+      <Unsaved saved={plan} />
     </Form>
   );
 };

@@ -3,6 +3,7 @@ import {cancelInput} from '@telehealth/rules/schemas/psychology';
 import {isLiveSession} from '@telehealth/rules/sessions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {Field} from '../../components/Field.jsx';
 import {FormDialog} from '../../components/FormDialog.jsx';
 import {describeWhen} from '../../desk/session/sessions.js';
@@ -74,9 +75,11 @@ export const BookingActions = ({session}) => {
     !session.connectedAt && (
       <>
         {isRequest && (
-          <Button loading={confirm.isPending} onClick={() => confirm.mutate()}>
+          <BusyButton
+            loading={confirm.isPending}
+            onClick={() => confirm.mutate()}>
             {t('agenda.confirm')}
-          </Button>
+          </BusyButton>
         )}
         <Button variant="default" onClick={() => setCancelling(true)}>
           {cancelLabel}

@@ -1,7 +1,8 @@
-import {Button, Group, Text} from '@mantine/core';
+import {Group, Text} from '@mantine/core';
 import {joinOpensAt, refusalToJoin} from '@telehealth/rules/sessions';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {useDesk} from '../../desk/context.js';
 import {useTakeWork} from '../../desk/useTakeWork.js';
 import {useAction} from '../../hooks/useAction.js';
@@ -14,7 +15,7 @@ const Step = ({text, label, ...button}) => (
     <Text flex={1} miw={200} role="status">
       {text}
     </Text>
-    {label && <Button {...button}>{label}</Button>}
+    {label && <BusyButton {...button}>{label}</BusyButton>}
   </Group>
 );
 

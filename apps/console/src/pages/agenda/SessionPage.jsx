@@ -1,11 +1,11 @@
-import {Alert, Box, Button, Group, Stack, Text, Title} from '@mantine/core';
+import {Alert, Box, Button, Stack} from '@mantine/core';
 import {IconChevronLeft} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {Link, Navigate, useParams} from 'react-router';
-import {QueryState} from '../../components/QueryState.jsx';
+import {Loading, QueryState} from '../../components/QueryState.jsx';
 import {ChatPanel} from '../../desk/chat/ChatPanel.jsx';
 import {useChat} from '../../desk/chat/useChat.js';
-import {describeAge} from '../../desk/member/describe.js';
+import {MemberPanes} from '../../desk/MemberPanes.jsx';
 import {useSessions} from '../../desk/session/queries.js';
 import {SessionPanel} from '../../desk/session/SessionPanel.jsx';
 import {SessionRow} from '../../desk/session/SessionRow.jsx';
@@ -31,51 +31,36 @@ const Session = ({session}) => {
   } = session;
   const chat = useChat(threadId);
   return (
-    <>
-      <section className="pane-main" aria-label={member.name}>
-        <Group className="pane-header" justify="space-between" gap="sm">
-          <div>
-            <Title order={2}>
-              {member.name} <SessionState session={session} />
-            </Title>
-            <Text size="xs" c="dimmed">
-              {[
-                describeAge(member),
-                describeWhen(session),
-                seriesId && t('session.weekly'),
-                mode === 'now' && t('session.talkNow'),
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
-          </div>
-          <Group gap="sm">
-            <BookingActions session={session} />
-          </Group>
-        </Group>
-        <Stack p="md">
-          {cancelReason && (
-            <Alert
-              color="gray"
-              role="note"
-              title={t(`agenda.cancelReasons.${cancelReason}`)}>
-              {cancelNote}
-            </Alert>
-          )}
-          <Door session={session} />
-          {(mode === 'booked' || connectedAt) && (
-            <SessionWriting session={session} minRows={chat ? 2 : 8} />
-          )}
-        </Stack>
-        {chat && <ChatPanel chat={chat} member={member} />}
-      </section>
-      <Stack
-        component="aside"
-        className="pane-side"
-        aria-label={t('common.roles.member')}>
+    <MemberPanes
+      member={member}
+      badge={<SessionState session={session} />}
+      detail={[
+        describeWhen(session),
+        seriesId && t('session.weekly'),
+        mode === 'now' && t('session.talkNow'),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      actions={<BookingActions session={session} />}
+      side={
         <SessionPanel memberId={memberId} sessionId={id} withNotes={false} />
+      }>
+      <Stack p="md">
+        {cancelReason && (
+          <Alert
+            color="gray"
+            role="note"
+            title={t(`agenda.cancelReasons.${cancelReason}`)}>
+            {cancelNote}
+          </Alert>
+        )}
+        <Door session={session} />
+        {(mode === 'booked' || connectedAt) && (
+          <SessionWriting session={session} minRows={chat ? 2 : 8} />
+        )}
       </Stack>
-    </>
+      {chat && <ChatPanel chat={chat} member={member} />}
+    </MemberPanes>
   );
 };
 
@@ -88,7 +73,11 @@ export const SessionPage = () => {
       {(sessions) => {
         const open = sessions.find(({id}) => id === sessionId);
         if (!open) {
-          return !query.isFetching && <Navigate to="/agenda" replace />;
+          return query.isFetching ? (
+            <Loading />
+          ) : (
+            <Navigate to="/agenda" replace />
+          );
         }
         return (
           <div className="panes">

@@ -79,23 +79,25 @@ export const Week = ({daysOff}) => {
   return (
     <>
       <Group gap="xs">
-        <Title order={2} flex={1} aria-live="polite">
+        <Title order={2} flex="1 1 16rem" aria-live="polite">
           {formatInstant(monday, {day: 'numeric', month: 'long'})} –{' '}
           {formatInstant(days[6], {dateStyle: 'long'})}
         </Title>
-        <IconButton
-          icon={IconChevronLeft}
-          label={t('agenda.previous')}
-          onClick={() => setSearch({week: week - 1})}
-        />
-        <Button variant="default" onClick={() => setSearch({})}>
-          {t('agenda.thisWeek')}
-        </Button>
-        <IconButton
-          icon={IconChevronRight}
-          label={t('agenda.next')}
-          onClick={() => setSearch({week: week + 1})}
-        />
+        <Group gap="xs">
+          <IconButton
+            icon={IconChevronLeft}
+            label={t('agenda.previous')}
+            onClick={() => setSearch({week: week - 1})}
+          />
+          <Button variant="default" onClick={() => setSearch({})}>
+            {t('agenda.thisWeek')}
+          </Button>
+          <IconButton
+            icon={IconChevronRight}
+            label={t('agenda.next')}
+            onClick={() => setSearch({week: week + 1})}
+          />
+        </Group>
       </Group>
       <QueryState query={query}>
         {(sessions) => (

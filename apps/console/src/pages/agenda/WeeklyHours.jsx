@@ -6,7 +6,7 @@ import {useFieldArray, useFormContext, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Field} from '../../components/Field.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
-import {ProblemAlert} from '../../components/ProblemAlert.jsx';
+import {FormProblem} from '../../components/ProblemAlert.jsx';
 import {formatInstant} from '../../utils/format.js';
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
@@ -50,12 +50,11 @@ export const WeeklyHours = () => {
             role="group"
             aria-label={day}
             gap="sm"
-            wrap="nowrap"
             align="flex-start">
             <Text fw={700} w={130} pt={6} flex="none" className="sentence">
               {day}
             </Text>
-            <Group gap="xs" align="flex-start">
+            <Group gap="xs" align="flex-start" flex="1 1 15rem">
               {fields.map(
                 (period, index) =>
                   period.weekday === weekday && (
@@ -97,7 +96,7 @@ export const WeeklyHours = () => {
           </Group>
         );
       })}
-      <ProblemAlert problem={code && {code}} />
+      <FormProblem problem={code && {code}} />
     </Stack>
   );
 };

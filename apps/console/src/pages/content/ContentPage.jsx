@@ -1,8 +1,9 @@
-import {Badge, Button, Group} from '@mantine/core';
+import {Badge, Group} from '@mantine/core';
+import {useSessionStorage} from '@mantine/hooks';
 import {IconPencil} from '@tabler/icons-react';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AddButton} from '../../components/AddButton.jsx';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {GrowingTable} from '../../components/GrowingTable.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
 import {Page} from '../../components/Page.jsx';
@@ -22,14 +23,14 @@ const PublishButton = ({item: {id, title, published}}) => {
   });
   const label = t(`content.${move}`);
   return (
-    <Button
+    <BusyButton
       w={140}
       variant={published ? 'outline' : 'filled'}
       aria-label={`${label}: ${title}`}
       loading={action.isPending}
       onClick={() => action.mutate()}>
       {label}
-    </Button>
+    </BusyButton>
   );
 };
 
@@ -82,7 +83,12 @@ const columnsFor = (t, onEdit) => [
 
 const ContentPage = () => {
   const {t} = useTranslation();
-  const [editing, setEditing] = useState(null);
+  // Stored, so that a reload or a new sign-in comes back to the item and its draft.
+  const [editing, setEditing] = useSessionStorage({
+    key: 'openNews',
+    defaultValue: null,
+    getInitialValueInEffect: false,
+  });
   const query = useGrowingList({queryKey: [NEWS_KEY], load: listNews});
   const write = (
     <AddButton onClick={() => setEditing({})}>{t('content.write')}</AddButton>

@@ -78,7 +78,7 @@ export const NewsDialog = ({item, onClose}) => {
     withAsterisk: true,
   });
   const choices = (texts, values) => [
-    {value: '', label: t('content.choose'), disabled: true},
+    {value: '', label: t('common.choose'), disabled: true},
     ...choicesOf(texts, values),
   ];
 
@@ -92,7 +92,7 @@ export const NewsDialog = ({item, onClose}) => {
         <Grid.Col span={{base: 12, md: 7.5}}>
           <Stack>
             <Field {...field('title')} data-autofocus autoComplete="off" />
-            <SimpleGrid cols={2}>
+            <SimpleGrid cols={{base: 1, xs: 2}}>
               <Field
                 {...field('category')}
                 as={NativeSelect}

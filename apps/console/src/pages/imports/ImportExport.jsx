@@ -3,6 +3,7 @@ import {IconDownload, IconUpload} from '@tabler/icons-react';
 import {serviceDate} from '@telehealth/rules/dates';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {useAction} from '../../hooks/useAction.js';
 import {api, serverNow} from '../../services/api.js';
 import {saveFile} from '../../utils/saveFile.js';
@@ -26,13 +27,13 @@ export const ImportExport = ({kind, onImported}) => {
         onClick={() => setImporting(true)}>
         {t('common.import')}
       </Button>
-      <Button
+      <BusyButton
         variant="outline"
         leftSection={<IconDownload size={18} aria-hidden />}
         loading={download.isPending}
         onClick={() => download.mutate()}>
         {t('common.export')}
-      </Button>
+      </BusyButton>
       {isImporting && (
         <ImportDialog
           kind={kind}

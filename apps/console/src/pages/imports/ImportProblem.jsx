@@ -1,6 +1,6 @@
 import {Alert, Button} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
-import {ProblemAlert} from '../../components/ProblemAlert.jsx';
+import {FormProblem} from '../../components/ProblemAlert.jsx';
 
 const QUESTIONS = [
   'import_columns_missing',
@@ -14,13 +14,13 @@ export const ImportProblem = ({problem, job: {layout}, onRetry}) => {
   const {t} = useTranslation();
   if (!QUESTIONS.includes(problem.code)) {
     return (
-      <ProblemAlert problem={problem}>
+      <FormProblem problem={problem}>
         {PASSING.includes(problem.code) && (
           <Button variant="subtle" size="compact-sm" ml="sm" onClick={onRetry}>
             {t('common.retry')}
           </Button>
         )}
-      </ProblemAlert>
+      </FormProblem>
     );
   }
   const lacking = layout.fields.filter(

@@ -32,7 +32,7 @@ const ColumnSelect = ({
       data={[
         {
           value: '',
-          label: t(required ? 'imports.chooseOne' : 'imports.notUsed'),
+          label: t(required ? 'common.choose' : 'imports.notUsed'),
         },
         {group: t('imports.likely'), items: likely},
         {group: t('imports.others'), items: others},
@@ -81,7 +81,7 @@ export const ImportSettings = ({job, disabled, onChange, onSettled}) => {
             maw={280}
             value={options.sheet ?? layout.sheet ?? ''}
             data={[
-              {value: '', label: t('imports.chooseOne'), disabled: true},
+              {value: '', label: t('common.choose'), disabled: true},
               ...layout.sheets,
             ]}
             onChange={(event) =>

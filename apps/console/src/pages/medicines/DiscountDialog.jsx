@@ -12,6 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {Field} from '../../components/Field.jsx';
 import {FormDialog} from '../../components/FormDialog.jsx';
 import {useApiForm} from '../../hooks/useApiForm.js';
+import {useFocusReturn} from '../../hooks/useFocusReturn.js';
 import {choicesOf} from '../../utils/fields.js';
 import {describeProblem, formatNumber} from '../../utils/format.js';
 import {discountGroupsQuery} from './catalogue.js';
@@ -56,6 +57,8 @@ const GroupsField = () => {
 export const DiscountDialog = ({onClose}) => {
   const {t} = useTranslation();
   const [discount, setDiscount] = useState(null);
+  // The preview is opened by a button of the form, which is gone when it closes.
+  useFocusReturn();
   const form = useApiForm({
     schema: bulkDiscountFormSchema,
     defaultValues: {by: DISCOUNT_GROUPINGS[0], names: [], discountPct: ''},

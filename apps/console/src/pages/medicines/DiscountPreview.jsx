@@ -2,9 +2,10 @@ import {Alert, Button, Group, Stack, Text} from '@mantine/core';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {discountedPriceCents, formatMoney} from '@telehealth/rules/money';
 import {useTranslation} from 'react-i18next';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {Dialog} from '../../components/Dialog.jsx';
 import {PagedTable} from '../../components/PagedTable.jsx';
-import {ProblemAlert} from '../../components/ProblemAlert.jsx';
+import {FormProblem} from '../../components/ProblemAlert.jsx';
 import {formatNumber} from '../../utils/format.js';
 import {notifyDone} from '../../utils/notify.js';
 import {
@@ -77,27 +78,25 @@ export const DiscountPreview = ({discount, onBack, onApplied}) => {
         {preview?.total > 0 && (
           <Summary preview={preview} discountPct={discountPct} />
         )}
-        <Stack mah="45vh" style={{overflowY: 'auto'}} tabIndex={0}>
-          <div>
-            <PagedTable
-              query={{...query, data: preview && {items: preview.items}}}
-              label={t('medicines.bulk.preview')}
-              columns={columnsFor(t, discountPct)}
-              empty={t('medicines.bulk.unchanged')}
-            />
-          </div>
-        </Stack>
-        <ProblemAlert problem={apply.error} />
-        <Group justify="flex-end" gap="sm">
+
+        <PagedTable
+          query={{...query, data: preview && {items: preview.items}}}
+          label={t('medicines.bulk.preview')}
+          columns={columnsFor(t, discountPct)}
+          empty={t('medicines.bulk.unchanged')}
+        />
+
+        <FormProblem problem={apply.error} />
+        <Group justify="flex-end" gap="sm" className="form-buttons">
           <Button variant="default" data-autofocus onClick={onBack}>
             {t('common.back')}
           </Button>
-          <Button
+          <BusyButton
             disabled={!preview?.total}
             loading={apply.isPending}
             onClick={() => apply.mutate()}>
             {t('medicines.bulk.apply')}
-          </Button>
+          </BusyButton>
         </Group>
       </Stack>
     </Dialog>

@@ -1,4 +1,4 @@
-import {Badge, Group, Loader, Stack, Text} from '@mantine/core';
+import {Badge, Group, Stack, Text} from '@mantine/core';
 import {IconPencil} from '@tabler/icons-react';
 import {cardStanding, formatCardNumber} from '@telehealth/rules/card';
 import {formatCpf} from '@telehealth/rules/cpf';
@@ -81,9 +81,8 @@ const columnsFor = (t, open) => [
       !member.erasedAt && (
         <Group gap={0} justify="flex-end" wrap="nowrap">
           <IconButton
-            icon={
-              open.isPending && open.variables === member ? Loader : IconPencil
-            }
+            icon={IconPencil}
+            loading={open.isPending && open.variables === member}
             label={t('members.editName', {name: member.name})}
             onClick={() => open.mutate(member)}
           />

@@ -95,7 +95,6 @@ export const KeysDialog = ({pharmacy, onClose}) => {
         size="xl"
         title={title}
         closeOnEscape={!revoking}
-        trapFocus={!revoking}
         onClose={onClose}>
         <Stack>
           <Text>

@@ -43,10 +43,6 @@ export const PharmaciesTab = () => {
   const accredit = useAction((row) => setAccredited(row, true), {
     refresh: 'pharmacies',
   });
-  // An edit can take the last row off the last page.
-  if (page > 1 && query.data?.items.length === 0 && !query.isPlaceholderData) {
-    filter.change({page: page - 1});
-  }
 
   return (
     <Stack>
@@ -65,7 +61,7 @@ export const PharmaciesTab = () => {
       <PagedTable
         query={query}
         label={t('shell.tabs.pharmacies')}
-        columns={pharmacyColumns(t, {open, accredit: accredit.mutate})}
+        columns={pharmacyColumns(t, {open, accredit})}
         empty={t('pharmacies.none')}
         filter={filter}
         pageSize={PHARMACY_PAGE_SIZE}

@@ -25,7 +25,7 @@ export const pharmacyColumns = (t, {open, accredit}) => [
   },
   {
     title: t('fields.openingHours'),
-    maw: 300,
+    w: 300,
     cell: ({openingHours}) => <HoursSummary text={openingHours} />,
   },
   {
@@ -34,9 +34,14 @@ export const pharmacyColumns = (t, {open, accredit}) => [
       <Switch
         size="md"
         aria-label={t('pharmacies.accredit', {name: pharmacy.name})}
-        checked={pharmacy.accredited}
+        checked={
+          pharmacy.accredited ||
+          (accredit.isPending && accredit.variables.id === pharmacy.id)
+        }
         onChange={() =>
-          pharmacy.accredited ? open('withdraw', pharmacy) : accredit(pharmacy)
+          pharmacy.accredited
+            ? open('withdraw', pharmacy)
+            : accredit.mutate(pharmacy)
         }
       />
     ),

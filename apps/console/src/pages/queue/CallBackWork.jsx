@@ -1,15 +1,15 @@
 import {Alert, Stack} from '@mantine/core';
 import {IconPhoneOutgoing} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import {useNavigate} from 'react-router';
 import {PhoneLink} from '../../components/PhoneLink.jsx';
 import {PhoneCallForm} from '../../desk/PhoneCallForm.jsx';
 import {formatDateTime} from '../../utils/format.js';
+import {useLeaveWork} from './useLeaveWork.js';
 import {Work} from './Work.jsx';
 
 export const CallBackWork = ({item}) => {
   const {t} = useTranslation();
-  const navigate = useNavigate();
+  const leaveWork = useLeaveWork(item);
   const {member, memberId, createdAt} = item.work;
   return (
     <Work item={item}>
@@ -25,7 +25,7 @@ export const CallBackWork = ({item}) => {
         <PhoneCallForm
           memberId={memberId}
 
-          onSigned={() => navigate('/queue')}
+          onSigned={leaveWork}
         />
       </Stack>
     </Work>

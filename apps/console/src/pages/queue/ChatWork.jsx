@@ -1,9 +1,9 @@
 import {Button, Paper, Text} from '@mantine/core';
 import {IconLock} from '@tabler/icons-react';
 import {isLiveSession} from '@telehealth/rules/sessions';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Link, useNavigate} from 'react-router';
+import {Link} from 'react-router';
 import {Empty} from '../../components/Empty.jsx';
 import {ChatPanel} from '../../desk/chat/ChatPanel.jsx';
 import {useChat} from '../../desk/chat/useChat.js';
@@ -13,10 +13,12 @@ import {useSessions} from '../../desk/session/queries.js';
 import {sessionPath} from '../../desk/session/sessions.js';
 import {SummaryForm} from '../../desk/SummaryForm.jsx';
 import {useTakeWork} from '../../desk/useTakeWork.js';
+import {useInlineForm} from '../../hooks/useInlineForm.js';
 import {useStore} from '../../hooks/useStore.js';
 import {api} from '../../services/api.js';
-import {readDraft, saveDraft} from '../../services/tabStorage.js';
+import {saveDraft} from '../../services/tabStorage.js';
 import {HandOverMenu} from './HandOverMenu.jsx';
+import {useLeaveWork} from './useLeaveWork.js';
 import {Work} from './Work.jsx';
 
 // No one reads a psychology chat before it is theirs.
@@ -40,7 +42,7 @@ const SealedChat = ({item}) => {
 
 const ReadableChat = ({item}) => {
   const {t} = useTranslation();
-  const navigate = useNavigate();
+  const leaveWork = useLeaveWork(item);
   const {attachments} = useDesk();
   const {work: thread, waiting} = item;
   const chat = useChat(thread.id);
@@ -50,10 +52,7 @@ const ReadableChat = ({item}) => {
   );
   const hasUnsent = useStore(chat).unsent.length > 0;
   const draftKey = summaryDraftKey(thread.memberId, 'chat');
-  // 'drafted' shows an earlier draft without taking the focus from the reply.
-  const [closing, setClosing] = useState(
-    () => readDraft(draftKey) && 'drafted',
-  );
+  const closing = useInlineForm(draftKey);
 
   // Only a chat's owner is sent its messages; anyone else learns from the Queue.
   useEffect(() => {
@@ -70,7 +69,7 @@ const ReadableChat = ({item}) => {
   const leave = () => {
     saveDraft(chatDraftKey(thread.id), null);
     attachments.attach(thread.id, null);
-    navigate('/queue');
+    leaveWork();
   };
 
   return (
@@ -84,11 +83,8 @@ const ReadableChat = ({item}) => {
         ) : (
           !waiting && (
             <>
-              <HandOverMenu thread={thread} disabled={hasUnsent} />
-              <Button
-                variant="outline"
-                aria-expanded={Boolean(closing)}
-                onClick={() => setClosing(!closing && 'asked')}>
+              <HandOverMenu item={item} disabled={hasUnsent} />
+              <Button variant="outline" {...closing.opener}>
                 {t('chat.close')}
               </Button>
             </>
@@ -98,11 +94,11 @@ const ReadableChat = ({item}) => {
       aside={
         !session &&
         !waiting &&
-        closing && (
+        closing.isOpen && (
           <Paper bg="var(--wash)" p="sm">
             <SummaryForm
               draftKey={draftKey}
-              autoFocus={closing === 'asked'}
+              autoFocus={closing.autoFocus}
               submit={hasUnsent ? undefined : close}
               submitLabel={!hasUnsent && t('chat.signAndClose')}
               onSigned={leave}>

@@ -1,33 +1,34 @@
-import {Button, Menu} from '@mantine/core';
+import {Menu} from '@mantine/core';
 import {IconChevronDown} from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
-import {useNavigate} from 'react-router';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {useDesk} from '../../desk/context.js';
 import {useAction} from '../../hooks/useAction.js';
 import {api} from '../../services/api.js';
+import {useLeaveWork} from './useLeaveWork.js';
 
-export const HandOverMenu = ({thread, disabled}) => {
+export const HandOverMenu = ({item, disabled}) => {
   const {t} = useTranslation();
-  const navigate = useNavigate();
+  const leaveWork = useLeaveWork(item);
   const {colleagues} = useDesk().queueQuery.data;
   const handOver = useAction(
-    (staffId) => api.post(`/api/threads/${thread.id}/hand-over`, {staffId}),
+    (staffId) => api.post(`/api/threads/${item.work.id}/hand-over`, {staffId}),
     {
       refresh: 'queue',
       done: t('chat.handedOver'),
-      onSuccess: () => navigate('/queue'),
+      onSuccess: leaveWork,
     },
   );
   return (
     <Menu>
       <Menu.Target>
-        <Button
+        <BusyButton
           variant="default"
           disabled={disabled}
           loading={handOver.isPending}
           rightSection={<IconChevronDown size={16} aria-hidden />}>
           {t('chat.handOver')}
-        </Button>
+        </BusyButton>
       </Menu.Target>
       <Menu.Dropdown>
         {colleagues.map(({id, name, role}) => (

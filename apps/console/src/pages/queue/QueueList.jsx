@@ -1,4 +1,4 @@
-import {Button, Group, Stack, Text, ThemeIcon, Title} from '@mantine/core';
+import {Group, Stack, Text, ThemeIcon, Title} from '@mantine/core';
 import {
   IconMessage,
   IconPencil,
@@ -8,6 +8,7 @@ import {
 } from '@tabler/icons-react';
 import {useTranslation} from 'react-i18next';
 import {Link, NavLink} from 'react-router';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {CountBadge} from '../../components/CountBadge.jsx';
 import {Elapsed} from '../../components/Elapsed.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
@@ -90,13 +91,13 @@ export const QueueList = ({items: all, onTakeNext, taking}) => {
           component={Link}
           to="/record"
         />
-        <Button
+        <BusyButton
           disabled={!onTakeNext}
           loading={taking}
           onClick={onTakeNext}
           aria-keyshortcuts="Alt+Enter">
           {t('queue.takeNext')}
-        </Button>
+        </BusyButton>
       </Group>
       <Undelivered />
       {sections.length === 0 && (

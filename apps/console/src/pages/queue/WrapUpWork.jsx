@@ -1,15 +1,15 @@
 import {Stack, Text, Textarea} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
-import {useNavigate} from 'react-router';
 import {Field} from '../../components/Field.jsx';
 import {summaryDraftKey} from '../../desk/draftKeys.js';
 import {SummaryForm} from '../../desk/SummaryForm.jsx';
 import {api} from '../../services/api.js';
+import {useLeaveWork} from './useLeaveWork.js';
 import {Work} from './Work.jsx';
 
 export const WrapUpWork = ({item}) => {
   const {t} = useTranslation();
-  const navigate = useNavigate();
+  const leaveWork = useLeaveWork(item);
   const {id, memberId, channel, sessionId} = item.work;
   return (
     <Work item={item}>
@@ -21,7 +21,7 @@ export const WrapUpWork = ({item}) => {
           draftKey={summaryDraftKey(memberId, channel)}
           submitLabel={t('queue.sign')}
           submit={(notes) => api.post(`/api/contacts/${id}/summary`, notes)}
-          onSigned={() => navigate('/queue')}>
+          onSigned={leaveWork}>
           {sessionId && (
             <Field
               name="safetyNote"

@@ -1,7 +1,8 @@
-import {Badge, Button, Group, Text} from '@mantine/core';
+import {Badge, Group, Text} from '@mantine/core';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BusyButton} from '../../components/BusyButton.jsx';
 import {DatedCard} from '../../components/DatedCard.jsx';
 import {Empty} from '../../components/Empty.jsx';
 import {FileViewer} from '../../components/FileViewer.jsx';
@@ -24,14 +25,14 @@ const DocumentCard = ({
           {title}
         </Text>
         <Badge>{t(`record.documentKinds.${kind}`)}</Badge>
-        <Button
+        <BusyButton
           variant="outline"
           size="compact-sm"
           aria-label={`${t('record.view')}: ${title}`}
-          onClick={() => !open.isPending && open.mutate()}
-          aria-busy={open.isPending}>
-          {t(open.isPending ? 'common.loading' : 'record.view')}
-        </Button>
+          loading={open.isPending}
+          onClick={() => open.mutate()}>
+          {t('record.view')}
+        </BusyButton>
       </Group>
       {notes && <Text className="typed">{notes}</Text>}
       {issuer && (

@@ -3,7 +3,7 @@ import {serviceDate} from '@telehealth/rules/dates';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AddButton} from '../../components/AddButton.jsx';
-import {ConfirmDialog} from '../../components/ConfirmDialog.jsx';
+import {ConfirmButton} from '../../components/ConfirmButton.jsx';
 import {DatedCard} from '../../components/DatedCard.jsx';
 import {Empty} from '../../components/Empty.jsx';
 import {describePerson} from '../../desk/member/describe.js';
@@ -12,11 +12,33 @@ import {api, serverNow} from '../../services/api.js';
 import {refetch} from '../../services/queryClient.js';
 import {EntryDialog} from './EntryDialog.jsx';
 
+const Withdraw = ({entry: {id, name}}) => {
+  const {t} = useTranslation();
+  const withdraw = async () => {
+    await api.delete(`/api/entries/${id}`);
+    await refetch('record');
+  };
+  return (
+    <ConfirmButton
+      variant="subtle"
+      size="compact-sm"
+      color="red"
+      question={{
+        danger: true,
+        title: t('record.withdrawTitle', {name}),
+        confirmLabel: t('record.withdraw'),
+        onConfirm: withdraw,
+        children: t('record.withdrawText'),
+      }}>
+      {t('record.withdraw')}
+    </ConfirmButton>
+  );
+};
+
 export const Entries = ({memberId, kind, entries}) => {
   const {t} = useTranslation();
   const me = useMe();
   const [editing, setEditing] = useState(null);
-  const [withdrawing, setWithdrawing] = useState(null);
   const add = () =>
     setEditing({
       isNew: true,
@@ -27,10 +49,6 @@ export const Entries = ({memberId, kind, entries}) => {
       detail: '',
       date: serviceDate(serverNow()),
     });
-  const withdraw = async () => {
-    await api.delete(`/api/entries/${withdrawing.id}`);
-    await refetch('record');
-  };
   return (
     <>
       <AddButton
@@ -58,13 +76,7 @@ export const Entries = ({memberId, kind, entries}) => {
                   onClick={() => setEditing(entry)}>
                   {t('common.edit')}
                 </Button>
-                <Button
-                  variant="subtle"
-                  size="compact-sm"
-                  color="red"
-                  onClick={() => setWithdrawing(entry)}>
-                  {t('record.withdraw')}
-                </Button>
+                <Withdraw entry={entry} />
               </>
             )}
           </Group>
@@ -78,16 +90,6 @@ export const Entries = ({memberId, kind, entries}) => {
       ))}
       {editing && (
         <EntryDialog entry={editing} onClose={() => setEditing(null)} />
-      )}
-      {withdrawing && (
-        <ConfirmDialog
-          danger
-          title={t('record.withdrawTitle', {name: withdrawing.name})}
-          confirmLabel={t('record.withdraw')}
-          onConfirm={withdraw}
-          onClose={() => setWithdrawing(null)}>
-          {t('record.withdrawText')}
-        </ConfirmDialog>
       )}
     </>
   );

@@ -30,7 +30,7 @@ export const EntryDialog = ({
       size="md"
       title={t(isNew ? `record.add.${kind}` : 'record.editEntry')}
       onClose={onClose}>
-      <Field name="name" label={t('record.name')} required data-autofocus />
+      <Field name="name" label={t('fields.name')} required data-autofocus />
       <DateField name="date" label={t('record.date')} required />
       <Field
         name="detail"

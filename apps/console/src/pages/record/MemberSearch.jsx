@@ -51,14 +51,18 @@ const Results = ({q}) => {
   );
 };
 
-export const MemberSearch = () => {
+export const MemberSearch = ({autoFocus}) => {
   const {t} = useTranslation();
   const [q, setQ] = useState('');
   return (
     <div className="pane-list">
       <Stack p="md" gap="sm">
         <Title order={1}>{t('shell.pages.record')}</Title>
-        <SearchInput label={t('record.search')} onSearch={setQ} autoFocus />
+        <SearchInput
+          label={t('record.search')}
+          onSearch={setQ}
+          autoFocus={autoFocus}
+        />
       </Stack>
       {q && <Results q={q} />}
     </div>

@@ -11,7 +11,7 @@ const RecordPage = () => {
   const [memberId] = useParams()['*'].split('/');
   return (
     <div className="panes">
-      <MemberSearch />
+      <MemberSearch autoFocus={!memberId} />
       <div className="pane-main" key={memberId}>
         {memberId ? (
           <MemberRecord memberId={memberId} />

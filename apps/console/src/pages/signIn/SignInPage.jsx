@@ -1,4 +1,4 @@
-import {Paper, Title} from '@mantine/core';
+import {Alert, Paper, Title} from '@mantine/core';
 import {STAFF_ROLES} from '@telehealth/rules/access';
 import {Problem} from '@telehealth/rules/problems';
 import {signInInput} from '@telehealth/rules/schemas/accounts';
@@ -9,8 +9,9 @@ import {Field} from '../../components/Field.jsx';
 import {Form} from '../../components/Form.jsx';
 import {TopBar} from '../../components/TopBar.jsx';
 import {useApiForm} from '../../hooks/useApiForm.js';
+import {useTitle} from '../../hooks/useTitle.js';
 import {api} from '../../services/api.js';
-import {keepToken} from '../../services/signIn.js';
+import {keepToken, wasInterrupted} from '../../services/signIn.js';
 
 const signIn = async (credentials) => {
   const {token} = await api.post('/api/auth/sign-in', credentials);
@@ -26,12 +27,13 @@ const signIn = async (credentials) => {
 export const SignInPage = () => {
   const {t} = useTranslation();
   const [needsCode, setNeedsCode] = useState(false);
+  useTitle(t('shell.signIn'));
   const form = useApiForm({
     schema: signInInput.extend({login: email}),
     defaultValues: {login: '', password: ''},
     submit: (credentials) =>
       signIn(credentials).catch((error) => {
-        if (error.code !== 'totp_required') {
+        if (error.code !== 'totp_required' || needsCode) {
           throw error;
         }
         setNeedsCode(true);
@@ -43,6 +45,11 @@ export const SignInPage = () => {
       <Paper component="main" maw={420} mx="auto" mt="12vh" p="lg">
         <Form form={form} submitLabel={t('shell.signIn')}>
           <Title order={1}>{t('shell.signInTitle')}</Title>
+          {wasInterrupted() && (
+            <Alert color="yellow" p="sm">
+              {t('shell.interrupted')}
+            </Alert>
+          )}
           <Field
             name="login"
             label={t('shell.email')}
