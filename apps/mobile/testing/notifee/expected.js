@@ -40,7 +40,7 @@ const byTheClock = (alarm, from, to, zone) => {
   ) {
     for (const time of isDoseDay(alarm, date) ? alarm.times : []) {
       doses.push({
-        name: `${date} ${time}`,
+        name: `${date}T${time}`,
         date,
         time,
         at: instantsShowing(date, `${time}:00`, zone)[0],
@@ -67,7 +67,12 @@ const byTheHour = (alarm, from, to, zone) => {
     const at = first + hours * HOUR;
     if (at > from) {
       const {date, time} = clockReading(at, zone);
-      doses.push({name: at, date, time: time.slice(0, 5), at});
+      doses.push({
+        name: `${new Date(at).toISOString().slice(0, 16)}Z`,
+        date,
+        time: time.slice(0, 5),
+        at,
+      });
     }
   }
   return doses;

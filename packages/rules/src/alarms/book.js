@@ -78,10 +78,10 @@ const dosesComeDue = (
   {now, zone, triggersFollowWallClock, rings = []},
 ) => {
   const shift = offsetAt(now, zone) - offsetAt(now, oldZone);
-  if (keepsInterval(alarm) || shift === 0) {
-    return dosesBetween(alarm, after, now, zone).map(asRung(alarm));
-  }
   const byOldClock = dosesBetween(alarm, after, now, oldZone);
+  if (keepsInterval(alarm) || shift === 0) {
+    return byOldClock.map(asRung(alarm));
+  }
   if (shift < 0 && triggersFollowWallClock) {
     // What had not rung before the journey moved with the clock, and rang later.
     const before = byOldClock.filter(hasRung(rings));

@@ -146,6 +146,17 @@ test('flying west does not repeat a dose, and flying east does not skip one', ()
   assert.deepEqual(results({log}), ['missed']);
 });
 
+test('a journey adds no dose to the last day of a course that is over', () => {
+  const book = bookOf([
+    {repeat: 'hours', everyHours: 17, endDate: '2027-03-01'},
+  ]);
+  const {log} = advance(book, at('03:00', '02', 'America/Rio_Branco'));
+  assert.deepEqual(
+    log.map(({wall}) => wall),
+    ['2027-03-01T08:00'],
+  );
+});
+
 test('a dose still rings after the clock was set ahead by mistake and put back', () => {
   const book = advance(advance(bookOf([{}]), at('08:30', '20')), at('07:10'));
   assert.deepEqual(statuses(book, at('07:10')), ['08:00 upcoming']);

@@ -15,7 +15,7 @@ import {
 
 const WORKING_DAYS = [1, 2, 3, 4, 5];
 
-export const SCHEDULE_FIELDS = [
+const SCHEDULE_FIELDS = [
   'repeat',
   'times',
   'days',
@@ -32,7 +32,7 @@ export const haveSameSchedule = (one, other) =>
   SCHEDULE_FIELDS.every((field) => String(one[field]) === String(other[field]));
 
 export const keepsInterval = (alarm) => alarm.repeat === 'hours';
-export const isOpenEnded = (alarm) =>
+const isOpenEnded = (alarm) =>
   alarm.repeat !== 'once' && !alarm.endDate && !alarm.courseDays;
 export const intervalSlot = (instant) =>
   `${new Date(instant).toISOString().slice(0, 16)}Z`;

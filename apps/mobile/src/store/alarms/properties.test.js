@@ -124,10 +124,10 @@ test.each(LIVES)(
       log.filter(({result}) => result === wanted).length;
     const recorded = new Set(
       [...log, ...app.currentBook().open].map(
-        ({alarmId, slot}) => alarmId + slot,
+        ({alarmId, slot}) => `${alarmId} ${slot}`,
       ),
     );
-    expect(recorded.size).toBe(doses.length);
+    expect([...recorded].sort()).toEqual(doses.map(({key}) => key).sort());
     expect(count('snoozed')).toBe(snoozes.length);
     expect(count('done')).toBe(donePresses.length);
   },
