@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     borderStyle: 'solid',
     borderWidth: 0,
     boxSizing: 'border-box',
+    colorScheme: 'light dark',
     minWidth: 0,
   },
 });
