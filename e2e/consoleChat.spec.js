@@ -144,7 +144,7 @@ test('a chat is handed over and comes back from a colleague who drops, and a mis
   });
 });
 
-test('a long chat shows its earlier messages on request', async ({
+test('a long chat shows its earlier messages, and a stale Queue says so', async ({
   open,
   server,
 }) => {
@@ -160,4 +160,9 @@ test('a long chat shows its earlier messages on request', async ({
   await expect(messageLog(page)).toContainText('dor de garganta');
   await expect(page.getByText('Mensagem 6', {exact: true})).toBeInViewport();
   await expect(messageLog(page)).toBeFocused();
+
+  // A Queue that cannot be refreshed says so, though the socket is open.
+  await page.route('**/api/queue', (route) => route.abort());
+  await beatriz.say('Mais uma');
+  await expect(page.getByRole('alert')).toContainText('Network unavailable');
 });

@@ -60,6 +60,21 @@ test('an administrator adds, finds, suspends and deletes members', async ({
   await expect(page.getByText('Account deleted')).toBeVisible();
   await page.getByRole('tab', {name: 'All members'}).click();
   await expect(rowOf(page, member.name)).toContainText('Deleted');
+
+  // Taking the last row off the last page goes back a page.
+  const admin = await server.as('admin');
+  const {items} = await admin.get('/api/admin/medicines', {limit: 26});
+  for (const {id} of items) {
+    await admin.patch(`/api/admin/medicines/${id}`, {active: false});
+  }
+  await page.getByRole('link', {name: /^Catalogue/}).click();
+  await page.getByRole('table', {name: 'Medicines'}).waitFor();
+  await page.getByLabel('Show').selectOption('Inactive');
+  await page.getByText('26 results').waitFor();
+  await button(page, 'Page 2').click();
+  await expect(page.getByRole('row')).toHaveCount(2);
+  await page.getByRole('button', {name: /^Activate/}).click();
+  await expect(page.getByRole('row')).toHaveCount(26);
 });
 
 test('a spreadsheet of members is mapped, previewed, imported and exported', async ({

@@ -26,7 +26,10 @@ const SignedIn = () => {
     <>
       {!query.data && <TopBar />}
       <QueryState query={query}>
-        {() => <RouterProvider router={router} />}
+        {() => (
+          // In a transition, the chat just left would go on taking keys.
+          <RouterProvider router={router} useTransitions={false} />
+        )}
       </QueryState>
     </>
   );

@@ -31,6 +31,7 @@
     color: var(--muted);
     font-size: var(--mantine-font-size-xs);
     font-weight: 400;
+    text-align: left;
     white-space: normal;
   }
 }

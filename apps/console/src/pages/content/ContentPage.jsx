@@ -24,7 +24,8 @@ const PublishButton = ({item: {id, title, published}}) => {
   const label = t(`content.${move}`);
   return (
     <BusyButton
-      w={140}
+      w={130}
+      px="sm"
       variant={published ? 'outline' : 'filled'}
       aria-label={`${label}: ${title}`}
       loading={action.isPending}
