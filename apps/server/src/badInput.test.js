@@ -63,6 +63,20 @@ const variantsOf = (route, values) => {
   ];
 };
 
+// Injected, since thousands of requests through fetch take twice as long.
+const statusOf = async ({app}, token, {method, path, query, body}) => {
+  const {statusCode} = await app.inject({
+    method,
+    url: `${path}?${new URLSearchParams(query)}`,
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+    },
+    payload: JSON.stringify(body),
+  });
+  return statusCode;
+};
+
 test('generated bad input on every route and event gives no 500, and no health text reaches the log', async (t) => {
   const server = await standInFor(t);
   const {routes, events} = await describeSurface(server);
@@ -109,7 +123,7 @@ test('generated bad input on every route and event gives no 500, and no health t
     )) {
       const token = await tokenFor(server, who);
       for (const variant of variantsOf(route, await badValues(index))) {
-        if ((await call(server, token, variant)).status >= 500) {
+        if ((await statusOf(server, token, variant)) >= 500) {
           failures.add(
             `${route.name} ${JSON.stringify([variant.query, variant.body])}`,
           );
