@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 
 export default defineConfig({
@@ -7,7 +8,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // A journey that passes only the second time is reported as flaky.
   retries: process.env.CI ? 1 : 0,
-  workers: '50%',
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   timeout: 120_000,
   expect: {timeout: 15_000},
   reporter: 'list',
@@ -17,7 +18,8 @@ export default defineConfig({
     launchOptions: {
       executablePath: process.env.CHROMIUM,
       args: [
-        '--use-fake-device-for-media-stream',
+        '--use-fake-device-for-media-stream=fps=5',
+        '--disable-gpu',
         '--use-fake-ui-for-media-stream',
         '--allow-loopback-in-peer-connection',
         '--disable-background-networking',

@@ -24,6 +24,7 @@ export const test = base.extend({
         ...(path.startsWith('/app') ? PHONE : DESKTOP),
         baseURL: server.url,
         locale: 'en-US',
+        reducedMotion: 'reduce',
         timezoneId: 'America/Sao_Paulo',
         ...options,
       });

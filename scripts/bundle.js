@@ -36,7 +36,7 @@ const bundle = async (platform) => {
       `--bundle-output=${script}`,
       `--assets-dest=${folder}`,
     ],
-    {cwd: app},
+    {cwd: app, quiet: true},
   );
   await run(hermesc, [
     '-w',
@@ -47,12 +47,18 @@ const bundle = async (platform) => {
     bytecode,
     script,
   ]);
-  return {script: await megabytes(script), bytecode: await megabytes(bytecode)};
+  return {
+    platform,
+    script: await megabytes(script),
+    bytecode: await megabytes(bytecode),
+  };
 };
 
 const asked = process.argv.slice(2);
-for (const platform of asked.length ? asked : ['android', 'ios']) {
-  const {script, bytecode} = await bundle(platform);
+const platforms = asked.length ? asked : ['android', 'ios'];
+for (const {platform, script, bytecode} of await Promise.all(
+  platforms.map(bundle),
+)) {
   console.log(
     `${platform}: ${script.toFixed(2)} MB of JavaScript, ${bytecode.toFixed(2)} MB of bytecode (budget ${BYTECODE_BUDGET_MB} MB)`,
   );

@@ -55,3 +55,7 @@ export const requireProgram = async (name, debianPackage = name) => {
   }
   return findProgram(name);
 };
+
+// The headless shell opens a page with much less work than the whole browser.
+export const findChromium = () =>
+  process.env.CHROMIUM ?? requireProgram('chromium-headless-shell');

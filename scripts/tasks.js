@@ -1,6 +1,6 @@
 import {availableParallelism} from 'node:os';
 import {build} from './build.js';
-import {requireProgram} from './install.js';
+import {findChromium} from './install.js';
 import {startPostgres} from './postgres.js';
 import {run} from './shell.js';
 
@@ -17,8 +17,6 @@ const withPostgres = async (job) => {
   }
 };
 
-const findChromium = () => process.env.CHROMIUM ?? requireProgram('chromium');
-
 const nodeTest = (args, everything, env) =>
   run(
     'node',
@@ -30,6 +28,16 @@ const nodeTest = (args, everything, env) =>
     ],
     {env},
   );
+
+const TEST_STAGES = [
+  'lint',
+  'test:unit',
+  'test:server',
+  'test:system',
+  'test:package',
+  'test:mobile',
+  'test:e2e',
+];
 
 export const tasks = {
   build,
@@ -44,7 +52,11 @@ export const tasks = {
   'test:unit': (args) =>
     nodeTest(args, ['packages/**/*.test.js', 'apps/console/src/**/*.test.js']),
   'test:server': async (args) => {
-    const everything = ['apps/server/src/**/*.test.js'];
+    // One process for all files, so the server's code is loaded once.
+    const everything = [
+      '--experimental-test-isolation=none',
+      'apps/server/src/**/*.test.js',
+    ];
     console.log('Server tests on PostgreSQL');
     await withPostgres((env) => nodeTest(args, everything, env));
     console.log('Server tests on PGlite');
@@ -66,17 +78,22 @@ export const tasks = {
     );
   },
   test: async () => {
-    for (const name of [
-      'lint',
-      'test:unit',
-      'test:server',
-      'test:system',
-      'test:package',
-      'test:mobile',
-      'test:e2e',
-      'bundle',
-    ]) {
-      await tasks[name]([]);
+    // Bundling waits on nothing, so it can fill the gaps that the tests leave.
+    const stop = new AbortController();
+    const bundled = run('node', ['scripts/bundle.js'], {
+      quiet: true,
+      spare: true,
+      signal: stop.signal,
+    });
+    bundled.catch(() => {});
+    try {
+      for (const name of TEST_STAGES) {
+        await tasks[name]([]);
+        console.log(`${name} passed, ${Math.round(process.uptime())} s in\n`);
+      }
+      console.log(await bundled);
+    } finally {
+      stop.abort();
     }
   },
   screenshots: async () => {

@@ -43,6 +43,7 @@ const runningAs = (platform) => ({
 
 module.exports = {
   projects: ['android', 'ios'].map(runningAs),
+  maxWorkers: '100%',
   // With a cold cache, the first test to open a screen also compiles it.
   testTimeout: 180_000,
 };

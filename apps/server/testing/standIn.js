@@ -12,7 +12,7 @@ import {issueToken} from '../src/modules/accounts/actors.js';
 import {loginsNamed} from '../src/modules/accounts/logins.js';
 import {createLog} from '../src/platform/log.js';
 import {readSettings} from '../src/settings.js';
-import {createPostgresDatabase, openMemoryDatabase} from './database.js';
+import {createMemoryDatabase, createPostgresDatabase} from './database.js';
 import {personWith} from './person.js';
 
 // Runs with real time, or stands still at `frozenAt`; either way it can be moved.
@@ -25,13 +25,10 @@ const movableClock = (frozenAt) => {
   };
 };
 
-const openStorage = async () => {
-  if (process.env.TEST_DATABASE_URL) {
-    return createPostgresDatabase();
-  }
-  const {db, close} = await openMemoryDatabase();
-  return {database: {db, close: async () => {}}, drop: close};
-};
+const openStorage = () =>
+  process.env.TEST_DATABASE_URL
+    ? createPostgresDatabase()
+    : createMemoryDatabase();
 
 // The real server on a throwaway database, with the demo's data, a movable
 // clock and a switch to fail or delay. It uses PostgreSQL if TEST_DATABASE_URL

@@ -1,4 +1,4 @@
-import {isValidCpf} from '@brazilian-utils/brazilian-utils';
+import {isValidCpf} from '@brazilian-utils/brazilian-utils/is-valid-cpf';
 
 // Null unless the text is a CPF, with or without punctuation and spaces.
 export const readCpf = (text) => {

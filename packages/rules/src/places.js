@@ -1,9 +1,7 @@
-import {
-  formatCnpj as maskCnpj,
-  getStates,
-  getTimezoneByState,
-  isValidCnpj,
-} from '@brazilian-utils/brazilian-utils';
+import {formatCnpj as maskCnpj} from '@brazilian-utils/brazilian-utils/format-cnpj';
+import {getStates} from '@brazilian-utils/brazilian-utils/get-states';
+import {getTimezoneByState} from '@brazilian-utils/brazilian-utils/get-timezone-by-state';
+import {isValidCnpj} from '@brazilian-utils/brazilian-utils/is-valid-cnpj';
 import {fold} from './text.js';
 
 export const STATES = getStates().map(({code, name}) => ({code, name}));

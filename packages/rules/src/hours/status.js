@@ -1,4 +1,4 @@
-import {getHolidays} from '@brazilian-utils/brazilian-utils';
+import {getHolidays} from '@brazilian-utils/brazilian-utils/get-holidays';
 import {DAY, MINUTE} from '../dates.js';
 import {offsetAt, weekdayOfDay} from '../zone.js';
 import {DAY_MINUTES, HOLIDAY} from './read.js';
