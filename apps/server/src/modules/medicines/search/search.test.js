@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import * as fc from 'fast-check';
 import {createSearchIndex} from './index.js';
 import {least} from './rank.js';
-import {editDistance, nearTo} from './spelling.js';
+import {MAX_TYPED_LENGTH, editDistance, nearTo} from './spelling.js';
 import {createTrie, startingWith} from './trie.js';
 
 const medicine = (name, activeIngredient, strength, more) => ({
@@ -145,15 +145,54 @@ test('a search leaves nothing behind for the next', async () => {
   );
 });
 
+// The textbook table, with a swap of neighbours as one edit.
+const editsBetween = (a, b) => {
+  const table = [];
+  for (let i = 0; i <= a.length; i++) {
+    table[i] = [];
+    for (let j = 0; j <= b.length; j++) {
+      const swapped = j > 1 && a[i - 1] === b[j - 2] && a[i - 2] === b[j - 1];
+      table[i][j] =
+        i && j
+          ? Math.min(
+              table[i - 1][j] + 1,
+              table[i][j - 1] + 1,
+              table[i - 1][j - 1] + (a[i - 1] === b[j - 1] ? 0 : 1),
+              swapped ? table[i - 2][j - 2] + 1 : Infinity,
+            )
+          : i + j;
+    }
+  }
+  return table[a.length][b.length];
+};
+
+test('edits are counted as the textbook counts them, up to the longest word', async () => {
+  const word = fc.string({
+    unit: fc.constantFrom(...'abcß'),
+    minLength: 1,
+    maxLength: MAX_TYPED_LENGTH,
+    size: 'max',
+  });
+  await fc.assert(
+    fc.property(word, word, fc.nat(20), (typed, other, most) =>
+      assert.equal(
+        editDistance(typed, other, most),
+        Math.min(editsBetween(typed, other), most + 1),
+      ),
+    ),
+    {numRuns: 2000},
+  );
+});
+
 test('the trie finds what comparing every word finds', async () => {
   const word = fc.stringMatching(/^[abc]{1,7}$/);
   const limits = {whole: 2, start: 1};
   await fc.assert(
     fc.property(fc.uniqueArray(word, {maxLength: 60}), word, (words, typed) => {
       const isNear = (text) =>
-        editDistance(typed, text) <= limits.whole ||
+        editsBetween(typed, text) <= limits.whole ||
         [...text].some(
-          (_, at) => editDistance(typed, text.slice(0, at + 1)) <= limits.start,
+          (_, at) => editsBetween(typed, text.slice(0, at + 1)) <= limits.start,
         );
       const sorted = words.toSorted();
       const trie = createTrie();

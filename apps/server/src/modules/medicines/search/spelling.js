@@ -16,61 +16,69 @@ const SOUNDS = [
 export const soundOf = (word) =>
   SOUNDS.reduce((text, [letters, sound]) => text.replace(letters, sound), word);
 
-const FAR = 100;
+// A typed word's beginnings are the bits of one integer.
+export const MAX_TYPED_LENGTH = 29;
 
-// Edit distances from `typed` to each beginning of a word, a row for each of
-// its letters. Swapping two neighbours is one edit. Only cells within
-// `most` of the diagonal can hold `most` or fewer, so the rest stay FAR.
-const createTable = (typed, maxDepth, most) => {
-  const wanted = typed.split('').map((letter) => letter.charCodeAt(0));
-  const width = wanted.length + 1;
-  const cells = new Uint8Array(width * (maxDepth + 1)).fill(FAR);
-  const letters = new Uint16Array(maxDepth + 1);
-  for (let at = 0; at < width; at++) {
-    cells[at] = at;
+// Compares `typed` with a word, a letter at a time (Wu and Manber's method, with
+// a swap of neighbours as one edit). For each letter and each number of edits up
+// to `most`, bit N says that the word so far is that near `typed`'s first N.
+const createComparer = (typed, maxDepth, most) => {
+  const width = most + 1;
+  const wholeBit = 1 << typed.length;
+  const allBits = wholeBit * 2 - 1;
+  const states = new Int32Array(width * (maxDepth + 1));
+  const matched = new Int32Array(maxDepth + 1);
+  const places = new Array(128).fill(0);
+  for (let at = 0; at < typed.length; at++) {
+    places[typed.charCodeAt(at)] |= 2 << at;
+  }
+  for (let edits = 0; edits <= most; edits++) {
+    states[edits] = ((2 << edits) - 1) & allBits;
   }
   return {
-    editsAt: (depth) => cells[depth * width + wanted.length],
-    // Fills the row for the word's letter number `depth`, and gives its least.
-    fill: (depth, letter) => {
+    // Gives `most` + 1 if there are more.
+    editsAt: (depth) => {
+      let edits = 0;
+      while (edits <= most && !(states[depth * width + edits] & wholeBit)) {
+        edits++;
+      }
+      return edits;
+    },
+    // Takes the word's letter number `depth`. False once no ending can be near.
+    read: (depth, letter) => {
+      const match = places[letter] ?? 0;
+      const swap = (match << 1) & matched[depth - 1];
       const row = depth * width;
       const above = row - width;
-      letters[depth] = letter;
-      let least = (cells[row] = depth);
-      const last = Math.min(wanted.length, depth + most);
-      for (let at = Math.max(1, depth - most); at <= last; at++) {
-        let edits = Math.min(
-          cells[above + at - 1] + (wanted[at - 1] === letter ? 0 : 1),
-          cells[above + at] + 1,
-          cells[row + at - 1] + 1,
-        );
-        if (
-          at > 1 &&
-          wanted[at - 2] === letter &&
-          wanted[at - 1] === letters[depth - 1]
-        ) {
-          edits = Math.min(edits, cells[above - width + at - 2] + 1);
-        }
-        cells[row + at] = edits;
-        least = Math.min(least, edits);
+      matched[depth] = match;
+      let state = (states[row] = (states[above] << 1) & match);
+      for (let edits = 1; edits <= most; edits++) {
+        const fewer = states[above + edits - 1];
+        const swapped = swap && (states[above - width + edits - 1] << 2) & swap;
+        state = states[row + edits] =
+          (((states[above + edits] << 1) & match) |
+            fewer |
+            ((fewer | state) << 1) |
+            swapped) &
+          allBits;
       }
-      return least;
+      return state !== 0;
     },
   };
 };
 
-export const editDistance = (typed, word) => {
-  const table = createTable(typed, word.length, FAR);
+export const editDistance = (typed, word, most) => {
+  const comparer = createComparer(typed, word.length, most);
   for (let depth = 1; depth <= word.length; depth++) {
-    table.fill(depth, word.charCodeAt(depth - 1));
+    comparer.read(depth, word.charCodeAt(depth - 1));
   }
-  return table.editsAt(word.length);
+  return comparer.editsAt(word.length);
 };
 
 // The trie's words that are within `limits.whole` edits of
 // `typed`, or that begin within `limits.start` edits of it.
 export const nearTo = ({letters, depths, ends, texts}, typed, limits) => {
-  const table = createTable(
+  const comparer = createComparer(
     typed,
     typed.length + limits.whole + 1,
     limits.whole,
@@ -79,8 +87,8 @@ export const nearTo = ({letters, depths, ends, texts}, typed, limits) => {
   const found = [];
   for (let node = 0; node < letters.length;) {
     const depth = depths[node];
-    const hopeless = table.fill(depth, letters[node]) > limits.whole;
-    const edits = table.editsAt(depth);
+    const hopeless = !comparer.read(depth, letters[node]);
+    const edits = comparer.editsAt(depth);
     const toStart = Math.min(editsToStart[depth - 1], edits);
     editsToStart[depth] = toStart;
     const next = hopeless ? ends[node] : node + 1;

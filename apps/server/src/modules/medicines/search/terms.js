@@ -1,5 +1,5 @@
 import {LRUCache} from 'lru-cache';
-import {editDistance, nearTo, soundOf} from './spelling.js';
+import {MAX_TYPED_LENGTH, editDistance, nearTo, soundOf} from './spelling.js';
 import {startingWith} from './trie.js';
 import {isNumber, isTelling} from './words.js';
 
@@ -9,7 +9,6 @@ const HALF_TYPED_NUMBER = 20;
 const EDIT = 14;
 const LETTER_EDIT = 10;
 const RAREST = 6;
-const MAX_NEAR_LENGTH = 40;
 
 // Among words that fit equally, the one on more products is the likelier.
 const rarity = ({text, inNames}) =>
@@ -41,7 +40,7 @@ const exactMatches = (index, term) =>
 const mayBeMisspelt = (index, term) =>
   !isNumber(term) &&
   term.length >= 3 &&
-  term.length <= MAX_NEAR_LENGTH &&
+  term.length <= MAX_TYPED_LENGTH &&
   !(index.words.get(term)?.inNames > 0);
 
 // By letters too, since one slip can change two sounds: "maxcef" as "macxef".
@@ -67,7 +66,7 @@ const nearMatches = (index, term, mostEdits) => {
   const costs = new Map();
   for (const {word, edits, whole} of neighbours(index, term, limits)) {
     const compared = whole ? word.text : word.text.slice(0, term.length);
-    const letterEdits = editDistance(term, compared);
+    const letterEdits = editDistance(term, compared, limits.letters);
     const cost =
       edits * EDIT +
       letterEdits * LETTER_EDIT +
