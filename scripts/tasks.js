@@ -29,15 +29,32 @@ const nodeTest = (args, everything, env) =>
     {env},
   );
 
-const TEST_STAGES = [
-  'lint',
-  'test:unit',
-  'test:server',
-  'test:system',
-  'test:package',
-  'test:mobile',
-  'test:e2e',
-];
+const runStages = async (...names) => {
+  for (const name of names) {
+    await tasks[name]([]);
+    console.log(`${name} passed, ${Math.round(process.uptime())} s in\n`);
+  }
+};
+
+// Most tests leave a core idle, so the pages and bundles are made beside them.
+const testEverything = async (signal) => {
+  const beside = (task, options) => {
+    const done = run('node', ['scripts/run.js', task], {
+      quiet: true,
+      signal,
+      ...options,
+    });
+    // A failure is thrown where the result is awaited.
+    done.catch(() => {});
+    return done;
+  };
+  const built = beside('build');
+  const bundled = beside('bundle', {spare: true});
+  await runStages('lint', 'test:unit', 'test:server', 'test:mobile');
+  await built;
+  await runStages('test:system', 'test:package', 'test:e2e');
+  console.log(await bundled);
+};
 
 export const tasks = {
   build,
@@ -69,7 +86,11 @@ export const tasks = {
     );
   },
   'test:package': (args) => nodeTest(args, ['scripts/*.test.js']),
-  'test:mobile': (args) => run('jest', args, {cwd: 'apps/mobile'}),
+  'test:mobile': async (args) => {
+    for (const PLATFORM of ['android', 'ios']) {
+      await run('jest', args, {cwd: 'apps/mobile', env: {PLATFORM}});
+    }
+  },
   'test:e2e': async (args) => {
     const CHROMIUM = await findChromium();
     await build();
@@ -77,24 +98,9 @@ export const tasks = {
       run('playwright', ['test', ...args], {env: {...env, CHROMIUM}}),
     );
   },
-  test: async () => {
-    // Bundling waits on nothing, so it can fill the gaps that the tests leave.
+  test: () => {
     const stop = new AbortController();
-    const bundled = run('node', ['scripts/bundle.js'], {
-      quiet: true,
-      spare: true,
-      signal: stop.signal,
-    });
-    bundled.catch(() => {});
-    try {
-      for (const name of TEST_STAGES) {
-        await tasks[name]([]);
-        console.log(`${name} passed, ${Math.round(process.uptime())} s in\n`);
-      }
-      console.log(await bundled);
-    } finally {
-      stop.abort();
-    }
+    return testEverything(stop.signal).finally(() => stop.abort());
   },
   screenshots: async () => {
     const CHROMIUM = await findChromium();

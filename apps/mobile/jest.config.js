@@ -26,23 +26,21 @@ const ES_MODULES = [
   '@notifee',
 ];
 
-const runningAs = (platform) => ({
+const platform = process.env.PLATFORM ?? 'android';
+
+module.exports = {
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: fakes,
   transform: {
-    '\\.(m?js|tsx?)$': ['babel-jest', {caller: {name: 'metro', platform}}],
+    '\\.(m?js|tsx?)$': '<rootDir>/testing/transformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   testMatch: ['<rootDir>/**/*.test.js'],
-});
-
-module.exports = {
-  projects: ['android', 'ios'].map(runningAs),
   maxWorkers: '100%',
   // With a cold cache, the first test to open a screen also compiles it.
   testTimeout: 180_000,

@@ -9,7 +9,7 @@ import {pressNotification, runUntil, system} from '../notifee/system';
 
 // Records what this release leaves on a phone, for src/store/upgrade.test.js.
 // Run it once for each release, and never edit an earlier recording:
-//   npm run test:mobile -- --selectProjects android --testMatch '**/stored/record.js'
+//   cd apps/mobile && npx jest --testMatch '**/stored/record.js'
 // The member is fictional, and the keys were made for this file alone.
 
 const ALARMS = [
