@@ -12,6 +12,7 @@ import {IconTrash} from '@tabler/icons-react';
 import {formatMoney} from '@telehealth/rules/money';
 import {MOST_PACKS, saleTotals} from '@telehealth/rules/sales';
 import {useTranslation} from 'react-i18next';
+import {BusyButton} from '../components/BusyButton.jsx';
 import {IconButton} from '../components/IconButton.jsx';
 import {ProblemAlert} from '../components/ProblemAlert.jsx';
 import {MedicineLabel, MemberPrice} from './MedicineLabel.jsx';
@@ -103,7 +104,7 @@ export const Basket = ({
             onClick={onClear}>
             {t('counter.clear')}
           </Button>
-          <Button
+          <BusyButton
             size="lg"
             aria-keyshortcuts="F9"
             rightSection={<Kbd aria-hidden>F9</Kbd>}
@@ -111,7 +112,7 @@ export const Basket = ({
             loading={recording.isPending}
             onClick={onRecord}>
             {t('counter.record')}
-          </Button>
+          </BusyButton>
         </Group>
       </Stack>
     </Paper>

@@ -1,8 +1,9 @@
-import {Button, Group, Kbd, Paper, Stack, Text, TextInput} from '@mantine/core';
+import {Group, Kbd, Paper, Stack, Text, TextInput} from '@mantine/core';
 import {IconCircleCheck, IconCircleX} from '@tabler/icons-react';
 import {formatCardNumber} from '@telehealth/rules/card';
 import {formatCalendarDate} from '@telehealth/rules/dates';
 import {useTranslation} from 'react-i18next';
+import {BusyButton} from '../components/BusyButton.jsx';
 import {describeProblem} from '../utils/format.js';
 
 const LABEL_HEIGHT = 30;
@@ -34,15 +35,13 @@ const Verdict = ({standing, name, cardNumber, cardValidUntil}) => {
 };
 
 // A scanner types the number and presses Enter.
-export const CardCheck = ({field, check, disabled, onValid}) => {
+export const CardCheck = ({field, check, disabled}) => {
   const {t} = useTranslation();
   const submit = (event) => {
     event.preventDefault();
     // Selected, so that the next scan replaces it.
     field.current.select();
-    check.mutate(field.current.value, {
-      onSuccess: ({standing}) => standing === 'valid' && onValid(),
-    });
+    check.mutate(field.current.value);
   };
   const problem = check.error?.fields
     ? {code: check.error.fields.cardNumber}
@@ -67,7 +66,7 @@ export const CardCheck = ({field, check, disabled, onValid}) => {
           errorProps={{role: 'alert'}}
           onChange={() => check.reset()}
         />
-        <Button
+        <BusyButton
           type="submit"
           size="lg"
           variant="outline"
@@ -75,7 +74,7 @@ export const CardCheck = ({field, check, disabled, onValid}) => {
           disabled={disabled}
           loading={check.isPending}>
           {t('counter.check')}
-        </Button>
+        </BusyButton>
       </Group>
       <div role="status">{check.data && <Verdict {...check.data} />}</div>
     </Stack>

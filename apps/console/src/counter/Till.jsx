@@ -46,6 +46,11 @@ const Customer = ({lastSale, reversedId, onDone}) => {
 
   // A scanner types wherever the cursor is, and it is lost with a control that
   // is disabled or removed.
+  useEffect(() => {
+    if (cardIsValid) {
+      medicineField.current.focus();
+    }
+  }, [cardIsValid]);
   const refusal = !sale.locked && sale.recording.error;
   useEffect(() => {
     if (refusal) {
@@ -72,12 +77,7 @@ const Customer = ({lastSale, reversedId, onDone}) => {
   return (
     <SimpleGrid cols={{base: 1, md: 2}} spacing="lg">
       <Stack>
-        <CardCheck
-          field={cardField}
-          check={check}
-          disabled={sale.locked}
-          onValid={() => medicineField.current.focus()}
-        />
+        <CardCheck field={cardField} check={check} disabled={sale.locked} />
         <MedicinePicker
           field={medicineField}
           disabled={sale.locked}
