@@ -1,4 +1,5 @@
 import {test as base, expect} from '@playwright/test';
+import {dropIdleDatabases} from '../apps/server/testing/lentDatabase.js';
 import {startStandIn} from '../apps/server/testing/standIn.js';
 
 const PHONE = {viewport: {width: 360, height: 640}, hasTouch: true};
@@ -6,6 +7,12 @@ const DESKTOP = {viewport: {width: 1366, height: 768}};
 
 export const test = base.extend({
   serverOptions: [{}, {option: true}],
+
+  // A worker is ended without waiting for its timers.
+  tidyDatabases: [
+    ({}, use) => use().then(dropIdleDatabases),
+    {scope: 'worker', auto: true},
+  ],
 
   server: async ({serverOptions}, use) => {
     const server = await startStandIn(serverOptions);

@@ -36,10 +36,11 @@ const runStages = async (...names) => {
   }
 };
 
-// Most tests leave a core idle, so the pages and bundles are made beside them.
+// Jest, Metro and the server's tests each work best in one process, as a second
+// repeats the first's loading and compiling. So they run side by side.
 const testEverything = async (signal) => {
-  const beside = (task, options) => {
-    const done = run('node', ['scripts/run.js', task], {
+  const beside = (args, options) => {
+    const done = run('node', ['scripts/run.js', ...args], {
       quiet: true,
       signal,
       ...options,
@@ -48,11 +49,14 @@ const testEverything = async (signal) => {
     done.catch(() => {});
     return done;
   };
-  const built = beside('build');
-  const bundled = beside('bundle', {spare: true});
-  await runStages('lint', 'test:unit', 'test:server', 'test:mobile');
+  const built = beside(['build']);
+  const phoneTested = beside(['test:mobile', '--runInBand']);
+  const bundled = beside(['bundle'], {spare: true});
+  await runStages('lint', 'test:unit', 'test:server');
   await built;
-  await runStages('test:system', 'test:package', 'test:e2e');
+  await runStages('test:system', 'test:package');
+  console.log(await phoneTested);
+  await runStages('test:e2e');
   console.log(await bundled);
 };
 

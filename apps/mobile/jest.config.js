@@ -41,7 +41,6 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   testMatch: ['<rootDir>/**/*.test.js'],
-  maxWorkers: '100%',
   // With a cold cache, the first test to open a screen also compiles it.
   testTimeout: 180_000,
 };

@@ -25,7 +25,7 @@ export const createPostgresDatabase = async (
 };
 
 // Starting PGlite from nothing takes seconds, so a migrated copy is kept.
-const startPGlite = async () => {
+export const startPGlite = async () => {
   const hash = createHash('sha256').update(
     await readFile(new URL('../../../package.json', import.meta.url)),
   );
@@ -48,46 +48,4 @@ const startPGlite = async () => {
   );
   await rename(partial, copy);
   return database;
-};
-
-// Replica mode lifts foreign keys and append-only triggers.
-const EMPTY_EVERY_TABLE = `do $$
-  declare name text;
-  begin
-    set local session_replication_role = replica;
-    for name in select tablename from pg_tables
-      where schemaname = 'public' and tablename not like 'kysely%'
-    loop
-      execute format('delete from %I', name);
-    end loop;
-  end $$`;
-
-const IDLE_LIMIT_MS = 1000;
-const idle = [];
-
-const schemaSize = async (pglite) =>
-  (await pglite.query('select count(*) from pg_depend')).rows[0].count;
-
-// Even the copy takes a second to load, so a dropped database is emptied and
-// kept a moment for the next test, unless its schema was added to.
-export const createMemoryDatabase = async () => {
-  const {db, pglite, close, expiry} = idle.pop() ?? (await startPGlite());
-  clearTimeout(expiry);
-  const migratedSize = await schemaSize(pglite);
-  return {
-    database: {db, close: async () => {}},
-    drop: async () => {
-      if ((await schemaSize(pglite)) !== migratedSize) {
-        return close();
-      }
-      await pglite.exec(EMPTY_EVERY_TABLE);
-      const closeOldest = () => idle.shift().close();
-      idle.push({
-        db,
-        pglite,
-        close,
-        expiry: setTimeout(closeOldest, IDLE_LIMIT_MS),
-      });
-    },
-  };
 };

@@ -12,7 +12,7 @@ import {issueToken} from '../src/modules/accounts/actors.js';
 import {loginsNamed} from '../src/modules/accounts/logins.js';
 import {createLog} from '../src/platform/log.js';
 import {readSettings} from '../src/settings.js';
-import {createMemoryDatabase, createPostgresDatabase} from './database.js';
+import {borrowDatabase} from './lentDatabase.js';
 import {personWith} from './person.js';
 
 // Runs with real time, or stands still at `frozenAt`; either way it can be moved.
@@ -25,17 +25,11 @@ const movableClock = (frozenAt) => {
   };
 };
 
-const openStorage = () =>
-  process.env.TEST_DATABASE_URL
-    ? createPostgresDatabase()
-    : createMemoryDatabase();
-
 // The real server on a throwaway database, with the demo's data, a movable
-// clock and a switch to fail or delay. It uses PostgreSQL if TEST_DATABASE_URL
-// is set, and in-memory PGlite otherwise.
+// clock and a switch to fail or delay.
 export const startStandIn = async ({now, env} = {}) => {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'telehealth-'));
-  const storage = await openStorage();
+  const storage = await borrowDatabase();
   const settings = asDemo(
     readSettings({
       PORT: '0',
@@ -118,7 +112,7 @@ export const startStandIn = async ({now, env} = {}) => {
     startTwin: async () => twins[twins.push(await boot(0)) - 1],
     stop: async () => {
       await Promise.all([standIn, ...twins].map((server) => server.halt()));
-      await storage.drop();
+      await storage.giveBack();
       await rm(dataDir, {recursive: true, force: true});
     },
   };
