@@ -263,10 +263,7 @@ test('every page and dialog of the console works by keyboard and passes axe', as
     await page.close();
   };
   const as = async (role, before) => {
-    const page = await openConsole({open, server}, role, {
-      reducedMotion: 'reduce',
-      before,
-    });
+    const page = await openConsole({open, server}, role, {before});
     await page.keyboard.press('Tab');
     return page;
   };
