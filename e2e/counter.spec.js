@@ -131,11 +131,11 @@ const closeDown = async (page, {context: {db}, faults}) => {
   await expect(field(page, 'Counter key')).toBeFocused();
 };
 
-test('the counter works by keyboard alone, and axe finds no serious fault in any of its states', async ({
+test('the counter works by keyboard alone, and axe finds no serious fault on the way', async ({
   open,
   server,
 }) => {
-  const page = await open('/counter/', {reducedMotion: 'reduce'});
+  const page = await open('/counter/');
   for (const step of [
     connect,
     refuseCards,

@@ -1,3 +1,4 @@
+import {FAIL_AFTER_MS} from '@telehealth/client/callConnection';
 import {QUEUE_LIMIT_MS} from '@telehealth/rules/calls';
 import {expect, test} from './fixtures.js';
 import {expectAccessible} from './support/axe.js';
@@ -63,7 +64,11 @@ const tourDocuments = async (phone) => {
   await button(phone, /Receita da pressão/).click();
   await button(phone, 'Zoom in').waitFor();
   await check(phone, /Clínica fictícia/);
-  await peek(phone, 'Rename', 'Save');
+  await press(phone, 'Rename', 'Save');
+  await field(phone, 'Title').fill('Another name');
+  await phone.keyboard.press('Escape');
+  await check(phone, 'Discard what you typed?');
+  await button(phone, 'Discard').click();
   await peek(phone, 'Delete', 'It will be removed from this phone');
   await goBack(phone);
   await button(phone, 'Add document').click();
@@ -171,7 +176,18 @@ test('axe passes the chat and the video call', async ({open, server}) => {
   await check(phone, 'Decline');
   await button(phone, 'Answer').click();
   await phone.getByTestId('remote-video').waitFor();
-  await check(phone, 'Hang up');
+  await phone.getByRole('switch', {name: 'Mute'}).click();
+  await check(phone, 'You are muted');
+
+  // With the nurse's window gone, the call that is rejoined cannot connect.
+  await nurse.close();
+  await phone.clock.install();
+  await phone.reload();
+  await check(phone, 'is still on');
+  await press(phone, 'Rejoin', 'Connecting…');
+
+  await phone.clock.fastForward(FAIL_AFTER_MS);
+  await check(phone, 'The call could not connect');
   await press(phone, 'Hang up', 'Call ended');
 });
 

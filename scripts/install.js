@@ -18,6 +18,8 @@ export const installPackages = () =>
         'ci',
         '--include=dev',
         '--ignore-scripts',
+        '--prefer-offline',
+        '--no-audit',
         '--no-dry-run',
         '--no-global',
       ],

@@ -39,7 +39,8 @@ export const run = async (
   process.on('SIGTERM', stop).on('SIGINT', stop);
   const [code] = await once(child, 'close');
   process.off('SIGTERM', stop).off('SIGINT', stop);
-  if (code !== 0) {
+  // A build that was stopped is unfinished, though Expo then exits with 0.
+  if (code !== 0 || (quiet && child.killed)) {
     throw new Error(
       `${Buffer.concat(output)}Failed: ${command} ${args.join(' ')}`,
     );

@@ -1,3 +1,5 @@
+/* eslint-disable no-bitwise -- the comparer works on sets of bits */
+
 // Letters that sound alike in Portuguese become one, so that "amoxicilina",
 // "amocsisilina" and "amoxycillina" are close or equal.
 const SOUNDS = [
