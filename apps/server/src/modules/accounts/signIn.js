@@ -14,6 +14,17 @@ import {
 import {throttleGuess, throttleLoginGuess} from './throttle.js';
 import {checkTotp} from './totp.js';
 
+// A reset may come while a password is being checked, and must have the last word.
+const unlessPasswordChanged = atomic(async (context, login, work) => {
+  await context.db
+    .selectFrom('logins')
+    .select('id')
+    .where((eb) => eb.and({id: login.id, passwordHash: login.passwordHash}))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new Problem('wrong_credentials'));
+  return work(context);
+});
+
 export const signIn = (context, {login: typed, password, totp}, address) =>
   throttleLoginGuess(
     context,
@@ -35,7 +46,9 @@ export const signIn = (context, {login: typed, password, totp}, address) =>
       if (login.staffId && !context.settings.demo) {
         await checkTotp(context, login, totp);
       }
-      return issueToken(context, login);
+      return unlessPasswordChanged(context, login, (tx) =>
+        issueToken(tx, login),
+      );
     },
   );
 
@@ -130,5 +143,8 @@ export const changePassword = async (
     'currentPassword',
   );
   await refuseCommonPassword(password, login.cpf);
-  await setPassword(context, login, await hashPassword(password), token);
+  const passwordHash = await hashPassword(password);
+  await unlessPasswordChanged(context, login, (tx) =>
+    setPassword(tx, login, passwordHash, token),
+  );
 };
