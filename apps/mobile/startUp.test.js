@@ -1,3 +1,4 @@
+import {DOCUMENT, NEWS_ITEM} from './testing/samples';
 import {CARD} from './testing/server';
 
 const HEAVY_LIBRARIES = [
@@ -24,6 +25,8 @@ const launch = (adapterFor) => {
 
   const {server} = require('./testing/server');
   server.reset();
+  server.on('GET /api/news', {items: [NEWS_ITEM]});
+  server.on('GET /api/documents', {items: [DOCUMENT]});
   require('axios').defaults.adapter = adapterFor(server);
   const {queryClient} = require('./src/services/queries');
   queryClient.setDefaultOptions({queries: {retry: false, gcTime: Infinity}});
@@ -40,11 +43,12 @@ const launch = (adapterFor) => {
 
 const openCard = async ({view, fireEvent}) => {
   await view.findByText('Hello, Maria');
+  await view.findByText(NEWS_ITEM.title);
   fireEvent.press(view.getByText('Member card'));
   await view.findByText('7001 0002 0003 0004');
 };
 
-test('Home and the card open from the cache before any response, with no heavy library', async () => {
+test('Home, the card and the documents open from the cache before any response, with no heavy library', async () => {
   const first = launch((server) => server.adapter);
   first.fireEvent.changeText(
     await first.view.findByLabelText('CPF or e-mail'),
@@ -68,6 +72,11 @@ test('Home and the card open from the cache before any response, with no heavy l
   await openCard(unreachable);
   await unreachable.view.findByText('Network unavailable');
   expect(unreachable.view.getByText(CARD.planName)).toBeTruthy();
+  // The documents' screen was never opened while there was a network.
+  await unreachable.act(async () =>
+    require('./src/utils/navigation').openScreen('Documents'),
+  );
+  await unreachable.view.findByText(DOCUMENT.title);
   unreachable.view.unmount();
 
   expect(

@@ -1,6 +1,7 @@
 import {MINUTE} from '@telehealth/rules/dates';
 import {api} from './api';
 import {paged} from './paged';
+import {KEEP_OFFLINE} from './queries';
 
 const PATH = '/api/news';
 const ON_HOME = 3;
@@ -9,6 +10,7 @@ export const latestNewsQuery = {
   queryKey: ['news', 'latest'],
   queryFn: async () => (await api.get(PATH, {limit: ON_HOME})).items,
   staleTime: MINUTE,
+  ...KEEP_OFFLINE,
 };
 
 export const newsFeedQuery = (category) => ({

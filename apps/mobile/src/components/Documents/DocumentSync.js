@@ -26,8 +26,8 @@ const DocumentSync = () => {
   const queue = useSelector((state) => state.documents);
   const offline = useOffline();
   const inFront = useForeground();
-  // Marks the list as kept offline before an upload first writes to it.
-  useQuery({...documentsQuery, enabled: false});
+  // Fetched without waiting for its screen, so that it is there offline.
+  useQuery(documentsQuery);
 
   useEffect(() => {
     const waiting = selectUnsent(queue).length + queue.deletedIds.length;
