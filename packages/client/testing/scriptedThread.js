@@ -1,7 +1,7 @@
 import {Problem} from '@telehealth/rules/problems';
 import {createStandInSocket} from './standInSocket.js';
 
-export const NURSE = {id: 'nurse-1', name: 'Ana Lima', role: 'nurse'};
+const NURSE = {id: 'nurse-1', name: 'Ana Lima', role: 'nurse'};
 export const MEMBER = {id: 'member-1', name: 'Maria Souza', role: 'member'};
 
 // One thread as docs/api.md describes it, behind a stand-in socket and an API.

@@ -1,4 +1,4 @@
-export const settle = () => new Promise(setImmediate);
+const settle = () => new Promise(setImmediate);
 
 // Mocks the test's timers. The function it returns moves them on in small
 // steps, letting promises settle in between.

@@ -6,7 +6,7 @@ const typedPassword = z
   .string('field_required')
   .min(1, 'field_required')
   .max(200, 'field_too_long');
-export const newPassword = z
+const newPassword = z
   .string('field_required')
   .min(8, 'password_too_short')
   .max(200, 'field_too_long');

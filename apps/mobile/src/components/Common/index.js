@@ -7,7 +7,6 @@ export {default as DatedCard} from './DatedCard';
 export {default as EmergencyNumbers} from './EmergencyNumbers';
 export {default as EmptyState} from './EmptyState';
 export {default as Field} from './Field';
-export {default as FormError} from './FormError';
 export {default as Header} from './Header';
 export {default as Icon} from './Icon';
 export {default as IconButton} from './IconButton';
@@ -17,7 +16,6 @@ export {default as LabelBand} from './LabelBand';
 export {default as Labelled} from './Labelled';
 export {default as LinkCard} from './LinkCard';
 export {default as ListRow} from './ListRow';
-export {default as Loading} from './Loading';
 export {
   default as MembershipGate,
   useInactive,
