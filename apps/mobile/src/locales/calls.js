@@ -159,8 +159,8 @@ export default {
       audioOnly: 'Só áudio',
       hangUp: 'Desligar',
       yourPicture: 'Sua imagem',
-      peerMuted: '{{name}} está sem som',
-      youAreMuted: 'Você está sem som',
+      peerMuted: '{{name}} desligou o microfone',
+      youAreMuted: 'Seu microfone está desligado',
       cameraFailed: 'Não foi possível abrir sua câmera',
       noPicture: {
         connecting: 'Conectando…',

@@ -17,7 +17,7 @@ const useStyles = makeStyles(({colors}) => ({
   banner: {
     gap: SPACE.sm + SPACE.xs,
     paddingHorizontal: SPACE.md,
-    paddingTop: SPACE.xs,
+    paddingTop: SPACE.sm,
     paddingBottom: SPACE.md + RADIUS.sheet,
     backgroundColor: colors.brand,
   },

@@ -13,21 +13,17 @@ import {
   Text,
 } from '../../components/Common';
 import ShowMore from '../../components/ShowMore';
-import {useLargeText} from '../../hook/useLargeText';
 import {purchasesQuery} from '../../services/pharmacies';
 import {ROUTES} from '../../variables/routes';
 import PurchaseCard from './_Partials/PurchaseCard';
 
 const TotalSaved = ({cents}) => {
   const {t} = useTranslation();
-  const largeText = useLargeText();
   return (
     <Card
       accessible
       style={[layout.row, {backgroundColor: useColors().successWash}]}>
-      {!largeText && (
-        <IconDisc name="piggy-bank-outline" tone="success" size={56} />
-      )}
+      <IconDisc name="piggy-bank-outline" tone="success" size={56} />
       <View style={layout.fill}>
         <Text variant="strong">{t('purchases.totalSaved')}</Text>
         <Text variant="display" color="success">

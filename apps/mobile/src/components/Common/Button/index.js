@@ -2,6 +2,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {useColors} from '../../../assets/styles/theme';
 import {RADIUS, SPACE} from '../../../assets/styles/variables';
+import {useLargeText} from '../../../hook/useLargeText';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -36,6 +37,7 @@ const Button = ({
   ...props
 }) => {
   const colors = useColors();
+  const crowded = useLargeText() && !maxFontSizeMultiplier;
   const {ink, fill, border = fill} = VARIANTS[variant];
   const paint = {
     backgroundColor: colors[fill],
@@ -51,7 +53,7 @@ const Button = ({
       {loading ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} color={ink} size={22} />
+        icon && !crowded && <Icon name={icon} color={ink} size={22} />
       )}
       <Text
         variant="strong"

@@ -2,7 +2,6 @@ import {View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
 import {SPACE} from '../../../assets/styles/variables';
-import {useLargeText} from '../../../hook/useLargeText';
 import Badge from '../Badge';
 import Icon from '../Icon';
 import IconDisc from '../IconDisc';
@@ -32,11 +31,10 @@ const ListRow = ({
   ...props
 }) => {
   const styles = useStyles();
-  const largeText = useLargeText();
   const Frame = props.onPress ? Touchable : View;
   return (
     <Frame style={[layout.row, styles.row, style]} {...props}>
-      {icon && !largeText && <IconDisc name={icon} tone={tone} />}
+      {icon && <IconDisc name={icon} tone={tone} />}
       <View style={layout.fill}>
         <Text variant="heading" color="text">
           {title}

@@ -4,13 +4,13 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import layout from '../../../assets/styles/partials/layout';
 import {makeStyles} from '../../../assets/styles/theme';
-import {RADIUS, SPACE} from '../../../assets/styles/variables';
+import {SPACE} from '../../../assets/styles/variables';
 import {IconButton, Text} from '../../../components/Common';
 
 const useStyles = makeStyles(({colors}) => ({
   stage: {flex: 1, backgroundColor: colors.black},
   top: {gap: 0, padding: SPACE.xs, paddingRight: SPACE.sm},
-  picture: {flex: 1, overflow: 'hidden', borderRadius: RADIUS.sheet},
+  picture: {flex: 1, overflow: 'hidden'},
   message: {flexGrow: 1},
   controls: {gap: SPACE.sm, padding: SPACE.sm},
 }));
