@@ -23,7 +23,8 @@ export const mount = (page) => {
       cssVariablesResolver={cssVariables}
       defaultColorScheme="auto">
       <QueryClientProvider client={queryClient}>
-        <Notifications position="bottom-left" />
+        {/* No wider than the list, so that it covers no reply or call. */}
+        <Notifications position="bottom-left" containerWidth="16rem" />
         <CrashBoundary>{page}</CrashBoundary>
       </QueryClientProvider>
     </MantineProvider>,

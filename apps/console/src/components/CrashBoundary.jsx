@@ -1,7 +1,18 @@
 import {Button, Stack} from '@mantine/core';
-import i18next from 'i18next';
 import {Component} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ProblemAlert} from './ProblemAlert.jsx';
+
+const Crashed = () => {
+  const {t} = useTranslation();
+  const code = navigator.onLine ? 'unexpected' : 'network_unavailable';
+  return (
+    <Stack align="center" p="xl">
+      <ProblemAlert problem={{code}} />
+      <Button onClick={() => location.reload()}>{t('common.reload')}</Button>
+    </Stack>
+  );
+};
 
 // Also catches a lazy page that could not be fetched.
 export class CrashBoundary extends Component {
@@ -12,19 +23,6 @@ export class CrashBoundary extends Component {
   }
 
   render() {
-    return this.state.crashed ? (
-      <Stack align="center" p="xl">
-        <ProblemAlert
-          problem={{
-            code: navigator.onLine ? 'unexpected' : 'network_unavailable',
-          }}
-        />
-        <Button onClick={() => location.reload()}>
-          {i18next.t('common.reload')}
-        </Button>
-      </Stack>
-    ) : (
-      this.props.children
-    );
+    return this.state.crashed ? <Crashed /> : this.props.children;
   }
 }

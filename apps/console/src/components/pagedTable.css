@@ -3,7 +3,7 @@
 }
 
 /* Too narrow for columns: each row is a card, with a label beside each value. */
-@media (max-width: 38em) {
+@media (max-width: 54em) {
   .paged-table thead {
     display: none;
   }

@@ -76,7 +76,7 @@ export default {
       confirmed: 'Identidade confirmada',
       unconfirmed: 'Identidade não confirmada',
     },
-    search: 'Nome, CPF, carteirinha ou telefone',
+    search: 'Nome, CPF, cartão ou telefone',
     find: 'Encontre um associado',
     findHelp:
       'Abra um associado para registrar uma ligação ou escrever no prontuário. O associado vê quem leu o prontuário dele.',
@@ -90,7 +90,7 @@ export default {
       'Login revogado. O associado pode fazer o primeiro acesso de novo.',
     revokeText:
       'Para senha esquecida sem e-mail de recuperação, ou login criado por outra pessoa. Todos os celulares são desconectados. O primeiro acesso cria então um novo login, que só vê o prontuário anterior depois de confirmar o documento com foto em vídeo.',
-    recent: 'Contatos recentes',
+    recent: 'Atendimentos recentes',
     open: 'Abrir prontuário',
     channels: {
       phone: 'Telefone',
@@ -104,7 +104,7 @@ export default {
     addAddendum: 'Incluir adendo',
     signAddendum: 'Assinar adendo',
     tabs: {
-      contacts: 'Contatos',
+      contacts: 'Atendimentos',
       medicine: 'Medicamentos',
       vaccine: 'Vacinas',
       exam: 'Exames',
@@ -126,7 +126,7 @@ export default {
     documentKinds: {prescription: 'Receita', certificate: 'Atestado'},
     view: 'Ver',
     empty: {
-      contacts: 'Ainda não há contatos.',
+      contacts: 'Ainda não há atendimentos.',
       medicine: 'Nenhum medicamento registrado.',
       vaccine: 'Nenhuma vacina registrada.',
       exam: 'Nenhum exame registrado.',

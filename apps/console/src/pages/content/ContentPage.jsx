@@ -68,9 +68,10 @@ const columnsFor = (t, onEdit) => [
   },
   {
     title: t('common.actions'),
+    ta: 'right',
     w: 220,
     cell: (item) => (
-      <Group gap="sm" wrap="nowrap">
+      <Group gap="sm" justify="flex-end" wrap="nowrap">
         <IconButton
           icon={IconPencil}
           label={`${t('common.edit')}: ${item.title}`}

@@ -36,6 +36,7 @@ const columnsFor = (t, onChoose) => [
   },
   {
     title: t('common.actions'),
+    ta: 'right',
     w: 170,
     cell: (item) => (
       <Button variant="outline" color="red" onClick={() => onChoose(item)}>

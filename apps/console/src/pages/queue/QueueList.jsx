@@ -47,10 +47,8 @@ const Row = ({item: {type, path, work, since, waiting, booked, unread}}) => {
             <Icon size={20} aria-hidden />
           </ThemeIcon>
           <Stack gap={0} flex={1} miw={0}>
-            <Text fw={700} truncate>
-              {work.member.name}
-            </Text>
-            <Text size="xs" c={failed ? 'var(--danger)' : 'dimmed'} truncate>
+            <Text fw={700}>{work.member.name}</Text>
+            <Text size="xs" c={failed ? 'var(--danger)' : 'dimmed'}>
               {booked ? t('session.bookedSession') : describeAge(work.member)}
               {failed && ` · ${t('chat.notSent')}`}
               {!isActive &&

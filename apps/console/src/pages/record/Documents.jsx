@@ -21,7 +21,7 @@ const DocumentCard = ({
   return (
     <DatedCard on={issuedOn}>
       <Group gap="sm">
-        <Text fw={700} flex={1} className="typed">
+        <Text fw={700} flex="1 1 10rem" className="typed">
           {title}
         </Text>
         <Badge>{t(`record.documentKinds.${kind}`)}</Badge>

@@ -62,7 +62,7 @@ export const Entries = ({memberId, kind, entries}) => {
       {entries.map((entry) => (
         <DatedCard key={entry.id} on={entry.date}>
           <Group gap="xs">
-            <Text fw={700} flex={1} className="typed">
+            <Text fw={700} flex="1 1 10rem" className="typed">
               {entry.name}
             </Text>
             {entry.source === 'self' && (
