@@ -12,6 +12,7 @@ const QueryList = ({query, items = query.data?.items, empty, ...props}) => (
   <FlatList
     tabIndex={0}
     data={items}
+    windowSize={9}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={[styles.content, layout.padded, layout.stack]}
     ListEmptyComponent={
