@@ -15,7 +15,7 @@
 
   .paged-table td {
     display: flow-root;
-    padding: 2px 0;
+    padding: 2px 5px;
     overflow-wrap: anywhere;
   }
 

@@ -76,7 +76,7 @@ export default {
       confirmed: 'Identidade confirmada',
       unconfirmed: 'Identidade não confirmada',
     },
-    search: 'Nome, CPF, cartão ou telefone',
+    search: 'Nome, CPF, carteirinha ou telefone',
     find: 'Encontre um associado',
     findHelp:
       'Abra um associado para registrar uma ligação ou escrever no prontuário. O associado vê quem leu o prontuário dele.',

@@ -60,6 +60,8 @@ export const MemberSearch = ({autoFocus}) => {
         <Title order={1}>{t('shell.pages.record')}</Title>
         <SearchInput
           label={t('record.search')}
+          placeholder=""
+          description={t('record.search')}
           onSearch={setQ}
           autoFocus={autoFocus}
         />

@@ -30,7 +30,12 @@ const useStyles = makeStyles(({colors}) => ({
     borderWidth: 2,
     borderColor: colors.white,
   },
-  notes: {position: 'absolute', left: SPACE.sm, bottom: SPACE.sm, right: 0},
+  notes: {
+    position: 'absolute',
+    left: SPACE.sm,
+    right: SPACE.sm,
+    bottom: SPACE.sm,
+  },
   note: {
     alignSelf: 'flex-start',
     paddingHorizontal: SPACE.sm,
@@ -106,7 +111,12 @@ const InCall = ({call, connection}) => {
         pointerEvents="none"
         style={[layout.tight, styles.notes]}>
         {notes.map((note) => (
-          <Text key={note} variant="label" color="white" style={styles.note}>
+          <Text
+            key={note}
+            variant="label"
+            color="white"
+            maxFontSizeMultiplier={1.4}
+            style={styles.note}>
             {note}
           </Text>
         ))}
