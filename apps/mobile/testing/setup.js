@@ -11,6 +11,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./Modal'));
 
 // @rneui touches the deprecated ImageBackground when it is imported.
 jest.mock('@rneui/base/dist/helpers/BackgroundImage', () => ({}));

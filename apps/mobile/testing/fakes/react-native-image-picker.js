@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import {deviceState} from '../deviceState';
+import {modals} from '../Modal';
 import {heicBytes, jpegBytes} from '../sampleFiles';
 import {leaveInCache} from './@dr.pogodin/react-native-fs';
 import {statusOf} from './react-native-permissions';
@@ -12,6 +13,10 @@ export const imagePicker = deviceState('imagePicker', {
 
 // The library never rejects, and names the file .jpg whatever it holds.
 export const launchImageLibrary = async ({quality = 1}) => {
+  // iOS opens the picker on top of a modal, and dismisses it along with that.
+  if (Platform.OS === 'ios' && modals.presented > 0) {
+    return {didCancel: true};
+  }
   if (imagePicker.next !== 'photo') {
     return imagePicker.next === 'cancel'
       ? {didCancel: true}

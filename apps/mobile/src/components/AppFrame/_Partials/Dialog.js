@@ -1,5 +1,6 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import layout from '../../../assets/styles/partials/layout';
 import {useSignal} from '../../../hook/useSignal';
 import {currentDialog} from '../../../utils/feedback';
@@ -9,12 +10,21 @@ import SheetFrame from '../../Common/Sheet/SheetFrame';
 const Dialog = () => {
   const {t} = useTranslation();
   const dialog = useSignal(currentDialog);
+  const [chosen, setChosen] = useState(null);
   if (!dialog) {
     return null;
   }
   const {title, message, content, choices, cancelLabel, answer} = dialog;
+  const closing = chosen?.dialog === dialog;
+  // On iOS a picker or dialog that opens before this one has gone goes with it.
+  const choose = (value) =>
+    Platform.OS === 'ios' ? setChosen({dialog, value}) : answer(value);
   return (
-    <SheetFrame title={title} onClose={() => answer()}>
+    <SheetFrame
+      title={title}
+      visible={!closing}
+      onClose={() => choose()}
+      onDismiss={() => closing && answer(chosen.value)}>
       {message ? <Text>{message}</Text> : null}
       {content}
       <View style={layout.stack}>
@@ -22,7 +32,7 @@ const Dialog = () => {
           <Button
             key={label}
             title={label}
-            onPress={() => answer(value)}
+            onPress={() => choose(value)}
             {...button}
           />
         ))}
@@ -31,7 +41,7 @@ const Dialog = () => {
           title={
             cancelLabel ?? t(choices.length ? 'common.cancel' : 'common.close')
           }
-          onPress={() => answer()}
+          onPress={() => choose()}
         />
       </View>
     </SheetFrame>

@@ -20,8 +20,7 @@ const useStyles = makeStyles(({colors}) => ({
 }));
 
 // iOS shows one modal at a time: close a sheet before opening another, or ask().
-// It is not animated, so that a picker can open as soon as it has closed.
-const SheetFrame = ({title, onClose, children}) => {
+const SheetFrame = ({title, onClose, children, ...modalProps}) => {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   return (
@@ -30,7 +29,9 @@ const SheetFrame = ({title, onClose, children}) => {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}>
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+      {...modalProps}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           aria-hidden
