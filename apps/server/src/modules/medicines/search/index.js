@@ -1,5 +1,5 @@
 import {buildIndex} from './build.js';
-import {STATUSES, createRanker, firstShown} from './rank.js';
+import {STATUSES, createRanker} from './rank.js';
 import {createTermMatcher} from './terms.js';
 import {codeKey, isCode, isNumber, isTelling, termsOf} from './words.js';
 
@@ -41,14 +41,14 @@ function* attempts(index, terms, match) {
 export const createSearchIndex = async (medicines) => {
   const index = await buildIndex(medicines);
   const match = createTermMatcher(index);
-  const rank = createRanker(index);
+  const ranker = createRanker(index);
   const medicineAt = (row) => index.medicines[row];
 
   const find = (query, options, wanted) => {
-    const shownOf = (rows) => ({
-      ...firstShown(rows, index.active, options.shows, wanted),
-      near: false,
-    });
+    const shownOf = (rows) => {
+      const shown = rows.filter((row) => options.shows[index.active[row]]);
+      return {rows: shown.slice(0, wanted), total: shown.length, near: false};
+    };
     if (!query) {
       return shownOf([...index.medicines.keys()]);
     }
@@ -59,7 +59,7 @@ export const createSearchIndex = async (medicines) => {
     for (const {terms, near} of typed.length
       ? attempts(index, typed, match)
       : []) {
-      const {rows, total} = rank(terms, options, wanted);
+      const {rows, total} = ranker.best(terms, options, wanted);
       if (total > 0) {
         return {rows, total, near};
       }
@@ -106,7 +106,7 @@ export const createSearchIndex = async (medicines) => {
         );
       if (fits) {
         index.medicines[row] = medicine;
-        index.active[row] = medicine.active;
+        ranker.setActive(row, medicine.active);
       }
       return fits;
     },

@@ -8,17 +8,6 @@ const BROAD_TERM_ROWS = 500;
 // For each status filter, whether it shows [inactive, active] rows.
 export const STATUSES = {all: [1, 1], active: [0, 1], inactive: [1, 0]};
 
-export const firstShown = (ordered, active, shows, wanted) => {
-  const rows = [];
-  let total = 0;
-  for (let at = 0; at < ordered.length; at++) {
-    if (shows[active[ordered[at]]] && total++ < wanted) {
-      rows.push(ordered[at]);
-    }
-  }
-  return {rows, total};
-};
-
 // Finds the rows that hold a match for every term, with a cost for each. Two
 // letters can match a tenth of the catalogue, so it works in plain loops over
 // arrays that are allocated once; a search runs to its end without yielding.
@@ -29,6 +18,7 @@ export const createRanker = ({words, rowWords, rowStarts, extras, active}) => {
   const rowCosts = new Uint16Array(size).fill(NONE);
   const named = new Uint8Array(size);
   const wordCosts = new Uint16Array(words.size).fill(NONE);
+  const rowOf = (result) => result % size;
   let count = 0;
 
   const gather = (entries, cost) => {
@@ -105,34 +95,37 @@ export const createRanker = ({words, rowWords, rowStarts, extras, active}) => {
     return collect(options);
   };
 
-  // A beginning that thousands of rows share is put in order once, whatever
-  // their status, so that a search only has to filter it.
-  const orderedRows = new WeakMap();
-  const rowsInOrder = (term) => {
+  // For members, a beginning that thousands of rows share is put in order once.
+  let orderedRows = new WeakMap();
+  const isBroad = ([term, second], {shows, anyField}) =>
+    !second &&
+    term.rowCount > BROAD_TERM_ROWS &&
+    shows === STATUSES.active &&
+    !anyField;
+  const rowsInOrder = (term, options) => {
     if (!orderedRows.has(term)) {
-      const ranked = rank([term], {shows: STATUSES.all}).sort();
-      orderedRows.set(
-        term,
-        new Uint32Array(ranked.map((result) => result % size)),
-      );
+      const ranked = rank([term], options).sort();
+      orderedRows.set(term, new Uint32Array(ranked.map(rowOf)));
     }
     return orderedRows.get(term);
   };
 
-  // The first `wanted` rows in display order, and the `total` that match.
-  return (terms, options, wanted) => {
-    if (
-      terms.length === 1 &&
-      terms[0].rowCount > BROAD_TERM_ROWS &&
-      !options.anyField
-    ) {
-      return firstShown(rowsInOrder(terms[0]), active, options.shows, wanted);
-    }
-    const ranked = rank(terms, options);
-    return {
-      rows: least(ranked, wanted).map((result) => result % size),
-      total: ranked.length,
-    };
+  return {
+    // The first `wanted` rows in display order, and the `total` that match.
+    best: (terms, options, wanted) => {
+      if (isBroad(terms, options)) {
+        const rows = rowsInOrder(terms[0], options);
+        return {rows: [...rows.subarray(0, wanted)], total: rows.length};
+      }
+      const ranked = rank(terms, options);
+      return {rows: least(ranked, wanted).map(rowOf), total: ranked.length};
+    },
+    setActive: (row, isActive) => {
+      if (Boolean(active[row]) !== isActive) {
+        active[row] = isActive;
+        orderedRows = new WeakMap();
+      }
+    },
   };
 };
 
