@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Slot, fromAreas} from './areas';
-import AppNavigation from './components/AppNavigation';
 import CrashBoundary from './components/CrashBoundary';
+import ScreenStack from './components/ScreenStack';
 import StartUp from './components/StartUp';
 import {useSignedIn} from './hook/useAccount';
 import {useAccountRefresh} from './hook/useAccountRefresh';
@@ -23,7 +23,7 @@ const Running = () => {
   return (
     <>
       <CrashBoundary>
-        <AppNavigation routes={fromAreas('routes')} />
+        <ScreenStack routes={fromAreas('routes')} />
       </CrashBoundary>
       <OfflineVoice />
       <Slot name="deviceLayers" />

@@ -10,7 +10,7 @@ import psychology from './psychology';
 // An area plugs into the shell by exporting any of these. It is evaluated at
 // start-up, so it leaves screens and heavy libraries to a route's `load`.
 //
-//   routes          [{name, load, access}]: see AppNavigation
+//   routes          [{name, load, access}]: see ScreenStack
 //   layers          components above navigation while signed in
 //   deviceLayers    the same, signed in or not
 //   signInRows      components on Sign-in

@@ -1,6 +1,7 @@
-import Tabs from '../../components/AppNavigation/Tabs';
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useCareUnread} from '../../hook/useUnread';
 import {ROUTES} from '../../variables/routes';
+import TabBar from './_Partials/TabBar';
 
 const TABS = [
   {name: ROUTES.HOME, icon: 'home', load: () => require('../Home').default},
@@ -26,15 +27,23 @@ const TABS = [
   },
 ];
 
-const MemberTabs = () => {
+const BottomTabs = createBottomTabNavigator();
+
+const BarWithUnread = (props) => {
   const badge = useCareUnread();
-  return (
-    <Tabs
-      tabs={TABS.map((tab) =>
-        tab.name === ROUTES.CARE ? {...tab, badge} : tab,
-      )}
-    />
+  const tabs = TABS.map((tab) =>
+    tab.name === ROUTES.CARE ? {...tab, badge} : tab,
   );
+  return <TabBar tabs={tabs} {...props} />;
 };
+const renderBar = (props) => <BarWithUnread {...props} />;
+
+const MemberTabs = () => (
+  <BottomTabs.Navigator screenOptions={{headerShown: false}} tabBar={renderBar}>
+    {TABS.map(({name, load}) => (
+      <BottomTabs.Screen key={name} name={name} getComponent={load} />
+    ))}
+  </BottomTabs.Navigator>
+);
 
 export default MemberTabs;

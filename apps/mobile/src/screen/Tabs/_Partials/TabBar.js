@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {makeStyles} from '../../assets/styles/theme';
-import {RADIUS, SPACE} from '../../assets/styles/variables';
-import {withUnread} from '../../utils/unread';
-import {Badge, Icon, Text, Touchable} from '../Common';
+import {makeStyles} from '../../../assets/styles/theme';
+import {RADIUS, SPACE} from '../../../assets/styles/variables';
+import {withUnread} from '../../../utils/unread';
+import {Badge, Icon, Text, Touchable} from '../../../components/Common';
 
 const useStyles = makeStyles(({colors}) => ({
   bar: {

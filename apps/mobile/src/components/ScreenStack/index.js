@@ -37,7 +37,7 @@ const opensTo =
 // A route is {name, load, access}. `load` is first called when the
 // screen opens. `access` is 'anyone', or one or more of 'member' (the default),
 // 'guest' and 'outdated'.
-const AppNavigation = ({routes}) => {
+const ScreenStack = ({routes}) => {
   const {ground} = useColors();
   const visitor = useVisitor();
   // A question must not outlive the screens that asked it.
@@ -63,4 +63,4 @@ const AppNavigation = ({routes}) => {
   );
 };
 
-export default AppNavigation;
+export default ScreenStack;
