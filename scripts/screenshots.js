@@ -16,6 +16,7 @@ import {
   openPhone,
   openRow,
   openTab,
+  pickFile,
   shownText,
 } from '../e2e/support/phone.js';
 import {livedExport, local} from '../packages/rules/testing/alarms.js';
@@ -79,14 +80,11 @@ const strip = async (screens) =>
 const showAlarms = async (phone) => {
   await openRow(phone, 'No alarm set');
   await button(phone, 'Notifications').click();
-  phone.once('filechooser', (chooser) =>
-    chooser.setFiles({
-      name: 'alarms.json',
-      mimeType: 'application/json',
-      buffer: Buffer.from(livedExport(ALARMS, 14, NOW)),
-    }),
-  );
-  await button(phone, 'Import alarms').click();
+  await pickFile(phone, 'Import alarms', {
+    name: 'alarms.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(livedExport(ALARMS, 14, NOW)),
+  });
   await shownText(phone, 'alarms imported').waitFor();
   await phone.reload();
   await openRow(phone, 'Next alarm');
@@ -122,13 +120,10 @@ const showCard = async (phone) => {
 test.use({serverOptions: {now: NOW}});
 
 test('screenshots', async ({open, server}) => {
-  const openAtNow = (address, options) =>
-    open(address, {
-      ...options,
-      before: (page) => page.clock.install({time: NOW}),
-    });
-  const nurse = await openConsoleOnDuty({open: openAtNow, server}, 'nurse');
-  const phone = await openPhone(openAtNow, {
+  const before = (page) => page.clock.install({time: NOW});
+  const nurse = await openConsoleOnDuty({open, server}, 'nurse', {before});
+  const phone = await openPhone(open, {
+    before,
     viewport: PHONE,
     deviceScaleFactor: SCALE,
   });

@@ -15,7 +15,7 @@
 
   .paged-table td {
     display: flow-root;
-    padding: 2px 5px;
+    padding: 2px 5px 2px 0;
     overflow-wrap: anywhere;
   }
 
