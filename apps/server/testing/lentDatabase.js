@@ -45,8 +45,9 @@ const create = async () => {
 const idle = [];
 let expiry;
 
+// A throwaway PostgreSQL may already have stopped, taking them with it.
 export const dropIdleDatabases = () =>
-  Promise.all(idle.splice(0).map(({drop}) => drop()));
+  Promise.allSettled(idle.splice(0).map(({drop}) => drop()));
 
 // An empty, migrated database: a PostgreSQL `url` if TEST_DATABASE_URL is set,
 // and a PGlite `database` otherwise. Making one costs more than most tests do,
