@@ -90,6 +90,7 @@ test('a reply is read aloud in the chat, and counted as unread outside it', asyn
   await screen.findByRole('button', {name: 'Chat'});
   thread.reply(2).forEach((message) => socket.announce('message.new', message));
   await expectText('New message from Ana Lima');
+  await screen.findByRole('tab', {name: 'Care, 2 unread'});
   await press('Chat, 2 unread');
   await expectSoon(() => thread.reads.at(-1), 3);
 });

@@ -1,5 +1,4 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {useCareUnread} from '../../hook/useUnread';
 import {ROUTES} from '../../variables/routes';
 import TabBar from './_Partials/TabBar';
 
@@ -28,15 +27,7 @@ const TABS = [
 ];
 
 const BottomTabs = createBottomTabNavigator();
-
-const BarWithUnread = (props) => {
-  const badge = useCareUnread();
-  const tabs = TABS.map((tab) =>
-    tab.name === ROUTES.CARE ? {...tab, badge} : tab,
-  );
-  return <TabBar tabs={tabs} {...props} />;
-};
-const renderBar = (props) => <BarWithUnread {...props} />;
+const renderBar = (props) => <TabBar tabs={TABS} {...props} />;
 
 const MemberTabs = () => (
   <BottomTabs.Navigator screenOptions={{headerShown: false}} tabBar={renderBar}>

@@ -2,8 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {makeStyles} from '../../../assets/styles/theme';
 import {RADIUS, SPACE} from '../../../assets/styles/variables';
-import {withUnread} from '../../../utils/unread';
 import {Badge, Icon, Text, Touchable} from '../../../components/Common';
+import {useCareUnread} from '../../../hook/useUnread';
+import {withUnread} from '../../../utils/unread';
+import {ROUTES} from '../../../variables/routes';
 
 const useStyles = makeStyles(({colors}) => ({
   bar: {
@@ -27,9 +29,11 @@ const useStyles = makeStyles(({colors}) => ({
 const TabBar = ({tabs, state, navigation, insets}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const careUnread = useCareUnread();
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {tabs.map(({name, icon, badge}, index) => {
+      {tabs.map(({name, icon}, index) => {
+        const badge = name === ROUTES.CARE ? careUnread : undefined;
         const current = index === state.index;
         const label = t(`tabs.${name}`);
         const color = current ? 'heading' : 'muted';
